@@ -1,0 +1,3 @@
+import 'react-native-get-random-values';
+import '@/theme/register';
+import 'expo-router/entry';
