@@ -1,0 +1,47 @@
+import type { Draft, Preset } from './preset';
+
+const RELEASED_AT = '2027-01-01T00:00:00.000Z';
+
+const builtIn = (id: string, draft: Omit<Draft, 'prepSec'>): Preset => ({
+    id,
+    ...draft,
+    prepSec: 10,
+    builtIn: true,
+    createdAt: RELEASED_AT,
+    updatedAt: RELEASED_AT,
+});
+
+export const BUILT_IN_PRESETS: readonly Preset[] = [
+    builtIn('boxing', {
+        name: 'Boxing',
+        category: 'sparring',
+        rounds: 12,
+        workSec: 180,
+        restSec: 60,
+        warningSec: 10,
+    }),
+    builtIn('mma', {
+        name: 'MMA',
+        category: 'sparring',
+        rounds: 5,
+        workSec: 300,
+        restSec: 60,
+        warningSec: 10,
+    }),
+    builtIn('tabata', {
+        name: 'Tabata',
+        category: 'conditioning',
+        rounds: 8,
+        workSec: 20,
+        restSec: 10,
+        warningSec: 5,
+    }),
+    builtIn('hiit', {
+        name: 'HIIT',
+        category: 'conditioning',
+        rounds: 10,
+        workSec: 40,
+        restSec: 20,
+        warningSec: 10,
+    }),
+];
