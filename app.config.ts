@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -63,4 +64,12 @@ const config: ExpoConfig = {
     ],
 };
 
-export default config;
+/** The dev client adds these to every build. Applied first, this plugin runs after all others. */
+const withoutLocalNetwork = (base: ExpoConfig): ExpoConfig =>
+    withInfoPlist(base, (plist) => {
+        delete plist.modResults.NSBonjourServices;
+        delete plist.modResults.NSLocalNetworkUsageDescription;
+        return plist;
+    });
+
+export default isDevelopment ? config : withoutLocalNetwork(config);

@@ -1,4 +1,4 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 
 import { setAudioWarning } from '@/stores/audio-warning';
 import { useRun } from '@/stores/run';
@@ -6,6 +6,7 @@ import { vault } from '@/stores/saving';
 import { useSettings } from '@/stores/settings';
 
 import { loadSounds } from './audio/run-audio';
+import { dropGhostClicks } from './ghost-clicks';
 import { keepScreenOn } from './keep-awake';
 import { recoverSavedRun } from './recovery';
 import { checkpoint, pauseRun, tick } from './run-driver';
@@ -45,4 +46,5 @@ export const launch = (): void => {
     recoverSavedRun();
     warnOfLateGongs();
     AppState.addEventListener('change', onAppState);
+    if (Platform.OS === 'web') dropGhostClicks();
 };

@@ -1,0 +1,37 @@
+import type { FC } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '../primitives/app-text';
+import { Touchable, type TouchableProps } from '../primitives/touchable';
+
+const LOOKS = {
+    main: { fill: 'text', ink: 'onInverse' },
+    plain: { fill: 'raised', ink: 'text' },
+    danger: { fill: 'raised', ink: 'danger' },
+} as const;
+
+export type ButtonLook = keyof typeof LOOKS;
+
+interface PillButtonProps extends Pick<TouchableProps, 'onPress' | 'testID' | 'irreversible'> {
+    label: string;
+    look?: ButtonLook;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    pill: (look: ButtonLook) => ({
+        minHeight: theme.space(14),
+        paddingHorizontal: theme.space(5),
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors[LOOKS[look].fill],
+    }),
+}));
+
+export const PillButton: FC<PillButtonProps> = ({ label, look = 'main', ...props }) => (
+    <Touchable {...props} style={styles.pill(look)}>
+        <AppText kind="strong" tone={LOOKS[look].ink}>
+            {label}
+        </AppText>
+    </Touchable>
+);

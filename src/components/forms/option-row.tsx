@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { CATEGORIES, type Category } from '@/domain/preset';
+import { t } from '@/locale/i18n';
+import type { ColorRole } from '@/theme/themes';
+
+import { AppText } from '../primitives/app-text';
+import { Touchable } from '../primitives/touchable';
+
+export interface Option<Value> {
+    value: Value;
+    label: string;
+    /** The colours while it is chosen. */
+    fill: ColorRole;
+    ink: ColorRole;
+}
+
+interface OptionRowProps<Value> {
+    label: string;
+    options: readonly Option<Value>[];
+    value: Value;
+    onChange: (value: Value) => void;
+}
+
+export const CATEGORY_OPTIONS = CATEGORIES.map((value): Option<Category> => ({
+    value,
+    label: t(`category.${value}`),
+    fill: value,
+    ink: 'onBright',
+}));
+
+const styles = StyleSheet.create((theme) => ({
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        padding: theme.space(1),
+        borderRadius: theme.space(7),
+        backgroundColor: theme.colors.surface,
+    },
+    option: (fill: ColorRole) => ({
+        flexGrow: 1,
+        minWidth: theme.touchTarget,
+        minHeight: theme.touchTarget,
+        paddingHorizontal: theme.space(3),
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors[fill],
+    }),
+}));
+
+/** One choice out of a few, all in view. */
+export const OptionRow = <Value extends string>({
+    label,
+    options,
+    value,
+    onChange,
+}: OptionRowProps<Value>): ReactElement => (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+        {options.map((option) => {
+            const chosen = option.value === value;
+            return (
+                <Touchable
+                    key={option.value}
+                    role="radio"
+                    aria-checked={chosen}
+                    onPress={() => onChange(option.value)}
+                    style={styles.option(chosen ? option.fill : 'surface')}
+                >
+                    <AppText kind="strong" tone={chosen ? option.ink : 'muted'}>
+                        {option.label}
+                    </AppText>
+                </Touchable>
+            );
+        })}
+    </View>
+);

@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { FC, PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorRole } from '@/theme/themes';
+
+import { AppText } from '../primitives/app-text';
+import { ThemedIcon } from '../primitives/themed-icon';
+
+export interface IconRowProps {
+    icon: LucideIcon;
+    label: string;
+    hint?: string;
+    tone?: ColorRole;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(3),
+        minHeight: theme.space(14),
+        paddingVertical: theme.space(2.5),
+    },
+    tile: {
+        padding: theme.space(2),
+        borderRadius: theme.radius.tile,
+        backgroundColor: theme.colors.raised,
+    },
+    words: { flex: 1, alignItems: 'flex-start' },
+}));
+
+/** A row of a menu or of Settings: an icon tile, a label, and a control at the end. */
+export const IconRow: FC<PropsWithChildren<IconRowProps>> = ({
+    icon,
+    label,
+    hint,
+    tone,
+    children,
+}) => (
+    <View style={styles.row}>
+        <View style={styles.tile}>
+            <ThemedIcon icon={icon} tone={tone} size={20} />
+        </View>
+        <View style={styles.words}>
+            <AppText kind="strong" tone={tone}>
+                {label}
+            </AppText>
+            {hint !== undefined && (
+                <AppText kind="detail" tone="muted">
+                    {hint}
+                </AppText>
+            )}
+        </View>
+        {children}
+    </View>
+);

@@ -1,0 +1,102 @@
+import BottomSheet, {
+    BottomSheetBackdrop,
+    BottomSheetScrollView,
+    type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { FC } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { t } from '@/locale/i18n';
+
+import { RoundButton } from '../buttons/round-button';
+import { Column } from '../layout/column';
+import { IconRow, type IconRowProps } from '../layout/icon-row';
+import { AppText } from '../primitives/app-text';
+import { Touchable } from '../primitives/touchable';
+
+export interface MenuChoice extends IconRowProps {
+    onPress: () => void;
+}
+
+interface MenuSheetProps {
+    title: string;
+    choices: MenuChoice[];
+    onClose: () => void;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    header: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
+    title: { flex: 1 },
+    content: { gap: 0, paddingTop: theme.space(5), paddingHorizontal: theme.space(5) },
+}));
+
+// The close button does for a screen reader what the scrim does for a finger.
+const Scrim: FC<BottomSheetBackdropProps> = (props) => (
+    <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+    />
+);
+
+/** Goes inside a TopLayer. */
+export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
+    const { theme } = useUnistyles();
+    const { top, bottom, left, right } = useSafeAreaInsets();
+
+    return (
+        <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            // Room for over-dragging is scrolled into view when a browser moves the focus here.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            topInset={top}
+            handleComponent={null}
+            backgroundComponent={null}
+            backdropComponent={Scrim}
+            onClose={onClose}
+            style={{
+                backgroundColor: theme.colors.floating,
+                borderTopLeftRadius: theme.radius.card,
+                borderTopRightRadius: theme.radius.card,
+            }}
+        >
+            <BottomSheetScrollView
+                contentContainerStyle={{
+                    paddingBottom: bottom,
+                    paddingLeft: left,
+                    paddingRight: right,
+                }}
+            >
+                <Column testID="menu" style={styles.content}>
+                    <View style={styles.header}>
+                        <AppText
+                            kind="heading"
+                            role="heading"
+                            numberOfLines={2}
+                            style={styles.title}
+                        >
+                            {title}
+                        </AppText>
+                        <RoundButton quiet icon={X} label={t('actions.close')} onPress={onClose} />
+                    </View>
+                    {choices.map(({ onPress, ...row }) => (
+                        <Touchable key={row.label} onPress={onPress}>
+                            <IconRow {...row} />
+                        </Touchable>
+                    ))}
+                </Column>
+            </BottomSheetScrollView>
+        </BottomSheet>
+    );
+};

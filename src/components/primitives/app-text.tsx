@@ -1,0 +1,25 @@
+import type { FC } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorRole, Theme } from '@/theme/themes';
+
+type Kind = keyof Theme['type'];
+
+interface AppTextProps extends TextProps {
+    kind?: Kind;
+    tone?: ColorRole;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    text: (kind: Kind, tone: ColorRole) => ({ ...theme.type[kind], color: theme.colors[tone] }),
+}));
+
+export const AppText: FC<AppTextProps> = ({ kind = 'body', tone = 'text', style, ...props }) => (
+    <Text
+        // Titles are large already. At twice the size, one word would not fit across a phone.
+        maxFontSizeMultiplier={kind === 'title' || kind === 'name' ? 1.3 : 2}
+        {...props}
+        style={[styles.text(kind, tone), style]}
+    />
+);

@@ -1,0 +1,1 @@
+export { PresetsScreen as default } from '@/screens/presets/presets-screen';

@@ -1,0 +1,107 @@
+import type { FC } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { CategoryField } from '@/components/forms/category-field';
+import { Field } from '@/components/forms/field';
+import { TextField } from '@/components/forms/text-field';
+import type { Draft } from '@/domain/preset';
+import { t } from '@/locale/i18n';
+
+import { useDraftField } from '../hooks/use-draft-field';
+import { PlusMinus } from './plus-minus';
+
+const DURATIONS = ['workSec', 'restSec', 'warningSec', 'prepSec'] as const;
+const HELD_SECONDS_STEP = 5;
+
+const styles = StyleSheet.create((theme) => ({
+    steppers: { flexDirection: 'row', gap: theme.space(2) },
+}));
+
+/** A stepper stops only at zero. Past a limit, the field says so and the value stays as it is. */
+const stepped = (value: number, by: number): number => (value + by < 0 ? value : value + by);
+
+/** Held seconds land on the fives, whichever second they start from. */
+const toNextFive = (seconds: number, direction: 1 | -1): number =>
+    (direction > 0 ? Math.floor : Math.ceil)(seconds / HELD_SECONDS_STEP) * HELD_SECONDS_STEP +
+    direction * HELD_SECONDS_STEP -
+    seconds;
+
+const NameInput: FC = () => {
+    const { anchor, onChange, ...field } = useDraftField('name');
+    return (
+        <View ref={anchor} collapsable={false}>
+            <TextField
+                {...field}
+                testID="editor-name"
+                placeholder={t('editor.namePlaceholder')}
+                returnKeyType="done"
+                onChangeText={onChange}
+            />
+        </View>
+    );
+};
+
+const CategoryInput: FC = () => {
+    const { value, onChange } = useController<Draft, 'category'>({ name: 'category' }).field;
+    return <CategoryField value={value} onChange={onChange} />;
+};
+
+const RoundsInput: FC = () => {
+    const { anchor, label, problem, value, onChange } = useDraftField('rounds');
+    return (
+        <View ref={anchor} collapsable={false}>
+            <Field label={label} problem={problem}>
+                <View style={styles.steppers}>
+                    <PlusMinus
+                        what={label}
+                        shown={String(value)}
+                        testID="editor-rounds"
+                        onStep={(direction) => onChange(stepped(value, direction))}
+                    />
+                </View>
+            </Field>
+        </View>
+    );
+};
+
+const DurationInput: FC<{ name: (typeof DURATIONS)[number] }> = ({ name }) => {
+    const { anchor, label, problem, value, onChange } = useDraftField(name);
+    const move = (by: number): void => onChange(stepped(value, by));
+    return (
+        <View ref={anchor} collapsable={false}>
+            <Field label={label} problem={problem}>
+                <View style={styles.steppers}>
+                    <PlusMinus
+                        what={t('editor.spokenUnits.minutes', { field: label })}
+                        shown={String(Math.floor(value / 60))}
+                        unit={t('editor.units.minutes')}
+                        testID={`editor-${name}-minutes`}
+                        onStep={(direction) => move(direction * 60)}
+                    />
+                    <PlusMinus
+                        what={t('editor.spokenUnits.seconds', { field: label })}
+                        shown={String(value % 60).padStart(2, '0')}
+                        unit={t('editor.units.seconds')}
+                        testID={`editor-${name}-seconds`}
+                        onStep={(direction, held) =>
+                            move(held ? toNextFive(value, direction) : direction)
+                        }
+                    />
+                </View>
+            </Field>
+        </View>
+    );
+};
+
+export const DraftFields: FC = () => (
+    <>
+        <NameInput />
+        <CategoryInput />
+        <RoundsInput />
+        {DURATIONS.map((name) => (
+            <DurationInput key={name} name={name} />
+        ))}
+    </>
+);

@@ -1,0 +1,140 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { RoundButton } from '@/components/buttons/round-button';
+import { AppText } from '@/components/primitives/app-text';
+import { CategoryBadge } from '@/components/primitives/category-badge';
+import { ThemedIcon } from '@/components/primitives/themed-icon';
+import { Touchable } from '@/components/primitives/touchable';
+import { formatClock, formatTotal } from '@/domain/durations';
+import { totalSec, type Preset } from '@/domain/preset';
+import { t } from '@/locale/i18n';
+
+import { CARD_GAP } from '../card-grid';
+import { SessionShape } from './session-shape';
+
+interface PresetCardProps {
+    preset: Preset;
+    width: number;
+    onStart: (preset: Preset) => void;
+    onMenu: (preset: Preset) => void;
+}
+
+/** Long enough that a slow tap from a wrapped hand still starts the timer. */
+const HOLD_MS = 1000;
+const HOLD_DRIFT = 24;
+const PADDING = 20;
+const PLAY_SIZE = 56;
+/** Below this, the words need the room more than the play sign does. */
+const NARROW_CARD = 320;
+
+const styles = StyleSheet.create((theme) => ({
+    cell: { flex: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
+    grow: { flexGrow: 1 },
+    card: {
+        flexGrow: 1,
+        justifyContent: 'space-between',
+        gap: theme.space(2.5),
+        paddingHorizontal: PADDING,
+        paddingTop: theme.space(4),
+        paddingBottom: PADDING,
+        borderRadius: theme.radius.card,
+        backgroundColor: theme.colors.surface,
+    },
+    top: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
+    words: { flex: 1, gap: theme.space(0.5) },
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: theme.space(2.5),
+    },
+    figures: { alignItems: 'baseline' },
+    name: { flexShrink: 1, textAlign: 'left' },
+    play: (size: number) => ({
+        width: size,
+        height: size,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.accent,
+    }),
+    menuButton: { position: 'absolute', top: PADDING, right: PADDING + CARD_GAP - 2 },
+    unseen: { opacity: 0, pointerEvents: 'none' },
+}));
+
+export const PresetCard = memo<PresetCardProps>(function PresetCard({
+    preset,
+    width,
+    onStart,
+    onMenu,
+}) {
+    const [menuHasFocus, setMenuHasFocus] = useState(false);
+    const hold = useMemo(
+        () =>
+            Gesture.LongPress()
+                .runOnJS(true)
+                .minDuration(HOLD_MS)
+                .maxDistance(HOLD_DRIFT)
+                .onStart(() => onMenu(preset)),
+        [preset, onMenu],
+    );
+    const figures = {
+        rounds: preset.rounds,
+        work: formatClock(preset.workSec),
+        rest: formatClock(preset.restSec),
+        total: formatTotal(totalSec(preset)),
+    };
+
+    return (
+        <View style={styles.cell}>
+            <GestureDetector gesture={hold} touchAction="pan-y">
+                <View collapsable={false} style={styles.grow}>
+                    <Touchable
+                        testID={`preset-${preset.id}`}
+                        accessibilityHint={t('presets.startHint')}
+                        accessibilityActions={[{ name: 'options', label: t('presets.options') }]}
+                        onAccessibilityAction={() => onMenu(preset)}
+                        onPress={() => onStart(preset)}
+                        style={styles.card}
+                    >
+                        <View style={styles.top}>
+                            <View style={styles.words}>
+                                <View style={styles.line}>
+                                    <AppText kind="name" numberOfLines={3} style={styles.name}>
+                                        {preset.name}
+                                    </AppText>
+                                    <CategoryBadge category={preset.category} />
+                                </View>
+                                <View style={[styles.line, styles.figures]}>
+                                    <AppText kind="heading">{t('presets.format', figures)}</AppText>
+                                    <AppText kind="detail" tone="muted">
+                                        {t('presets.total', figures)}
+                                    </AppText>
+                                </View>
+                            </View>
+                            <View style={styles.play(width < NARROW_CARD ? 40 : PLAY_SIZE)}>
+                                <ThemedIcon icon={Play} tone="onBright" filled />
+                            </View>
+                        </View>
+                        <SessionShape timing={preset} width={width - 2 * PADDING} />
+                    </Touchable>
+                </View>
+            </GestureDetector>
+            {/* A keyboard cannot long-press, so Tab finds this button, which shows only then. */}
+            <View style={[styles.menuButton, !menuHasFocus && styles.unseen]}>
+                <RoundButton
+                    icon={Ellipsis}
+                    label={`${t('presets.optionsFor')} ${preset.name}`}
+                    onFocus={() => setMenuHasFocus(true)}
+                    onBlur={() => setMenuHasFocus(false)}
+                    onPress={() => onMenu(preset)}
+                />
+            </View>
+        </View>
+    );
+});

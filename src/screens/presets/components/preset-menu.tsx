@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type FC } from 'react';
+
+import { MenuSheet, type MenuChoice } from '@/components/overlays/menu-sheet';
+import { Confirmation } from '@/components/overlays/question';
+import { TopLayer } from '@/components/overlays/top-layer';
+import type { Preset } from '@/domain/preset';
+import { t } from '@/locale/i18n';
+import { deletePreset } from '@/stores/presets';
+
+export const PresetMenu: FC<{ preset: Preset; onClose: () => void }> = ({ preset, onClose }) => {
+    const [deleting, setDeleting] = useState(false);
+
+    const openEditor = (purpose: 'edit' | 'copy') => (): void => {
+        onClose();
+        router.navigate({ pathname: '/editor', params: { [purpose]: preset.id } });
+    };
+    const duplicate = { icon: Copy, label: t('actions.duplicate'), onPress: openEditor('copy') };
+    const choices: MenuChoice[] = preset.builtIn
+        ? [duplicate]
+        : [
+              { icon: Pencil, label: t('actions.edit'), onPress: openEditor('edit') },
+              duplicate,
+              {
+                  icon: Trash,
+                  label: t('actions.delete'),
+                  tone: 'danger',
+                  onPress: () => setDeleting(true),
+              },
+          ];
+
+    // One layer serves both: iOS cannot present a second while the first is closing.
+    return (
+        <TopLayer label={preset.name} onRequestClose={onClose}>
+            {deleting ? (
+                <Confirmation
+                    title={t('presets.deleteTitle')}
+                    subject={preset.name}
+                    message={t('presets.deleteMessage')}
+                    confirmLabel={t('actions.delete')}
+                    onCancel={onClose}
+                    onConfirm={() => {
+                        deletePreset(preset.id);
+                        onClose();
+                    }}
+                />
+            ) : (
+                <MenuSheet title={preset.name} choices={choices} onClose={onClose} />
+            )}
+        </TopLayer>
+    );
+};

@@ -1,0 +1,30 @@
+import type { FC } from 'react';
+import { View } from 'react-native';
+
+import { SegmentStrip } from '@/components/primitives/segment-strip';
+
+import type { Rect } from '../clock-layout';
+import { placedAt } from '../run-layout';
+
+interface RoundStripProps {
+    frame: Rect;
+    ink: string;
+    round: number;
+    rounds: number;
+}
+
+/** An alpha for a six-digit colour. */
+const TO_COME = '4d';
+
+export const RoundStrip: FC<RoundStripProps> = ({ frame, ink, round, rounds }) => (
+    <View testID="run-strip" style={placedAt(frame)}>
+        <SegmentStrip
+            width={frame.width}
+            height={frame.height}
+            segments={Array.from({ length: rounds }, (_, index) => ({
+                weight: 1,
+                color: index < round ? ink : ink + TO_COME,
+            }))}
+        />
+    </View>
+);

@@ -1,0 +1,45 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Lock from 'lucide-react-native/icons/lock';
+import Music from 'lucide-react-native/icons/music';
+import Sun from 'lucide-react-native/icons/sun';
+import type { FC } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Field } from '@/components/forms/field';
+import { Column } from '@/components/layout/column';
+import { PageTitle } from '@/components/layout/page-title';
+import { RowGroup } from '@/components/layout/row-group';
+import { SafePage } from '@/components/layout/safe-page';
+import { t } from '@/locale/i18n';
+
+import { EraseRow } from './components/erase-row';
+import { ToggleRow } from './components/toggle-row';
+import { VolumeRow } from './components/volume-row';
+
+export const SettingsScreen: FC = () => (
+    <SafePage testID="settings">
+        <ScrollView>
+            <Column>
+                <PageTitle title={t('tabs.settings')} />
+                <Field label={t('settings.screen')}>
+                    <RowGroup>
+                        <ToggleRow setting="keepAwake" icon={Sun} />
+                    </RowGroup>
+                </Field>
+                <Field label={t('settings.sound')}>
+                    <RowGroup>
+                        <ToggleRow setting="backgroundAudio" icon={Lock} />
+                        <ToggleRow setting="duckOthers" icon={Music} />
+                        <ToggleRow setting="warningBeep" icon={BellRing} />
+                        <VolumeRow />
+                    </RowGroup>
+                </Field>
+                <Field label={t('settings.data')}>
+                    <RowGroup>
+                        <EraseRow />
+                    </RowGroup>
+                </Field>
+            </Column>
+        </ScrollView>
+    </SafePage>
+);

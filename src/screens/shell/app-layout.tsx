@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import { router, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type FC } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useUnistyles } from 'react-native-unistyles';
+
+// Loaded here so that, in a browser, it hears Back before the router does.
+import '@/components/navigation/use-back-guard';
+import { launch } from '@/services/lifecycle';
+import { useRun } from '@/stores/run';
+import { RUN_FONTS } from '@/theme/run-font';
+
+import { ResumePrompt } from './components/resume-prompt';
+import { Toast } from './components/toast';
+
+const openRunWhenItBegins = (): (() => void) =>
+    useRun.subscribe(({ run }, before) => {
+        if (run && !before.run) router.push('/run');
+    });
+
+export const AppLayout: FC = () => {
+    const { theme } = useUnistyles();
+    // Nothing waits for the font: it is on the device, and ready long before the first tap.
+    useFonts(RUN_FONTS);
+    useEffect(launch, []);
+    useEffect(openRunWhenItBegins, []);
+
+    return (
+        <GestureHandlerRootView>
+            <StatusBar style="auto" />
+            <Stack
+                screenOptions={{
+                    headerShown: false,
+                    contentStyle: { backgroundColor: theme.colors.background },
+                }}
+            >
+                <Stack.Screen name="(tabs)" />
+                {/* From iOS 26 a swipe anywhere means Back, and on Run it has to mean a tap. */}
+                <Stack.Screen
+                    name="run"
+                    options={{ animation: 'none', fullScreenGestureEnabled: false }}
+                />
+                <Stack.Screen name="summary" options={{ animation: 'none' }} />
+                <Stack.Screen name="editor" options={{ animation: 'slide_from_bottom' }} />
+                <Stack.Screen name="session/[id]" options={{ animation: 'slide_from_bottom' }} />
+            </Stack>
+            <Toast />
+            <ResumePrompt />
+        </GestureHandlerRootView>
+    );
+};

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Settings from 'lucide-react-native/icons/settings';
+import Timer from 'lucide-react-native/icons/timer';
+import type { FC } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/primitives/app-text';
+import { ThemedIcon } from '@/components/primitives/themed-icon';
+import { Touchable } from '@/components/primitives/touchable';
+import { t } from '@/locale/i18n';
+
+export const TABS = [
+    { route: 'index', name: 'timer', icon: Timer },
+    { route: 'log', name: 'log', icon: ChartColumn },
+    { route: 'settings', name: 'settings', icon: Settings },
+] as const;
+
+const styles = StyleSheet.create((theme) => ({
+    behind: { backgroundColor: theme.colors.background },
+    bar: {
+        flexDirection: 'row',
+        borderTopLeftRadius: theme.radius.bar,
+        borderTopRightRadius: theme.radius.bar,
+        backgroundColor: theme.colors.surface,
+    },
+    tab: {
+        flex: 1,
+        height: theme.space(16),
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: theme.space(1),
+    },
+}));
+
+export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => (
+    <View role="navigation" style={styles.behind}>
+        <View
+            role="tablist"
+            style={[
+                styles.bar,
+                {
+                    paddingBottom: insets.bottom,
+                    paddingLeft: insets.left,
+                    paddingRight: insets.right,
+                },
+            ]}
+        >
+            {TABS.map(({ route, name, icon }) => {
+                const selected = state.routes[state.index]?.name === route;
+                const tone = selected ? 'text' : 'muted';
+                return (
+                    <Touchable
+                        key={route}
+                        role="tab"
+                        aria-selected={selected}
+                        testID={`tab-${name}`}
+                        onPress={() => navigation.navigate(route)}
+                        style={styles.tab}
+                    >
+                        <ThemedIcon icon={icon} tone={tone} />
+                        <AppText kind="tag" tone={tone} maxFontSizeMultiplier={1.5}>
+                            {t(`tabs.${name}`)}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    </View>
+);

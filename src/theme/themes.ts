@@ -1,0 +1,71 @@
+const UNIT = 4;
+
+const shared = {
+    space: (units: number): number => units * UNIT,
+    gutter: 16,
+    /** The smallest side of anything that can be pressed, outside Run. */
+    touchTarget: 48,
+    /** Forms and lists stop growing here, so that lines stay readable on a wide screen. */
+    readableWidth: 640,
+    radius: { tile: 10, field: 20, bar: 16, card: 32, pill: 999 },
+    type: {
+        title: { fontSize: 34, lineHeight: 41, fontWeight: '800' },
+        name: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+        heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+        strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+        body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+        detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+        tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+    },
+} as const;
+
+const fixedColors = {
+    accent: '#a3e635',
+    sparring: '#fbbf24',
+    conditioning: '#7dd3fc',
+    /** Text on the accent and on both category colours. */
+    onBright: '#0a0a0a',
+    switchThumb: '#ffffff',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+};
+
+const light = {
+    ...shared,
+    colors: {
+        ...fixedColors,
+        background: '#ffffff',
+        surface: '#f5f5f5',
+        raised: '#e5e5e5',
+        floating: '#ffffff',
+        line: '#d4d4d4',
+        trackOff: '#8a8a8a',
+        trackOn: '#4d7c0f',
+        text: '#0a0a0a',
+        muted: '#525252',
+        onInverse: '#ffffff',
+        danger: '#b91c1c',
+    },
+};
+
+export type Theme = typeof light;
+export type ColorRole = keyof Theme['colors'];
+
+const dark: Theme = {
+    ...shared,
+    colors: {
+        ...fixedColors,
+        background: '#0a0a0a',
+        surface: '#171717',
+        raised: '#2e2e2e',
+        floating: '#1c1c1c',
+        line: '#333333',
+        trackOff: '#6b6b6b',
+        trackOn: '#65a30d',
+        text: '#ffffff',
+        muted: '#a3a3a3',
+        onInverse: '#0a0a0a',
+        danger: '#f87171',
+    },
+};
+
+export const themes = { light, dark };
