@@ -1,0 +1,96 @@
+import { describe, expect, test } from '@jest/globals';
+
+import { aPreset, aSession, BUILT_INS, settingsWith } from '@test/samples';
+
+import { BUILT_IN_PRESETS } from './built-in-presets';
+import { limitEdit } from './characters';
+import { formatClock, formatTotal } from './durations';
+import { draftSchema, presetSchema, totalSec } from './preset';
+import { sessionSchema } from './session';
+import { settingsSchema } from './settings';
+
+const FAMILY = '👨‍👩‍👧‍👦';
+
+test.each([
+    ['boxing', 'sparring', '47:10'],
+    ['mma', 'sparring', '29:10'],
+    ['tabata', 'conditioning', '4:00'],
+    ['hiit', 'conditioning', '9:50'],
+])('%s is as the spec gives it', (id, category, total) => {
+    const preset = presetSchema.parse(BUILT_IN_PRESETS.find((builtIn) => builtIn.id === id));
+    expect(preset).toMatchObject({ ...BUILT_INS[id], category, builtIn: true });
+    expect(formatTotal(totalSec(preset))).toBe(total);
+});
+
+test.each([
+    [0, '0:00', '0:00'],
+    [61, '1:01', '1:01'],
+    [3599, '59:59', '59:59'],
+    [3600, '60:00', '1:00:00'],
+    [36_065, '601:05', '10:01:05'],
+])('%i s reads %s on the clock and %s as a total', (seconds, clock, total) => {
+    expect([formatClock(seconds), formatTotal(seconds)]).toEqual([clock, total]);
+});
+
+describe.each([
+    ['the Editor', draftSchema],
+    ['storage', presetSchema],
+])('in %s', (_where, schema) => {
+    const problems = (fields) =>
+        schema
+            .safeParse(aPreset({ workSec: 120, warningSec: 0, ...fields }))
+            .error?.issues.map(({ path, message }) => `${path}: ${message}`) ?? [];
+
+    test.each([
+        ['rounds', 1, 99],
+        ['workSec', 5, 3600],
+        ['restSec', 0, 1800],
+        ['warningSec', 0, 60],
+        ['prepSec', 0, 60],
+    ])('%s is from %i to %i', (field, min, max) => {
+        for (const value of [min, max]) expect(problems({ [field]: value })).toEqual([]);
+        for (const value of [min - 1, max + 1]) {
+            expect(problems({ [field]: value })).toEqual([`${field}: outOfRange`]);
+        }
+        expect(problems({ [field]: min + 0.5 })).toHaveLength(1);
+    });
+
+    test('the warning is shorter than the work, whatever else is wrong', () => {
+        expect(problems({ workSec: 10, warningSec: 9 })).toEqual([]);
+        expect(problems({ workSec: 10, warningSec: 10, name: '' })).toEqual([
+            'name: nameBlank',
+            'warningSec: warningNotShorter',
+        ]);
+    });
+
+    test.each(['a', '拳', 'e\u0301', '🥊', '🇹🇭', FAMILY])(
+        'a name holds 1 to 30 of %s',
+        (character) => {
+            expect(problems({ name: character })).toEqual([]);
+            expect(problems({ name: `  ${character.repeat(30)} ` })).toEqual([]);
+            expect(problems({ name: character.repeat(31) })).toEqual(['name: nameTooLong']);
+        },
+    );
+
+    test.each(['', '   ', '\u00a0\u3000', '\u200b'])('the blank name %j is refused', (name) => {
+        expect(problems({ name })).toEqual(['name: nameBlank']);
+    });
+});
+
+test.each(['a', FAMILY])('a note holds 200 of %s', (character) => {
+    const accepts = (count) =>
+        sessionSchema.safeParse(aSession({ note: character.repeat(count) })).success;
+    expect([accepts(200), accepts(201)]).toEqual([true, false]);
+});
+
+test('the volume is from 0 to 1', () => {
+    const accepts = (gongVolume) => settingsSchema.safeParse(settingsWith({ gongVolume })).success;
+    expect([-0.01, 0, 1, 1.01].map(accepts)).toEqual([false, true, true, false]);
+});
+
+test('an edit past a limit is cut between characters, and never drops what was there', () => {
+    expect(limitEdit('ab', `ab${FAMILY}${FAMILY}`, 3)).toBe(`ab${FAMILY}`);
+    expect(limitEdit('abc', 'aXbc', 3)).toBe('abc');
+    expect(limitEdit('abc', 'wxyz', 3)).toBe('abc');
+    expect(limitEdit('abc', ' a ', 3)).toBe(' a ');
+});

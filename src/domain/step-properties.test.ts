@@ -1,0 +1,175 @@
+import { expect, test } from '@jest/globals';
+import fc from 'fast-check';
+
+import { aPreset, NOW } from '@test/samples';
+
+import { presetSchema } from './preset';
+import { remainingMs, runSchema } from './run';
+import { sessionOf } from './session';
+import { firstStep, samePosition, step } from './step';
+
+const check = (property) => fc.assert(property, { seed: 20_270_106, numRuns: 400 });
+
+/** The whole legal range, with short values often enough that sessions also run to their end. */
+const upTo = (min, short, max) =>
+    fc.oneof(fc.integer({ min, max: short }), fc.integer({ min, max }));
+
+const presets = fc
+    .record({
+        rounds: upTo(1, 4, 99),
+        workSec: upTo(5, 20, 3600),
+        restSec: upTo(0, 2, 1800),
+        warningSec: upTo(0, 4, 60),
+        prepSec: upTo(0, 2, 60),
+    })
+    .map((timing) =>
+        presetSchema.parse(
+            aPreset({ ...timing, warningSec: Math.min(timing.warningSec, timing.workSec - 1) }),
+        ),
+    );
+
+const gaps = fc.oneof(
+    fc.integer({ min: 0, max: 300 }),
+    fc.integer({ min: 0, max: 30 }).map((seconds) => seconds * 1000),
+    fc.integer({ min: 0, max: 30_000 }),
+    fc.integer({ min: 0, max: 8_000_000 }),
+);
+const types = fc.oneof(
+    { weight: 30, arbitrary: fc.constantFrom('tick', 'tick', 'pause', 'resume', 'resume', 'skip') },
+    { weight: 1, arbitrary: fc.constant('end') },
+);
+const scripts = (gap) => fc.array(fc.record({ gap, type: types }), { maxLength: 50, size: 'max' });
+
+/**
+ * The independent calculation. It knows no deadlines: the session is a tape of phases, and one
+ * cursor moves along it.
+ */
+const onTape = (preset, script) => {
+    const tape = [];
+    const add = (phase, round, seconds) => {
+        const from = tape.at(-1)?.to ?? 0;
+        if (seconds > 0) tape.push({ phase, round, from, to: from + seconds * 1000, spent: 0 });
+    };
+    add('prep', 1, preset.prepSec);
+    for (let round = 1; round <= preset.rounds; round++) {
+        add('work', round, preset.workSec);
+        if (round < preset.rounds) add('rest', round, preset.restSec);
+    }
+
+    let [cursor, paused, ended, elapsed] = [0, false, false, 0];
+    const here = () => (ended ? undefined : tape.find(({ to }) => cursor < to));
+    for (const { gap, type } of script) {
+        if (!here()) break;
+        const moved = paused ? 0 : Math.min(gap, tape.at(-1).to - cursor);
+        for (const part of tape) {
+            part.spent += Math.max(
+                0,
+                Math.min(part.to, cursor + moved) - Math.max(part.from, cursor),
+            );
+        }
+        cursor += moved;
+        elapsed += paused ? gap : moved;
+        if (type === 'pause' || type === 'resume') paused = type === 'pause';
+        if (type === 'skip' && here()) cursor = here().to;
+        if (type === 'end') ended = true;
+    }
+
+    const spentIn = (name) =>
+        tape.reduce((sum, { phase, spent }) => sum + (phase === name ? spent : 0), 0);
+    const ranOut = ({ phase, from, to, spent }) => phase === 'work' && spent === to - from;
+    return {
+        savedAt: NOW + elapsed,
+        workMs: spentIn('work'),
+        restMs: spentIn('rest'),
+        roundsCompleted: tape.filter(ranOut).length,
+        ...(here()
+            ? { phase: here().phase, round: here().round, left: here().to - cursor, paused }
+            : { phase: 'done', status: ranOut(tape.at(-1)) ? 'completed' : 'ended_early' }),
+    };
+};
+
+/** Plays a script, and shows each step to `watch`. */
+const play = (preset, script, watch = () => {}) => {
+    let { run } = firstStep(preset, 'id', NOW);
+    let now = NOW;
+    for (const { gap, type } of script) {
+        now += gap;
+        const from = step(run, { type: 'tick' }, now).run;
+        const next = step(run, { type, from }, now);
+        watch(run, next, type);
+        run = next.run;
+    }
+    return run;
+};
+
+test('phase, time left and credited work agree with the independent calculation', () => {
+    const outcomes = new Set();
+    check(
+        fc.property(presets, scripts(gaps), (preset, script) => {
+            const run = play(preset, script);
+            outcomes.add(run.status ?? run.phase);
+            expect({ ...run, left: remainingMs(run) }).toMatchObject(onTape(preset, script));
+        }),
+    );
+    expect([...outcomes].sort()).toEqual(['completed', 'ended_early', 'prep', 'rest', 'work']);
+});
+
+test('the result does not depend on how often the run is ticked', () => {
+    check(
+        fc.property(
+            presets,
+            scripts(gaps),
+            fc.integer({ min: 2, max: 40 }),
+            (preset, script, parts) => {
+                const tickedOften = script.flatMap(({ gap, type }) => [
+                    ...Array(parts).fill({ gap: Math.floor(gap / parts), type: 'tick' }),
+                    { gap: gap % parts, type },
+                ]);
+                expect(play(preset, tickedOften)).toEqual(play(preset, script));
+            },
+        ),
+    );
+});
+
+test('a gap plays the one sound that is current, and leaves no backlog', () => {
+    check(
+        fc.property(presets, fc.array(gaps, { minLength: 1, maxLength: 30 }), (preset, pauses) => {
+            const script = pauses.map((gap) => ({ gap, type: 'tick' }));
+            const warns = ({ phase, left }) => phase === 'work' && left <= preset.warningSec * 1000;
+            let index = 0;
+            play(preset, script, (_before, { run, cue }) => {
+                const [was, is] = [index, ++index].map((count) =>
+                    onTape(preset, script.slice(0, count)),
+                );
+                let due = warns(is) && !warns(was) ? 'beep' : null;
+                if (!samePosition(was, is)) due = is.phase === 'done' ? 'double-gong' : 'gong';
+                expect(cue).toBe(due);
+                expect(step(run, { type: 'tick' }, run.savedAt).cue).toBe(null);
+            });
+        }),
+    );
+});
+
+test('under clock changes, time left never grows and totals stay within the plan', () => {
+    const jumps = fc.oneof(
+        gaps,
+        gaps.map((gap) => -gap),
+    );
+    check(
+        fc.property(presets, scripts(jumps), (preset, script) => {
+            const last = play(preset, script, (before, { run }) => {
+                if (samePosition(before, run))
+                    expect(remainingMs(run)).toBeLessThanOrEqual(remainingMs(before));
+                expect(run.round).toBeGreaterThanOrEqual(before.round);
+                expect(run.workMs).toBeGreaterThanOrEqual(before.workMs);
+                expect(run.restMs).toBeGreaterThanOrEqual(before.restMs);
+                // Whatever is reached can be saved and read back.
+                expect(runSchema.safeParse(run).success).toBe(true);
+            });
+            const session = sessionOf(last);
+            expect(session.workSecDone).toBeLessThanOrEqual(preset.rounds * preset.workSec);
+            expect(session.restSecDone).toBeLessThanOrEqual((preset.rounds - 1) * preset.restSec);
+            expect(session.endedAt >= session.startedAt).toBe(true);
+        }),
+    );
+});

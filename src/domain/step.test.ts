@@ -1,0 +1,155 @@
+import { describe, expect, test } from '@jest/globals';
+
+import { aPreset, BUILT_INS, cueSheet, NOW, seededRandom } from '@test/samples';
+
+import { BUILT_IN_PRESETS } from './built-in-presets';
+import { isFlashDark, msUntilRefresh, secondsShown } from './clock-face';
+import { inWarning, remainingMs } from './run';
+import { sessionOf } from './session';
+import { firstStep, step } from './step';
+
+const BOXING = aPreset(BUILT_INS.boxing);
+
+/** Plays [ms after the tap, event type] pairs. A skip aims at the phase as it was last seen. */
+const play = (preset, script) => {
+    let { run, cue } = firstStep(preset, 'id', NOW);
+    const cues = cue ? [[0, cue]] : [];
+    for (const [ms, type = 'tick'] of script) {
+        ({ run, cue } = step(run, { type, from: run }, NOW + ms));
+        if (cue) cues.push([ms, cue]);
+    }
+    return { run, cues };
+};
+
+const everySecond = (seconds) =>
+    Array.from({ length: seconds }, (_, index) => [(index + 1) * 1000]);
+
+test.each(BUILT_IN_PRESETS)('$name sounds each cue of the spec on its second', (preset) => {
+    expect(play(preset, everySecond(3000)).cues).toEqual(cueSheet(BUILT_INS[preset.id]));
+});
+
+test('with no get-ready the gong is at the tap, and with no rest there is one between rounds', () => {
+    expect(play(aPreset({ restSec: 0, warningSec: 0 }), everySecond(30)).cues).toEqual([
+        [0, 'gong'],
+        [10_000, 'gong'],
+        [20_000, 'double-gong'],
+    ]);
+});
+
+test('get-ready shows round 1, and a rest shows the round that has just ended', () => {
+    expect(play(BOXING, []).run).toMatchObject({ phase: 'prep', round: 1 });
+    expect(play(BOXING, [[430_000]]).run).toMatchObject({ phase: 'rest', round: 2 });
+});
+
+test('99 rounds of late, uneven ticks end on the exact millisecond', () => {
+    const random = seededRandom(1);
+    let ms = 0;
+    const ticks = Array.from({ length: 9000 }, () => [(ms += 1 + Math.floor(random() * 7000))]);
+    expect(sessionOf(play({ ...BOXING, rounds: 99 }, ticks).run)).toMatchObject({
+        endedAt: new Date(NOW + (10 + 99 * 180 + 98 * 60) * 1000).toISOString(),
+        roundsCompleted: 99,
+        workSecDone: 99 * 180,
+        restSecDone: 98 * 60,
+    });
+});
+
+describe('the warning', () => {
+    test.each([
+        [10_001, 11, false, false],
+        [10_000, 10, true, true],
+        [9501, 10, true, true],
+        [9500, 10, true, false],
+        [9001, 10, true, false],
+        [9000, 9, true, true],
+        [1, 1, true, false],
+    ])('%i ms left shows %i (warning: %s, black: %s)', (left, shown, warning, dark) => {
+        const { run } = play(BOXING, [[190_000 - left]]);
+        expect([secondsShown(run), inWarning(run), isFlashDark(run)]).toEqual([
+            shown,
+            warning,
+            dark,
+        ]);
+    });
+
+    test('is never in get-ready or rest, nor when its length is 0', () => {
+        expect(inWarning(play(BOXING, [[9000]]).run)).toBe(false);
+        expect(inWarning(play(BOXING, [[249_000]]).run)).toBe(false);
+        expect(inWarning(play({ ...BOXING, warningSec: 0 }, [[189_999]]).run)).toBe(false);
+    });
+
+    test('holds its colour while paused, and does not beep again on resume', () => {
+        const script = [[10_000], [180_000], [181_000, 'pause']];
+        const { run } = play(BOXING, script);
+        expect([inWarning(run), isFlashDark(run)]).toEqual([true, false]);
+        expect(play(BOXING, [...script, [300_000, 'resume'], [301_000]]).cues).toHaveLength(2);
+    });
+});
+
+test.each([
+    [0, 100],
+    [37, 63],
+    [9999, 1],
+])('%i ms in, the next refresh is in %i ms, on the grid of the deadline', (ms, delay) => {
+    expect(msUntilRefresh(play(BOXING, [[ms]]).run)).toBe(delay);
+});
+
+test.each([
+    ['into the warning', 185_000, 'beep'],
+    ['into a later round, in its warning', 425_000, 'gong'],
+    ['into the same phase of a later round', 260_000, 'gong'],
+    ['past the end', 9_000_000, 'double-gong'],
+])('a gap %s gives one sound', (_where, ms, cue) => {
+    expect(play(BOXING, [[20_000], [ms]]).cues.slice(1)).toEqual([[ms, cue]]);
+});
+
+describe('skip and end', () => {
+    test('skipped work credits its seconds and not its round', () => {
+        const { run } = play(BOXING, [[10_000], [40_500, 'skip'], [9_000_000]]);
+        expect(sessionOf(run)).toMatchObject({
+            status: 'completed',
+            roundsCompleted: 11,
+            workSecDone: 11 * 180 + 30,
+        });
+    });
+
+    test('skipping the last work phase ends the session early', () => {
+        const { run, cues } = play(aPreset(), [[21_000], [25_000, 'skip']]);
+        expect(sessionOf(run)).toMatchObject({ status: 'ended_early', roundsCompleted: 1 });
+        expect(cues.at(-1)).toEqual([25_000, 'double-gong']);
+    });
+
+    test('a skip aimed at a phase that has just expired does nothing', () => {
+        const { run } = play(BOXING, [[189_990], [190_020, 'skip']]);
+        expect([run.phase, run.roundsCompleted, remainingMs(run)]).toEqual(['rest', 1, 59_980]);
+    });
+
+    test('a skip while paused stays paused, and its gong sounds on resume', () => {
+        const script = [
+            [1000, 'pause'],
+            [2000, 'skip'],
+            [3000, 'skip'],
+        ];
+        expect(play(BOXING, script)).toMatchObject({
+            run: { phase: 'rest', paused: true, remainingMsWhenPaused: 60_000 },
+            cues: [],
+        });
+        expect(play(BOXING, [...script, [9000, 'resume'], [9100]]).cues).toEqual([[9000, 'gong']]);
+    });
+
+    test('work is added up in milliseconds and rounded down once', () => {
+        const script = [
+            [600, 'skip'],
+            [700, 'skip'],
+            [1300, 'end'],
+        ];
+        expect(sessionOf(play(aPreset(), script).run).workSecDone).toBe(1);
+    });
+
+    test('an end with under a second of work is silent', () => {
+        expect(play(BOXING, [[10_000], [10_999, 'end']]).cues).toEqual([[10_000, 'gong']]);
+    });
+
+    test('an end that comes after the last round ran out finds it completed', () => {
+        expect(play(aPreset(), [[30_001, 'end']]).run.status).toBe('completed');
+    });
+});

@@ -1,0 +1,178 @@
+import { readFileSync } from 'node:fs';
+
+import { describe, expect, test } from '@jest/globals';
+
+import { boot, storeWith } from '@test/phone/boot';
+import { IPhone } from '@test/phone/iphone';
+import { aPreset, aSession, settingsWith } from '@test/samples';
+
+import { NEW_DRAFT } from '@/domain/preset';
+
+const DRAFT = { ...NEW_DRAFT, name: 'Bag' };
+const ids = (records) => records.map(({ id }) => id);
+
+test('stored format 1, as the app wrote it, opens whole', () => {
+    const stored = JSON.parse(readFileSync('test/fixtures/format-1.json', 'utf8'));
+    const [presets, sessions, settings, run] = ['presets', 'sessions', 'settings', 'runState'].map(
+        (key) => JSON.parse(stored[key]),
+    );
+    const phone = Object.assign(new IPhone(), { now: run.savedAt + 60_000 });
+    const app = boot({ store: storeWith(stored), phone });
+
+    expect([presets.length, sessions.length]).toEqual([2, 2]);
+    expect(app.usePresets.getState().presets).toEqual(presets);
+    expect(app.loadSessions()).toEqual(sessions);
+    expect(app.useSettings.getState()).toEqual(settings);
+    expect(app.useRun.getState().interrupted).toEqual(run);
+    expect(app.useAudioWarning.getState()).toBe(true);
+    expect(Object.fromEntries(app.store.entries)).toEqual(stored);
+});
+
+describe('unreadable data', () => {
+    test.each(['', '{"a":', 'null', '7', '"text"', '{"length":3}'])(
+        '%j reads as the defaults, and is set aside before it is overwritten',
+        (text) => {
+            const keys = ['presets', 'sessions', 'settings', 'runState', 'audioWarning'];
+            const app = boot({
+                store: storeWith(Object.fromEntries(keys.map((key) => [key, text]))),
+            });
+            expect(app.usePresets.getState().presets).toEqual([]);
+            expect(app.loadSessions()).toEqual([]);
+            expect(app.useSettings.getState()).toEqual(settingsWith());
+            expect(app.useAudioWarning.getState()).toBe(false);
+            expect(app.store.getAllKeys()).toEqual(keys);
+
+            app.savePreset(DRAFT);
+            app.logSession(aSession());
+            app.changeSettings({ gongVolume: 0.5 });
+            app.startRun(aPreset());
+            app.setAudioWarning(true);
+            for (const key of keys) expect(app.store.getString(`${key}.unreadable.1`)).toBe(text);
+            expect(app.stored('sessions')).toEqual([aSession()]);
+        },
+    );
+
+    test('a second damaged value does not replace the first', () => {
+        const app = boot({
+            store: storeWith({ presets: 'second', 'presets.unreadable.1': 'first' }),
+        });
+        app.savePreset(DRAFT);
+        expect([1, 2].map((n) => app.store.getString(`presets.unreadable.${n}`))).toEqual([
+            'first',
+            'second',
+        ]);
+    });
+
+    test('bad records hide no good ones, and outlive every later write', () => {
+        const bad = [null, 4, { id: 'b' }, aSession({ id: 'x', startedAt: 'yesterday' })];
+        const app = boot({
+            store: storeWith({
+                sessions: [aSession({ id: 'a' }), ...bad, aSession({ id: 'b' })],
+                presets: [aPreset({ id: 'bad', warningSec: 10 }), aPreset()],
+            }),
+        });
+        expect(ids(app.loadSessions())).toEqual(['a', 'b']);
+        expect(ids(app.usePresets.getState().presets)).toEqual(['pads']);
+
+        app.deleteSession('a');
+        app.editSession('b', { note: 'Kept' });
+        expect(app.stored('sessions')).toEqual([...bad, aSession({ id: 'b', note: 'Kept' })]);
+    });
+
+    test('one bad setting does not reset the others', () => {
+        const settings = settingsWith({ keepAwake: false, gongVolume: 1.01, constructor: 1 });
+        expect(boot({ store: storeWith({ settings }) }).useSettings.getState()).toEqual(
+            settingsWith({ keepAwake: false }),
+        );
+    });
+});
+
+test("two tabs do not erase each other's records", () => {
+    const store = storeWith();
+    const [first, second] = [boot({ store }), boot({ store })];
+    for (const [app, id, change] of [
+        [first, 'a', { keepAwake: false }],
+        [second, 'b', { gongVolume: 0 }],
+    ]) {
+        app.savePreset(DRAFT, id);
+        app.logSession(aSession({ id }));
+        app.changeSettings(change);
+    }
+    expect(ids(first.stored('presets'))).toEqual(['a', 'b']);
+    expect(ids(first.stored('sessions'))).toEqual(['a', 'b']);
+    expect(first.stored('settings')).toEqual(settingsWith({ keepAwake: false, gongVolume: 0 }));
+});
+
+test('a session logged twice keeps the fuller account and the edits', () => {
+    const app = boot();
+    app.logSession(aSession({ workSecDone: 60 }));
+    app.editSession('session', { note: 'Sharp', category: 'conditioning' });
+    app.logSession(aSession());
+    app.logSession(aSession({ workSecDone: 5 }));
+    expect(app.stored('sessions')).toEqual([aSession({ note: 'Sharp', category: 'conditioning' })]);
+});
+
+test('editing a preset keeps its id, its place and when it was created', () => {
+    const app = boot({ store: storeWith({ presets: [aPreset(), aPreset({ id: 'next' })] }) });
+    app.savePreset(DRAFT, 'pads');
+    expect(app.stored('presets')).toMatchObject([
+        { ...DRAFT, id: 'pads', createdAt: aPreset().createdAt },
+        { id: 'next' },
+    ]);
+});
+
+describe('when writes fail', () => {
+    const failing = (values) => {
+        const app = boot({ store: storeWith(values) });
+        app.store.failing = true;
+        app.savePreset(DRAFT, 'a');
+        app.logSession(aSession());
+        app.editSession('session', { note: 'Kept' });
+        return app;
+    };
+
+    test('the data stays in memory, and the next success stores all of it once', () => {
+        const app = failing();
+        expect(app.useSaveFailed.getState()).toBe(true);
+        expect(app.loadSessions()).toEqual([aSession({ note: 'Kept' })]);
+
+        app.store.failing = false;
+        app.changeSettings({ duckOthers: false });
+        app.vault.flush();
+        expect(app.useSaveFailed.getState()).toBe(false);
+        expect(ids(app.stored('presets'))).toEqual(['a']);
+        expect(app.stored('sessions')).toEqual([aSession({ note: 'Kept' })]);
+    });
+
+    test('deleting a session makes room in a store that is full', () => {
+        const app = boot({ store: storeWith({ sessions: [aSession({ id: 'old' })] }) });
+        const set = app.store.set.bind(app.store);
+        app.store.set = (key, text) => {
+            if (JSON.parse(text).length > 1) throw new Error('Full');
+            set(key, text);
+        };
+        app.logSession(aSession());
+        app.deleteSession('old');
+        expect(ids(app.stored('sessions'))).toEqual(['session']);
+    });
+
+    test.each([false, true])(
+        'erasing clears keys, memory and retries (itself failing: %s)',
+        (fails) => {
+            const app = failing({
+                sessions: [aSession({ id: 'old' })],
+                'presets.unreadable.1': '?',
+            });
+            app.changeSettings({ keepAwake: false });
+            app.store.failing = fails;
+            app.eraseAllData();
+            expect(app.useSaveFailed.getState()).toBe(fails);
+
+            app.store.failing = false;
+            app.vault.flush();
+            expect(app.store.getAllKeys()).toEqual([]);
+            expect([app.loadSessions(), app.usePresets.getState().presets]).toEqual([[], []]);
+            expect(app.useSettings.getState()).toEqual(settingsWith());
+        },
+    );
+});
