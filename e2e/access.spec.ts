@@ -1,0 +1,44 @@
+import axe from 'axe-core';
+
+import { expect, test } from './support/test';
+import { tour } from './support/tour';
+
+for (const [colorScheme, width, height] of [
+    ['light', 320, 568],
+    ['dark', 844, 390],
+]) {
+    test(`every screen passes axe and has large targets (${colorScheme}, ${width}×${height})`, async ({
+        gym,
+        page,
+    }) => {
+        await page.setViewportSize({ width, height });
+        await page.emulateMedia({ colorScheme });
+        // axe needs timers that run, and the app's clock is stopped.
+        await page.addInitScript(`{
+            const setTimeout = (act) => Promise.resolve().then(act);
+            ${axe.source}
+        }`);
+
+        const findings = [];
+        await tour(gym, async (screen) => {
+            const { violations } = await page.evaluate(() => window.axe.run({ preload: false }));
+            for (const { id, impact, nodes } of violations) {
+                if (['serious', 'critical'].includes(impact))
+                    findings.push(`${screen}: ${id}: ${nodes[0].html}`);
+            }
+
+            const small = await page
+                .locator('button, [role=tab], [role=radio], [role=slider]')
+                .evaluateAll((targets) =>
+                    targets
+                        .filter(
+                            ({ offsetWidth, offsetHeight }) =>
+                                offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 48,
+                        )
+                        .map(({ outerHTML }) => outerHTML.slice(0, 120)),
+                );
+            findings.push(...small.map((target) => `${screen}: under 48 pt: ${target}`));
+        });
+        expect(findings).toEqual([]);
+    });
+}

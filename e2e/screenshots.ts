@@ -1,0 +1,13 @@
+// Regenerates the README's pictures from the exported build: npm run screenshots
+import { test } from './support/test';
+import { tour } from './support/tour';
+
+const PICTURED = ['presets', 'work', 'warning-black', 'rest', 'log'];
+
+test.use({ colorScheme: 'dark' });
+
+test('the README pictures', async ({ gym, page }) => {
+    await tour(gym, async (name) => {
+        if (PICTURED.includes(name)) await page.screenshot({ path: `docs/images/${name}.png` });
+    });
+});

@@ -1,0 +1,45 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { test as base, expect } from '@playwright/test';
+import sirv from 'sirv';
+
+import { Gym } from './gym';
+
+export { expect };
+
+export const gymFor = async (page, origin) =>
+    new Gym(page, await page.context().newCDPSession(page), origin);
+
+export const test = base.extend({
+    // The exported build, served from a copy outside the checkout.
+    origin: [
+        // Playwright reads a fixture's needs from this pattern, so it has to be there.
+        // eslint-disable-next-line no-empty-pattern
+        async ({}, provide) => {
+            const folder = mkdtempSync(join(tmpdir(), 'round-timer-'));
+            cpSync('dist/web', folder, { recursive: true });
+            const server = createServer(sirv(folder, { single: true, etag: true }));
+            await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+            await provide(`http://127.0.0.1:${server.address().port}`);
+            server.close();
+            rmSync(folder, { recursive: true });
+        },
+        { scope: 'worker' },
+    ],
+
+    // Every test also fails on a page error, or on a request to anywhere but the app's origin.
+    gym: async ({ page, origin }, provide) => {
+        const faults = [];
+        page.on('pageerror', (error) => faults.push(error.stack));
+        page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+        page.on('request', (request) => {
+            const url = request.url();
+            if (!url.startsWith(`${origin}/`) && !url.startsWith('data:')) faults.push(url);
+        });
+        await provide(await gymFor(page, origin));
+        expect(faults).toEqual([]);
+    },
+});
