@@ -123,5 +123,10 @@ test('a long log is read only when it is opened, and only what is in view is dra
     expect(await gym.probe('reads')).not.toContain('sessions');
     await gym.tap('tab-log');
     await expect(gym.byId('log-row').first()).toBeVisible();
+    await gym.tap(gym.byId('log-row').first());
+    await gym.byId('session-note').fill('Drawn under another screen too');
+    await gym.wait(1000);
+    await gym.tap('session-done');
+    await expect(gym.byId('log-row').first()).toBeVisible();
     expect(await gym.byId('log-row').count()).toBeLessThan(30);
 });

@@ -18,6 +18,14 @@
             #root {
                 display: flex;
             }
+            /*
+             * A covered screen keeps its layout, as on a phone. With none, a list would measure
+             * every row as 0 px tall and draw them all. Hiding it also keeps Tab out of it.
+             */
+            #root div[aria-hidden='true'] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>
