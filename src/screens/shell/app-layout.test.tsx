@@ -143,3 +143,16 @@ test(`${Platform.OS}: Settings switches and slides`, async () => {
     expect(screen.getByText('40%')).toBeTruthy();
     expect(mockPlayed).toEqual(['gong']);
 });
+
+test(`${Platform.OS}: a run goes on with no screen mounted, and is shown again`, async () => {
+    await open();
+    await press('preset-tabata');
+    screen.unmount();
+    await wait(12_000);
+    expect(mockPlayed).toEqual(['gong']);
+
+    await open();
+    expect(screen).toHavePathname('/run');
+    expect(screen.getByText('WORK')).toBeTruthy();
+    await activate('run-end');
+});

@@ -14,17 +14,20 @@ import { RUN_FONTS } from '@/theme/run-font';
 import { ResumePrompt } from './components/resume-prompt';
 import { Toast } from './components/toast';
 
-const openRunWhenItBegins = (): (() => void) =>
-    useRun.subscribe(({ run }, before) => {
+const showEveryRun = (): (() => void) => {
+    // Android can rebuild the screens while the process, and a run in it, lives on.
+    if (useRun.getState().run) router.push('/run');
+    return useRun.subscribe(({ run }, before) => {
         if (run && !before.run) router.push('/run');
     });
+};
 
 export const AppLayout: FC = () => {
     const { theme } = useUnistyles();
     // Nothing waits for the font: it is on the device, and ready long before the first tap.
     useFonts(RUN_FONTS);
     useEffect(launch, []);
-    useEffect(openRunWhenItBegins, []);
+    useEffect(showEveryRun, []);
 
     return (
         <GestureHandlerRootView>
