@@ -1,1 +1,1 @@
-export { EditorScreen as default } from '@/screens/editor/editor-screen';
+export { PresetEditorScreen as default } from '@/screens/editor/preset-editor-screen';

@@ -19,6 +19,7 @@ export const RUN_COLORS = {
     outlineCore: '#000000',
     dimming: ['rgba(0, 0, 0, 0.8)', 'rgba(0, 0, 0, 0.62)'],
     pausedInk: '#ffffff',
+    onPlate: '#000000',
     pausedDigits: '#d4d4d4',
     control: 'rgba(0, 0, 0, 0.72)',
     controlEdge: 'rgba(255, 255, 255, 0.4)',

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/screens/settings/settings-screen';
+export { TimerSettingsScreen as default } from '@/screens/settings/timer-settings-screen';

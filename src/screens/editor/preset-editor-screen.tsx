@@ -26,7 +26,7 @@ const startingPoint = ({ edit, copy }: Params): { id: string; draft: Draft } => 
     return { id: edited?.id ?? nanoid(), draft: source ? draftSchema.parse(source) : NEW_DRAFT };
 };
 
-export const EditorScreen: FC = () => {
+export const PresetEditorScreen: FC = () => {
     const params = useLocalSearchParams<Params>();
     const [{ id, draft }] = useState(() => startingPoint(params));
     const [stage, setStage] = useState<'editing' | 'asking' | 'leaving'>('editing');

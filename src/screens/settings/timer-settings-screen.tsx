@@ -16,7 +16,7 @@ import { EraseRow } from './components/erase-row';
 import { ToggleRow } from './components/toggle-row';
 import { VolumeRow } from './components/volume-row';
 
-export const SettingsScreen: FC = () => (
+export const TimerSettingsScreen: FC = () => (
     <SafePage testID="settings">
         <ScrollView>
             <Column>

@@ -28,9 +28,9 @@ interface PresetCardProps {
 const HOLD_MS = 1000;
 const HOLD_DRIFT = 24;
 const PADDING = 20;
-const PLAY_SIZE = 56;
-/** Below this, the words need the room more than the play sign does. */
-const NARROW_CARD = 320;
+/** The play sign takes what the figures leave of a card's width, and goes if that is too little. */
+const PLAY_SIZE = { most: 56, least: 36 };
+const WIDTH_FOR_FIGURES = 272;
 
 const styles = StyleSheet.create((theme) => ({
     cell: { flex: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
@@ -83,6 +83,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                 .onStart(() => onMenu(preset)),
         [preset, onMenu],
     );
+    const playSize = Math.min(PLAY_SIZE.most, width - WIDTH_FOR_FIGURES);
     const figures = {
         rounds: preset.rounds,
         work: formatClock(preset.workSec),
@@ -111,15 +112,19 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                                     <CategoryBadge category={preset.category} />
                                 </View>
                                 <View style={[styles.line, styles.figures]}>
-                                    <AppText kind="heading">{t('presets.format', figures)}</AppText>
+                                    <AppText kind="heading" maxFontSizeMultiplier={1.4}>
+                                        {t('presets.format', figures)}
+                                    </AppText>
                                     <AppText kind="detail" tone="muted">
                                         {t('presets.total', figures)}
                                     </AppText>
                                 </View>
                             </View>
-                            <View style={styles.play(width < NARROW_CARD ? 40 : PLAY_SIZE)}>
-                                <ThemedIcon icon={Play} tone="onBright" filled />
-                            </View>
+                            {playSize >= PLAY_SIZE.least && (
+                                <View style={styles.play(playSize)}>
+                                    <ThemedIcon icon={Play} tone="onBright" filled />
+                                </View>
+                            )}
                         </View>
                         <SessionShape timing={preset} width={width - 2 * PADDING} />
                     </Touchable>

@@ -52,6 +52,7 @@ export const LiveRun: FC<LiveRunProps> = ({ preset, phase, round, paused, warnin
                     {...rounds}
                     frame={layout.header}
                     word={t(`run.${paused ? 'paused' : phase}`)}
+                    plated={paused}
                     spokenWarning={
                         warning && !paused
                             ? t('run.spokenWarning', { seconds: preset.warningSec })

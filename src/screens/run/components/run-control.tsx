@@ -64,14 +64,10 @@ export const RunControl: FC<PropsWithChildren<RunControlProps>> = ({
                             : { width: 46 * unit, gap: 2 * unit },
                     ]}
                 >
-                    <Icon
-                        aria-hidden
-                        color={RUN_COLORS.controlInk}
-                        size={(isPill ? 22 : 20) * unit}
-                    />
+                    <Icon aria-hidden color={RUN_COLORS.controlInk} size={20 * unit} />
                     <Text
                         allowFontScaling={false}
-                        style={[styles.label, { fontSize: (isPill ? 16 : 12) * unit }]}
+                        style={[styles.label, { fontSize: (isPill ? 15 : 12) * unit }]}
                     >
                         {label}
                     </Text>

@@ -6,6 +6,7 @@ import glyphs from '@assets/glyphs.json';
 
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
+import { RUN_COLORS } from '@/theme/run-colors';
 import { RUN_FONT, runTextWidth } from '@/theme/run-font';
 
 import type { Rect } from '../clock-layout';
@@ -15,6 +16,8 @@ interface RunHeaderProps {
     frame: Rect;
     ink: string;
     word: string;
+    /** Puts the word on a bright plate: from afar, a pause must not pass for a dark phase. */
+    plated: boolean;
     round: number;
     rounds: number;
     /** Said instead of the phase while the warning lasts. */
@@ -24,6 +27,8 @@ interface RunHeaderProps {
 /** Of the numerals' size. */
 const LABEL_SIZE = 0.5;
 const LEAST_GAP = 0.3;
+/** Of the header's height. */
+const PLATE_MARGIN = 0.14;
 
 const styles = StyleSheet.create({
     line: { position: 'absolute', fontFamily: RUN_FONT, includeFontPadding: false },
@@ -35,6 +40,7 @@ export const RunHeader: FC<RunHeaderProps> = ({
     frame,
     ink,
     word,
+    plated,
     round,
     rounds,
     spokenWarning,
@@ -49,6 +55,14 @@ export const RunHeader: FC<RunHeaderProps> = ({
         (runTextWidth(label) * LABEL_SIZE + runTextWidth(count) + LEAST_GAP) * numeralSize;
     // On a narrow screen the word gives way. The numerals never do.
     const wordSize = Math.max(1, Math.min(numeralSize, (frame.width - taken) / runTextWidth(word)));
+
+    const margin = frame.height * PLATE_MARGIN;
+    const plate = {
+        x: -margin,
+        y: frame.height - wordSize * glyphs.capHeight - margin,
+        width: wordSize * runTextWidth(word) + 2 * margin,
+        height: wordSize * glyphs.capHeight + 2 * margin,
+    };
 
     // With the font's own line height, the baseline is one ascent down on every platform.
     const onBaseline = (fontSize: number): TextStyle => ({
@@ -66,10 +80,18 @@ export const RunHeader: FC<RunHeaderProps> = ({
             testID="run-header"
             style={placedAt(frame)}
         >
+            {plated && (
+                <View style={[placedAt(plate), { backgroundColor: ink, borderRadius: margin }]} />
+            )}
             <Text
                 testID="run-phase"
                 allowFontScaling={false}
-                style={[styles.line, onBaseline(wordSize), { left: 0 }]}
+                style={[
+                    styles.line,
+                    onBaseline(wordSize),
+                    { left: 0 },
+                    plated && { color: RUN_COLORS.onPlate },
+                ]}
             >
                 {word}
             </Text>
