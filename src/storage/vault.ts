@@ -27,6 +27,15 @@ const parseJson = (text: string): unknown => {
     }
 };
 
+const fails = (attempt: () => void): boolean => {
+    try {
+        attempt();
+        return false;
+    } catch {
+        return true;
+    }
+};
+
 const applyAll = <Value>(value: Value, changes: Change<Value>[]): Value =>
     changes.reduce((current, change) => change(current), value);
 
@@ -62,21 +71,18 @@ export const createVault = (store: Store, onFlush: (allStored: boolean) => void)
         else store.set(slot.key, JSON.stringify(next));
     };
 
-    const drain = <Item>(queue: Item[], handle: (item: Item) => void): void => {
-        for (const item of [...queue]) {
-            handle(item);
-            queue.shift();
-        }
-    };
-
+    // One failure does not hold up the rest: a later write may be the deletion that makes room.
     const flush = (): void => {
-        try {
-            drain(keysToErase, (key) => store.delete(key));
-            drain(waiting, write);
-        } catch {
-            return onFlush(false);
+        keysToErase = keysToErase.filter((key) => fails(() => store.delete(key)));
+        const unwritten: Write[] = [];
+        for (const entry of waiting) {
+            const mustWait =
+                keysToErase.includes(entry.slot.key) ||
+                (entry.slot.waitsItsTurn && unwritten.length > 0);
+            if (mustWait || fails(() => write(entry))) unwritten.push(entry);
         }
-        onFlush(true);
+        waiting = unwritten;
+        onFlush(waiting.length + keysToErase.length === 0);
     };
 
     const writesTo = <Value>(slot: Slot<Value>, among: Write[]): Write<Value>[] =>
@@ -89,7 +95,7 @@ export const createVault = (store: Store, onFlush: (allStored: boolean) => void)
                 writesTo(slot, waiting).flatMap(({ changes }) => changes),
             ),
         change: (slot, change) => {
-            // Joining a waiting write lets a deletion make room in a store that is full.
+            // Changes to one key are written together, so that a deletion offsets an addition.
             const [joined] = writesTo(slot, slot.waitsItsTurn ? waiting.slice(-1) : waiting);
             if (joined) joined.changes.push(change);
             else waiting.push({ slot, changes: [change] } as Write);

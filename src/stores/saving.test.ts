@@ -156,6 +156,25 @@ describe('when writes fail', () => {
         expect(ids(app.stored('sessions'))).toEqual(['session']);
     });
 
+    test('a run that did not fit does not hold up the deletion that makes room for it', async () => {
+        const old = ['a', 'b', 'c', 'd'].map((id) => aSession({ id }));
+        const app = boot({ store: storeWith({ sessions: old }) });
+        const size = (entries) => [...entries.values()].join('').length;
+        const room = size(app.store.entries);
+        app.store.set = (key, text) => {
+            if (size(new Map(app.store.entries).set(key, text)) > room) throw new Error('Full');
+            app.store.entries.set(key, text);
+        };
+        app.startRun(aPreset());
+        await app.phone.wait(31_000);
+        expect(app.useSaveFailed.getState()).toBe(true);
+
+        for (const { id } of old) app.deleteSession(id);
+        app.vault.flush();
+        expect(app.useSaveFailed.getState()).toBe(false);
+        expect(app.stored('sessions')).toMatchObject([{ presetName: 'Pads' }]);
+    });
+
     test.each([false, true])(
         'erasing clears keys, memory and retries (itself failing: %s)',
         (fails) => {
