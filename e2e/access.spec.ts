@@ -42,3 +42,10 @@ for (const [colorScheme, width, height] of [
         expect(findings).toEqual([]);
     });
 }
+
+test('Enter works the tabs and the filter', async ({ gym, page }) => {
+    await gym.open();
+    await gym.byId('tab-log').press('Enter');
+    await page.getByRole('radio', { name: 'Sparring' }).press('Enter');
+    await expect(page.getByRole('radio', { name: 'Sparring' })).toBeChecked();
+});

@@ -138,7 +138,7 @@ test('a screen reader is told each phase and the warning once, and never the sec
     await gym.wait(24_000);
     expect(await page.evaluate(() => window.told)).toEqual([
         'WORK, round 1 of 2',
-        'Last 10 seconds',
+        'Final seconds',
         'REST, round 1 of 2',
         'WORK, round 2 of 2',
     ]);

@@ -28,11 +28,12 @@ test.describe('a card', () => {
         await gym.expectRun('GET READY', '0:09');
     });
 
-    test('shows that it is pressed, and a slow touch starts it', async ({ gym }) => {
-        await gym.open({ realClock: true });
+    test('shows that it is pressed, and a slow touch starts it', async ({ gym, page }) => {
+        await gym.open();
         await gym.touch('touchStart', await gym.centre('preset-mma'));
+        // The browser tells a tap from a long press by the real clock, and the app by its own.
+        await Promise.all([gym.wait(900), page.waitForTimeout(700)]);
         await expect(gym.byId('preset-mma')).toHaveCSS('opacity', '0.6');
-        await gym.wait(300);
         await gym.lift();
         await expect(gym.byId('run-round')).toHaveText('Round 1 / 5');
     });

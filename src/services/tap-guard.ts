@@ -17,7 +17,7 @@ const SAME_SPOT = 24;
 let lastPress = { pageX: NaN, pageY: NaN, at: -Infinity };
 
 /** Tells whether a press came down on the same spot as the last one, only a moment later. */
-export const notePress = ({ pageX, pageY }: { pageX: number; pageY: number }): boolean => {
+export const notePress = (pageX: number = NaN, pageY: number = NaN): boolean => {
     const before = lastPress;
     lastPress = { pageX, pageY, at: performance.now() };
     const distance = Math.hypot(pageX - before.pageX, pageY - before.pageY);

@@ -20,7 +20,8 @@ export const Touchable: FC<TouchableProps> = ({ style, irreversible, onPress, ..
         role="button"
         {...props}
         onPress={(event) => {
-            const isRepeat = notePress(event.nativeEvent);
+            // A browser's key press comes with no position, and not even a native event.
+            const isRepeat = notePress(event.nativeEvent?.pageX, event.nativeEvent?.pageY);
             if (!(irreversible && isRepeat)) onPress?.(event);
         }}
         style={({ pressed }) => [style, pressed && styles.pressed]}

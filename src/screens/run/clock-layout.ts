@@ -18,7 +18,7 @@ export interface ClockLayout {
 /** In the units of the glyphs. */
 const ROW_GAP = 40;
 
-const cellWidth = (character: string): number =>
+export const cellWidth = (character: string): number =>
     character === ':' ? glyphs.colonWidth : glyphs.digitWidth;
 const rowWidth = (row: string): number => [...row].reduce((sum, cell) => sum + cellWidth(cell), 0);
 

@@ -84,7 +84,7 @@ test(`${Platform.OS}: Tabata runs from the tap to the Summary, and into the Log`
     const spoken = [
         'GET READY, round 1 of 8',
         'WORK, round 1 of 8',
-        'Last 5 seconds',
+        'Final seconds',
         'REST, round 1 of 8',
     ];
     expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(

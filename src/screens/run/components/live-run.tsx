@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { longestPhaseSec, type Preset } from '@/domain/preset';
 import type { LivePhase } from '@/domain/run';
-import { t } from '@/locale/i18n';
 import { PHASE_LOOKS, RUN_COLORS } from '@/theme/run-colors';
 
 import { layOutRun } from '../run-layout';
@@ -51,13 +50,9 @@ export const LiveRun: FC<LiveRunProps> = ({ preset, phase, round, paused, warnin
                 <RunHeader
                     {...rounds}
                     frame={layout.header}
-                    word={t(`run.${paused ? 'paused' : phase}`)}
-                    plated={paused}
-                    spokenWarning={
-                        warning && !paused
-                            ? t('run.spokenWarning', { seconds: preset.warningSec })
-                            : null
-                    }
+                    phase={phase}
+                    paused={paused}
+                    warning={warning}
                 />
                 <RoundStrip {...rounds} frame={layout.strip} />
                 <BigClock

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import glyphs from '@assets/glyphs.json';
 
 import { useAnnouncement } from '@/components/primitives/use-announcement';
+import type { LivePhase } from '@/domain/run';
 import { t } from '@/locale/i18n';
 import { RUN_COLORS } from '@/theme/run-colors';
 import { RUN_FONT, runTextWidth } from '@/theme/run-font';
@@ -15,13 +16,11 @@ import { placedAt } from '../run-layout';
 interface RunHeaderProps {
     frame: Rect;
     ink: string;
-    word: string;
-    /** Puts the word on a bright plate: from afar, a pause must not pass for a dark phase. */
-    plated: boolean;
+    phase: LivePhase;
     round: number;
     rounds: number;
-    /** Said instead of the phase while the warning lasts. */
-    spokenWarning: string | null;
+    paused: boolean;
+    warning: boolean;
 }
 
 /** Of the numerals' size. */
@@ -39,13 +38,16 @@ const styles = StyleSheet.create({
 export const RunHeader: FC<RunHeaderProps> = ({
     frame,
     ink,
-    word,
-    plated,
+    phase,
     round,
     rounds,
-    spokenWarning,
+    paused,
+    warning,
 }) => {
-    const spoken = spokenWarning ?? t('run.spokenPhase', { word, round, rounds });
+    const word = t(`run.${paused ? 'paused' : phase}`);
+    const warns = warning && !paused;
+    const position = t('run.spokenPhase', { word: t(`run.${phase}`), round, rounds });
+    const spoken = warns ? t('run.spokenWarning') : paused ? `${word}, ${position}` : position;
     useAnnouncement(spoken);
 
     const label = `${t('run.round')} `;
@@ -80,7 +82,8 @@ export const RunHeader: FC<RunHeaderProps> = ({
             testID="run-header"
             style={placedAt(frame)}
         >
-            {plated && (
+            {/* From afar, a pause must not pass for get-ready or for the flash. */}
+            {paused && (
                 <View style={[placedAt(plate), { backgroundColor: ink, borderRadius: margin }]} />
             )}
             <Text
@@ -90,7 +93,7 @@ export const RunHeader: FC<RunHeaderProps> = ({
                     styles.line,
                     onBaseline(wordSize),
                     { left: 0 },
-                    plated && { color: RUN_COLORS.onPlate },
+                    paused && { color: RUN_COLORS.onPlate },
                 ]}
             >
                 {word}
@@ -104,7 +107,7 @@ export const RunHeader: FC<RunHeaderProps> = ({
                 {count}
             </Text>
             {/* A browser announces a live region's text, not its label. */}
-            {spokenWarning !== null && <Text style={styles.unseen}>{spokenWarning}</Text>}
+            {warns && <Text style={styles.unseen}>{spoken}</Text>}
         </View>
     );
 };
