@@ -1,5 +1,5 @@
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, useState, type FC } from 'react';
+import { memo, useEffect, useState } from 'react';
 import Animated, {
     Easing,
     ReduceMotion,
@@ -41,7 +41,7 @@ const holdTouch = (progress: SharedValue<number>): TouchHandlers => {
     };
 };
 
-export const EndControl: FC<{ frame: Rect }> = ({ frame }) => {
+export const EndControl = memo<{ frame: Rect }>(function EndControl({ frame }) {
     const progress = useSharedValue(0);
     const [touch] = useState(() => holdTouch(progress));
     useEffect(() => touch.onOver, [touch]);
@@ -63,4 +63,4 @@ export const EndControl: FC<{ frame: Rect }> = ({ frame }) => {
             <Animated.View testID="run-end-fill" style={[FILL, filling]} />
         </RunControl>
     );
-};
+});

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { SegmentStrip } from '@/components/primitives/segment-strip';
@@ -16,15 +16,17 @@ interface RoundStripProps {
 /** An alpha for a six-digit colour. */
 const TO_COME = '4d';
 
-export const RoundStrip: FC<RoundStripProps> = ({ frame, ink, round, rounds }) => (
-    <View testID="run-strip" style={placedAt(frame)}>
-        <SegmentStrip
-            width={frame.width}
-            height={frame.height}
-            segments={Array.from({ length: rounds }, (_, index) => ({
-                weight: 1,
-                color: index < round ? ink : ink + TO_COME,
-            }))}
-        />
-    </View>
-);
+export const RoundStrip = memo<RoundStripProps>(function RoundStrip({ frame, ink, round, rounds }) {
+    return (
+        <View testID="run-strip" style={placedAt(frame)}>
+            <SegmentStrip
+                width={frame.width}
+                height={frame.height}
+                segments={Array.from({ length: rounds }, (_, index) => ({
+                    weight: 1,
+                    color: index < round ? ink : ink + TO_COME,
+                }))}
+            />
+        </View>
+    );
+});

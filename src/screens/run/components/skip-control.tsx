@@ -1,5 +1,5 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useState, type FC } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -35,7 +35,7 @@ const skipTouch = (setPressed: (pressed: boolean) => void): TouchHandlers => {
     };
 };
 
-export const SkipControl: FC<{ frame: Rect }> = ({ frame }) => {
+export const SkipControl = memo<{ frame: Rect }>(function SkipControl({ frame }) {
     const [pressed, setPressed] = useState(false);
     const [touch] = useState(() => skipTouch(setPressed));
 
@@ -51,4 +51,4 @@ export const SkipControl: FC<{ frame: Rect }> = ({ frame }) => {
             {pressed && <View style={styles.pressed} />}
         </RunControl>
     );
-};
+});
