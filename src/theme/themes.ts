@@ -1,8 +1,9 @@
 const UNIT = 4;
+export const GUTTER = 16;
 
 const shared = {
     space: (units: number): number => units * UNIT,
-    gutter: 16,
+    gutter: GUTTER,
     /** The smallest side of anything that can be pressed, outside Run. */
     touchTarget: 48,
     /** Forms and lists stop growing here, so that lines stay readable on a wide screen. */

@@ -1,6 +1,7 @@
+import { GUTTER } from '@/theme/themes';
+
 export const CARD_GAP = 12;
 
-const GUTTER = 16;
 const TWO_COLUMNS_FROM = 660;
 const WIDEST_GRID = 1100;
 

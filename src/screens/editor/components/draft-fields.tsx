@@ -1,11 +1,12 @@
-import type { FC } from 'react';
+import type { FC, PropsWithChildren, Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CategoryField } from '@/components/forms/category-field';
-import { Field } from '@/components/forms/field';
+import { Field, type FieldProps } from '@/components/forms/field';
 import { TextField } from '@/components/forms/text-field';
+import { twoDigits } from '@/domain/durations';
 import type { Draft } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
@@ -48,50 +49,52 @@ const CategoryInput: FC = () => {
     return <CategoryField value={value} onChange={onChange} />;
 };
 
+const StepperField: FC<PropsWithChildren<FieldProps & { anchor: Ref<View> }>> = ({
+    anchor,
+    children,
+    ...field
+}) => (
+    <View ref={anchor} collapsable={false}>
+        <Field {...field}>
+            <View style={styles.steppers}>{children}</View>
+        </Field>
+    </View>
+);
+
 const RoundsInput: FC = () => {
-    const { anchor, label, problem, value, onChange } = useDraftField('rounds');
+    const { value, onChange, ...field } = useDraftField('rounds');
     return (
-        <View ref={anchor} collapsable={false}>
-            <Field label={label} problem={problem}>
-                <View style={styles.steppers}>
-                    <PlusMinus
-                        what={label}
-                        shown={String(value)}
-                        testID="editor-rounds"
-                        onStep={(direction) => onChange(stepped(value, direction))}
-                    />
-                </View>
-            </Field>
-        </View>
+        <StepperField {...field}>
+            <PlusMinus
+                what={field.label}
+                shown={String(value)}
+                testID="editor-rounds"
+                onStep={(direction) => onChange(stepped(value, direction))}
+            />
+        </StepperField>
     );
 };
 
 const DurationInput: FC<{ name: (typeof DURATIONS)[number] }> = ({ name }) => {
-    const { anchor, label, problem, value, onChange } = useDraftField(name);
+    const { value, onChange, ...field } = useDraftField(name);
     const move = (by: number): void => onChange(stepped(value, by));
     return (
-        <View ref={anchor} collapsable={false}>
-            <Field label={label} problem={problem}>
-                <View style={styles.steppers}>
-                    <PlusMinus
-                        what={t('editor.spokenUnits.minutes', { field: label })}
-                        shown={String(Math.floor(value / 60))}
-                        unit={t('editor.units.minutes')}
-                        testID={`editor-${name}-minutes`}
-                        onStep={(direction) => move(direction * 60)}
-                    />
-                    <PlusMinus
-                        what={t('editor.spokenUnits.seconds', { field: label })}
-                        shown={String(value % 60).padStart(2, '0')}
-                        unit={t('editor.units.seconds')}
-                        testID={`editor-${name}-seconds`}
-                        onStep={(direction, held) =>
-                            move(held ? toNextFive(value, direction) : direction)
-                        }
-                    />
-                </View>
-            </Field>
-        </View>
+        <StepperField {...field}>
+            <PlusMinus
+                what={t('editor.spokenUnits.minutes', { field: field.label })}
+                shown={String(Math.floor(value / 60))}
+                unit={t('editor.units.minutes')}
+                testID={`editor-${name}-minutes`}
+                onStep={(direction) => move(direction * 60)}
+            />
+            <PlusMinus
+                what={t('editor.spokenUnits.seconds', { field: field.label })}
+                shown={twoDigits(value % 60)}
+                unit={t('editor.units.seconds')}
+                testID={`editor-${name}-seconds`}
+                onStep={(direction, held) => move(held ? toNextFive(value, direction) : direction)}
+            />
+        </StepperField>
     );
 };
 
