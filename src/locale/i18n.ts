@@ -1,6 +1,15 @@
 import { createInstance } from 'i18next';
 
-import en from './en.json';
+import common from './en/common.json';
+import editor from './en/editor.json';
+import log from './en/log.json';
+import presets from './en/presets.json';
+import run from './en/run.json';
+import session from './en/session.json';
+import settings from './en/settings.json';
+import shell from './en/shell.json';
+
+const en = { ...common, ...editor, ...log, ...presets, ...run, ...session, ...settings, ...shell };
 
 declare module 'i18next' {
     interface CustomTypeOptions {

@@ -40,7 +40,7 @@ const isDueToSave = (before: Run | null, run: Run): boolean =>
     Math.abs(run.savedAt - lastSavedAt) >= SAVE_EVERY_MS;
 
 /** Acts on a step. The sound goes out before anything is drawn or stored. */
-const carryOut = (before: Run | null, { run, cue }: Step): void => {
+const actOnStep = (before: Run | null, { run, cue }: Step): void => {
     const activity = run.phase === 'done' ? 'idle' : run.paused ? 'paused' : 'running';
     clearTimeout(refreshTimer);
     if (activity === 'running') refreshTimer = setTimeout(tick, msUntilRefresh(run));
@@ -58,12 +58,12 @@ const carryOut = (before: Run | null, { run, cue }: Step): void => {
 
 const send = (event: RunEvent): void => {
     const { run } = useRun.getState();
-    if (run) carryOut(run, step(run, event, Date.now()));
+    if (run) actOnStep(run, step(run, event, Date.now()));
 };
 
 const begin = (first: Step): void => {
     useRun.setState({ interrupted: null, summaryId: null });
-    carryOut(null, first);
+    actOnStep(null, first);
     keepScreenOn();
 };
 

@@ -2,7 +2,7 @@ const UNIT = 4;
 export const GUTTER = 16;
 
 const shared = {
-    space: (units: number): number => units * UNIT,
+    units: (count: number): number => count * UNIT,
     gutter: GUTTER,
     /** The smallest side of anything that can be pressed, outside Run. */
     touchTarget: 48,

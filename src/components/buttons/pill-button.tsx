@@ -19,8 +19,8 @@ interface PillButtonProps extends Pick<TouchableProps, 'onPress' | 'testID' | 'i
 
 const styles = StyleSheet.create((theme) => ({
     pill: (look: ButtonLook) => ({
-        minHeight: theme.space(14),
-        paddingHorizontal: theme.space(5),
+        minHeight: theme.units(14),
+        paddingHorizontal: theme.units(5),
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radius.pill,

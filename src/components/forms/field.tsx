@@ -11,8 +11,8 @@ export interface FieldProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    field: { gap: theme.space(2) },
-    inset: { paddingHorizontal: theme.space(1) },
+    field: { gap: theme.units(2) },
+    inset: { paddingHorizontal: theme.units(1) },
 }));
 
 /** A label, what it names, and what is wrong with it. */

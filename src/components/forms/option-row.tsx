@@ -35,15 +35,15 @@ const styles = StyleSheet.create((theme) => ({
     row: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        padding: theme.space(1),
-        borderRadius: theme.space(7),
+        padding: theme.units(1),
+        borderRadius: theme.units(7),
         backgroundColor: theme.colors.surface,
     },
     option: (fill: ColorRole) => ({
         flexGrow: 1,
         minWidth: theme.touchTarget,
         minHeight: theme.touchTarget,
-        paddingHorizontal: theme.space(3),
+        paddingHorizontal: theme.units(3),
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radius.pill,

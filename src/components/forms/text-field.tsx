@@ -7,9 +7,9 @@ import { Field, type FieldProps } from './field';
 
 const styles = StyleSheet.create((theme) => ({
     input: (multiline: boolean) => ({
-        minHeight: theme.space(multiline ? 22 : 14),
-        paddingHorizontal: theme.space(4),
-        paddingVertical: theme.space(3),
+        minHeight: theme.units(multiline ? 22 : 14),
+        paddingHorizontal: theme.units(4),
+        paddingVertical: theme.units(3),
         borderRadius: theme.radius.field,
         backgroundColor: theme.colors.surface,
         color: theme.colors.text,

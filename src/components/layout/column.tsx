@@ -7,9 +7,9 @@ const styles = StyleSheet.create((theme) => ({
         width: '100%',
         maxWidth: theme.readableWidth,
         alignSelf: 'center',
-        gap: theme.space(4),
+        gap: theme.units(4),
         paddingHorizontal: theme.gutter,
-        paddingBottom: theme.space(3),
+        paddingBottom: theme.units(3),
     },
 }));
 

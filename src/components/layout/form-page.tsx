@@ -19,7 +19,7 @@ interface FormPageProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    footer: { paddingTop: theme.space(2) },
+    footer: { paddingTop: theme.units(2) },
 }));
 
 export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({

@@ -19,12 +19,12 @@ const styles = StyleSheet.create((theme) => ({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: theme.space(3),
-        minHeight: theme.space(14),
-        paddingVertical: theme.space(2.5),
+        gap: theme.units(3),
+        minHeight: theme.units(14),
+        paddingVertical: theme.units(2.5),
     },
     tile: {
-        padding: theme.space(2),
+        padding: theme.units(2),
         borderRadius: theme.radius.tile,
         backgroundColor: theme.colors.raised,
     },

@@ -8,9 +8,9 @@ const styles = StyleSheet.create((theme) => ({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: theme.space(3),
+        gap: theme.units(3),
         minHeight: theme.touchTarget,
-        marginTop: theme.space(3),
+        marginTop: theme.units(3),
     },
     title: { flex: 1 },
 }));

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 const styles = StyleSheet.create((theme) => ({
     group: {
-        paddingHorizontal: theme.space(5),
-        paddingVertical: theme.space(2),
+        paddingHorizontal: theme.units(5),
+        paddingVertical: theme.units(2),
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },

@@ -28,9 +28,9 @@ interface MenuSheetProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    header: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
+    header: { flexDirection: 'row', alignItems: 'center', gap: theme.units(3) },
     title: { flex: 1 },
-    content: { gap: 0, paddingTop: theme.space(5), paddingHorizontal: theme.space(5) },
+    content: { gap: 0, paddingTop: theme.units(5), paddingHorizontal: theme.units(5) },
 }));
 
 // The close button does for a screen reader what the scrim does for a finger.

@@ -39,8 +39,8 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.floating,
         overflow: 'hidden',
     },
-    content: { gap: theme.space(2), padding: theme.space(5) },
-    message: { marginBottom: theme.space(2) },
+    content: { gap: theme.units(2), padding: theme.units(5) },
+    message: { marginBottom: theme.units(2) },
 }));
 
 /** Only an answer closes it: a stray touch outside does nothing. */

@@ -9,8 +9,8 @@ import { AppText } from './app-text';
 
 const styles = StyleSheet.create((theme) => ({
     badge: (category: Category) => ({
-        paddingHorizontal: theme.space(2.5),
-        paddingVertical: theme.space(1),
+        paddingHorizontal: theme.units(2.5),
+        paddingVertical: theme.units(1),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[category],
     }),

@@ -16,14 +16,14 @@ interface SessionFactsProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    name: { paddingVertical: theme.space(3) },
+    name: { paddingVertical: theme.units(3) },
     fact: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        columnGap: theme.space(3),
-        paddingVertical: theme.space(3),
+        columnGap: theme.units(3),
+        paddingVertical: theme.units(3),
     },
 }));
 

@@ -11,7 +11,7 @@ import { createCallQueue } from '../call-queue';
 import { CuePlayer } from './cue-player';
 import { KeepAlive } from './keep-alive';
 import { NEEDS_PRIMING } from './playback';
-import { isInMode, switchMode, type Mixing } from './session-mode';
+import { isInMode, switchMode, type Mixing } from './audio-mode';
 import { reportTrouble } from './trouble';
 
 export type Activity = 'idle' | 'running' | 'paused';

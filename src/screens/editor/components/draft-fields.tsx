@@ -17,7 +17,7 @@ const DURATIONS = ['workSec', 'restSec', 'warningSec', 'prepSec'] as const;
 const HELD_SECONDS_STEP = 5;
 
 const styles = StyleSheet.create((theme) => ({
-    steppers: { flexDirection: 'row', gap: theme.space(2) },
+    steppers: { flexDirection: 'row', gap: theme.units(2) },
 }));
 
 /** A stepper stops only at zero. Past a limit, the field says so and the value stays as it is. */

@@ -24,7 +24,7 @@ const styles = StyleSheet.create((theme) => ({
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        padding: theme.space(1),
+        padding: theme.units(1),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.surface,
     },

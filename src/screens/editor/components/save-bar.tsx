@@ -10,8 +10,8 @@ import { NEW_DRAFT, totalSec, type Draft } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
 const styles = StyleSheet.create((theme) => ({
-    bar: { flexDirection: 'row', alignItems: 'center', gap: theme.space(4) },
-    total: { minWidth: theme.space(22), paddingLeft: theme.space(1) },
+    bar: { flexDirection: 'row', alignItems: 'center', gap: theme.units(4) },
+    total: { minWidth: theme.units(22), paddingLeft: theme.units(1) },
     save: { flex: 1 },
 }));
 

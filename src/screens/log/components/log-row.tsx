@@ -14,8 +14,8 @@ import { t } from '@/locale/i18n';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
-        gap: theme.space(1),
-        padding: theme.space(5),
+        gap: theme.units(1),
+        padding: theme.units(5),
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
@@ -24,7 +24,7 @@ const styles = StyleSheet.create((theme) => ({
         flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
-        columnGap: theme.space(3),
+        columnGap: theme.units(3),
     },
     name: { flexShrink: 1, textAlign: 'left' },
 }));

@@ -14,9 +14,9 @@ import { useTimeOfVisit } from '../hooks/use-time-of-visit';
 import { WeeksChart } from './weeks-chart';
 
 const styles = StyleSheet.create((theme) => ({
-    chart: { gap: theme.space(2), paddingVertical: theme.space(3) },
-    legend: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(2) },
-    ratio: { paddingVertical: theme.space(3) },
+    chart: { gap: theme.units(2), paddingVertical: theme.units(3) },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.units(2) },
+    ratio: { paddingVertical: theme.units(3) },
 }));
 
 export const WeeksCard = memo<{ sessions: Session[] }>(function WeeksCard({ sessions }) {

@@ -25,7 +25,7 @@ const styles = StyleSheet.create((theme) => ({
     },
     bars: { flex: 1 },
     weeks: { flexDirection: 'row', marginLeft: SCALE_WIDTH },
-    week: { flex: 1, textAlign: 'center', fontSize: 11, lineHeight: theme.space(3.5) },
+    week: { flex: 1, textAlign: 'center', fontSize: 11, lineHeight: theme.units(3.5) },
 }));
 
 /** The lowest round number of minutes that holds the fullest week, and halves evenly. */

@@ -15,7 +15,7 @@ import { totalSec, type Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
 import { CARD_GAP } from '../card-grid';
-import { SessionShape } from './session-shape';
+import { PresetStrip } from './preset-strip';
 
 interface PresetCardProps {
     preset: Preset;
@@ -38,20 +38,20 @@ const styles = StyleSheet.create((theme) => ({
     card: {
         flexGrow: 1,
         justifyContent: 'space-between',
-        gap: theme.space(2.5),
+        gap: theme.units(2.5),
         paddingHorizontal: PADDING,
-        paddingTop: theme.space(4),
+        paddingTop: theme.units(4),
         paddingBottom: PADDING,
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    top: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
-    words: { flex: 1, gap: theme.space(0.5) },
+    top: { flexDirection: 'row', alignItems: 'center', gap: theme.units(2) },
+    words: { flex: 1, gap: theme.units(0.5) },
     line: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        columnGap: theme.space(2.5),
+        columnGap: theme.units(2.5),
     },
     figures: { alignItems: 'baseline' },
     name: { flexShrink: 1, textAlign: 'left' },
@@ -126,7 +126,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                                 </View>
                             )}
                         </View>
-                        <SessionShape timing={preset} width={width - 2 * PADDING} />
+                        <PresetStrip timing={preset} width={width - 2 * PADDING} />
                     </Touchable>
                 </View>
             </GestureDetector>

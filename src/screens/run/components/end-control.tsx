@@ -14,7 +14,7 @@ import { endRun } from '@/services/run-driver';
 import { RUN_COLORS } from '@/theme/run-colors';
 
 import type { Rect } from '../clock-layout';
-import type { TouchHandlers } from '../hooks/use-wrapped-touch';
+import type { TouchHandlers } from '@/components/touch/use-raw-touch';
 import { RunControl } from './run-control';
 
 const HOLD_MS = 1000;

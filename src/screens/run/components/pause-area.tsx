@@ -8,7 +8,7 @@ import { togglePause } from '@/services/run-driver';
 import { isBounce } from '@/services/tap-guard';
 
 import { useSpaceToPause } from '../hooks/use-space-to-pause';
-import { useWrappedTouch, type TouchHandlers } from '../hooks/use-wrapped-touch';
+import { useRawTouch, type TouchHandlers } from '@/components/touch/use-raw-touch';
 import { assistiveButton } from './assistive-button';
 
 const styles = StyleSheet.create({
@@ -29,7 +29,7 @@ export const PauseArea: FC<PropsWithChildren<{ paused: boolean }>> = ({ paused, 
     useSpaceToPause();
 
     return (
-        <GestureDetector gesture={useWrappedTouch(touch)}>
+        <GestureDetector gesture={useRawTouch(touch)}>
             <View collapsable={false} style={styles.fill}>
                 {/* Beside the clock, not around it: a screen reader cannot look inside a button. */}
                 <View

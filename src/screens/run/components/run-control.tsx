@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { RUN_COLORS } from '@/theme/run-colors';
 
 import type { Rect } from '../clock-layout';
-import { useWrappedTouch, type TouchHandlers } from '../hooks/use-wrapped-touch';
+import { useRawTouch, type TouchHandlers } from '@/components/touch/use-raw-touch';
 import { placedAt } from '../run-layout';
 import { assistiveButton } from './assistive-button';
 
@@ -48,7 +48,7 @@ export const RunControl: FC<PropsWithChildren<RunControlProps>> = ({
     const unit = frame.height / 72;
 
     return (
-        <GestureDetector gesture={useWrappedTouch(touch)}>
+        <GestureDetector gesture={useRawTouch(touch)}>
             <View
                 {...assistiveButton(label, onActivate)}
                 testID={testID}

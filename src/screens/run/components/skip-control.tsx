@@ -11,7 +11,7 @@ import { useRun } from '@/stores/run';
 import { RUN_COLORS } from '@/theme/run-colors';
 
 import type { Rect } from '../clock-layout';
-import type { TouchHandlers } from '../hooks/use-wrapped-touch';
+import type { TouchHandlers } from '@/components/touch/use-raw-touch';
 import { RunControl } from './run-control';
 
 const styles = StyleSheet.create({

@@ -27,10 +27,10 @@ const styles = StyleSheet.create((theme) => ({
     },
     tab: {
         flex: 1,
-        height: theme.space(16),
+        height: theme.units(16),
         alignItems: 'center',
         justifyContent: 'center',
-        gap: theme.space(1),
+        gap: theme.units(1),
     },
 }));
 

@@ -25,10 +25,10 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.text,
     },
-    message: { flexShrink: 1, paddingHorizontal: theme.space(5) },
+    message: { flexShrink: 1, paddingHorizontal: theme.units(5) },
     retry: {
         minHeight: theme.touchTarget,
-        paddingHorizontal: theme.space(5),
+        paddingHorizontal: theme.units(5),
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.accent,

@@ -9,7 +9,7 @@ export interface TouchHandlers {
     onOver?: () => void;
 }
 
-const wrappedTouch = ({ onDown, onLift, onOver }: TouchHandlers): PanGesture => {
+const rawTouch = ({ onDown, onLift, onOver }: TouchHandlers): PanGesture => {
     // Babel turns a gesture's callbacks into worklets, which get copies of the variables that they
     // use. So only these two functions touch this one.
     let isDown = false;
@@ -39,5 +39,5 @@ const wrappedTouch = ({ onDown, onLift, onOver }: TouchHandlers): PanGesture => 
  * and LongPress give up at a second finger, so this follows the raw touches of a Pan, which never
  * does. In a browser, holding Enter or Space counts as a touch. `handlers` must not change.
  */
-export const useWrappedTouch = (handlers: TouchHandlers): PanGesture =>
-    useMemo(() => wrappedTouch(handlers), [handlers]);
+export const useRawTouch = (handlers: TouchHandlers): PanGesture =>
+    useMemo(() => rawTouch(handlers), [handlers]);

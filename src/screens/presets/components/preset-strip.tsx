@@ -5,7 +5,7 @@ import type { Timing } from '@/domain/preset';
 import { PHASE_LOOKS } from '@/theme/run-colors';
 
 /** The session from its first gong to its last, to scale and in Run's colours. */
-export const SessionShape: FC<{ timing: Timing; width: number }> = ({ timing, width }) => {
+export const PresetStrip: FC<{ timing: Timing; width: number }> = ({ timing, width }) => {
     const work: Segment = { weight: timing.workSec, color: PHASE_LOOKS.work.backdrop[0] };
     const rest: Segment = { weight: timing.restSec, color: PHASE_LOOKS.rest.backdrop[0] };
     const segments = Array.from({ length: timing.rounds }, (_, index) =>
