@@ -10,6 +10,7 @@ export const aPreset = (fields = {}) => ({
     restSec: 10,
     warningSec: 3,
     prepSec: 0,
+    signalSec: 0,
     builtIn: false,
     createdAt: '2027-01-01T00:00:00.000Z',
     updatedAt: '2027-01-01T00:00:00.000Z',
@@ -38,6 +39,7 @@ export const settingsWith = (fields = {}) => ({
     duckOthers: true,
     gongVolume: 1,
     warningBeep: true,
+    countdown: true,
     ...fields,
 });
 
@@ -79,19 +81,30 @@ export const aHistory = (count, now = NOW, hoursApart = 9) => {
     });
 };
 
-/** Every sound of an uninterrupted session as [ms after the tap, cue], from the spec alone. */
-export const cueSheet = ({ rounds, workSec, restSec, warningSec, prepSec }) =>
-    Array.from({ length: rounds }, (_, index) => {
-        const start = prepSec + index * (workSec + restSec);
+/**
+ * Every sound of an uninterrupted session as [ms after the tap, cue], worked out without the app's
+ * code. A moment keeps the first sound that is put on it.
+ */
+export const cueSheet = (timing, { warningBeep = true, countdown = true } = {}) => {
+    const { rounds, workSec, restSec, warningSec, prepSec, signalSec = 0 } = timing;
+    const sheet = new Map();
+    const put = (second, cue) => sheet.has(second) || sheet.set(second, cue);
+
+    for (let round = 1; round <= rounds; round++) {
+        const start = prepSec + (round - 1) * (workSec + restSec);
         const end = start + workSec;
-        return [
-            [start, 'gong'],
-            ...(warningSec > 0 ? [[end - warningSec, 'beep']] : []),
-            ...(index === rounds - 1 ? [[end, 'double-gong']] : restSec > 0 ? [[end, 'gong']] : []),
-        ];
-    })
-        .flat()
-        .map(([seconds, cue]) => [seconds * 1000, cue]);
+        const waitSec = round === 1 ? prepSec : restSec;
+        put(start, 'gong');
+        if (round === rounds) put(end, 'double-gong');
+        else if (restSec > 0) put(end, 'rest-gong');
+        if (warningBeep && warningSec > 0) put(end - warningSec, 'beep');
+        for (let at = signalSec; at > 0 && at < workSec; at += signalSec) put(start + at, 'signal');
+        if (!countdown) continue;
+        if (round > 1 && restSec >= 30) put(start - 10, 'clack');
+        for (const left of [3, 2, 1]) if (left < waitSec) put(start - left, 'tick');
+    }
+    return [...sheet].sort(([a], [b]) => a - b).map(([second, cue]) => [second * 1000, cue]);
+};
 
 /** The four built-ins as the spec gives them. */
 export const BUILT_INS = {

@@ -2,10 +2,11 @@ import type { Draft, Preset } from './preset';
 
 const RELEASED_AT = '2027-01-01T00:00:00.000Z';
 
-const builtIn = (id: string, draft: Omit<Draft, 'prepSec'>): Preset => ({
+const builtIn = (id: string, draft: Omit<Draft, 'prepSec' | 'signalSec'>): Preset => ({
     id,
     ...draft,
     prepSec: 10,
+    signalSec: 0,
     builtIn: true,
     createdAt: RELEASED_AT,
     updatedAt: RELEASED_AT,

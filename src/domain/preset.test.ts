@@ -5,7 +5,8 @@ import { aPreset, aSession, BUILT_INS, settingsWith } from '@test/samples';
 import { BUILT_IN_PRESETS } from './built-in-presets';
 import { limitEdit } from './characters';
 import { formatClock, formatTotal } from './durations';
-import { draftSchema, presetSchema, totalSec } from './preset';
+import { draftSchema, presetSchema } from './preset';
+import { totalSec } from './schedule';
 import { sessionSchema } from './session';
 import { settingsSchema } from './settings';
 

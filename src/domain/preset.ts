@@ -12,10 +12,13 @@ export const LIMITS = {
     restSec: { min: 0, max: 1800 },
     warningSec: { min: 0, max: 60 },
     prepSec: { min: 0, max: 60 },
+    /** Or 0, for no signal. */
+    signalSec: { min: 5, max: 3599 },
 } as const;
 
 /** What the schema reports. The words for each are in `locale/`. */
-export type PresetProblem = 'nameBlank' | 'nameTooLong' | 'outOfRange' | 'warningNotShorter';
+export type PresetProblem =
+    'nameBlank' | 'nameTooLong' | 'outOfRange' | 'warningNotShorter' | 'signalNotShorter';
 const problem = (error: PresetProblem): { error: PresetProblem } => ({ error });
 
 const within = ({ min, max }: { min: number; max: number }): z.ZodInt =>
@@ -40,19 +43,30 @@ export const draftSchema = z
         restSec: within(LIMITS.restSec),
         warningSec: within(LIMITS.warningSec),
         prepSec: within(LIMITS.prepSec),
+        signalSec: z
+            .int()
+            .refine(
+                (seconds) => seconds === 0 || seconds >= LIMITS.signalSec.min,
+                problem('outOfRange'),
+            )
+            .default(0),
     })
     .refine(({ warningSec, workSec }) => warningSec < workSec, {
         ...problem('warningNotShorter'),
         path: ['warningSec'],
+    })
+    .refine(({ signalSec, workSec }) => signalSec === 0 || signalSec < workSec, {
+        ...problem('signalNotShorter'),
+        path: ['signalSec'],
     });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const presetSchema = draftSchema.safeExtend({
-    id: z.string().min(1),
-    builtIn: z.boolean(),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-});
+const presetId = z.string().min(1);
+const history = { builtIn: z.boolean(), createdAt: timestampSchema, updatedAt: timestampSchema };
+
+export const presetSchema = draftSchema.safeExtend({ id: presetId, ...history });
+/** A run's copy of its preset. A draft that was started without being saved has no id. */
+export const snapshotSchema = draftSchema.safeExtend({ id: presetId.nullable(), ...history });
 export type Preset = z.infer<typeof presetSchema>;
 
 export const NEW_DRAFT: Draft = {
@@ -63,14 +77,5 @@ export const NEW_DRAFT: Draft = {
     restSec: 60,
     warningSec: 10,
     prepSec: 10,
+    signalSec: 0,
 };
-
-export type Timing = Pick<Draft, 'rounds' | 'workSec' | 'restSec' | 'prepSec'>;
-
-/** From the tap to the double gong: get-ready counts, and the last round has no rest. */
-export const totalSec = ({ rounds, workSec, restSec, prepSec }: Timing): number =>
-    prepSec + rounds * workSec + Math.max(0, rounds - 1) * restSec;
-
-/** The largest time that the clock shows in a session. */
-export const longestPhaseSec = ({ rounds, workSec, restSec, prepSec }: Timing): number =>
-    Math.max(prepSec, workSec, rounds > 1 ? restSec : 0);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { presetSchema, timestampSchema } from './preset';
+import { snapshotSchema, timestampSchema } from './preset';
+import { nextPhase, phaseSec } from './schedule';
 
 export const STATUSES = ['completed', 'ended_early'] as const;
 
@@ -9,7 +10,7 @@ const count = z.int().nonnegative();
 const runFields = z.object({
     sessionId: z.string().min(1),
     /** A snapshot, so that editing or deleting the preset cannot change the run. */
-    preset: presetSchema,
+    preset: snapshotSchema,
     startedAt: timestampSchema,
     phase: z.enum(['prep', 'work', 'rest', 'done']),
     round: z.int().positive(),
@@ -27,11 +28,12 @@ const runFields = z.object({
     status: z.enum(STATUSES).nullable(),
 });
 export type Run = z.infer<typeof runFields>;
-export type Phase = Run['phase'];
-export type LivePhase = Exclude<Phase, 'done'>;
 
 export const phaseLengthMs = ({ preset, phase }: Pick<Run, 'preset' | 'phase'>): number =>
-    phase === 'done' ? 0 : preset[`${phase}Sec`] * 1000;
+    phaseSec(preset, phase) * 1000;
+
+/** Leaving this phase ends the session. */
+export const isLastPhase = (run: Run): boolean => nextPhase(run.preset, run) === null;
 
 export const remainingMs = (run: Run): number =>
     run.phaseEndsAt === null ? (run.remainingMsWhenPaused ?? 0) : run.phaseEndsAt - run.savedAt;

@@ -6,6 +6,7 @@ export const settingsSchema = z.object({
     duckOthers: z.boolean(),
     gongVolume: z.number().min(0).max(1),
     warningBeep: z.boolean(),
+    countdown: z.boolean().default(true),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -15,4 +16,5 @@ export const DEFAULT_SETTINGS: Settings = {
     duckOthers: true,
     gongVolume: 1,
     warningBeep: true,
+    countdown: true,
 };

@@ -1,11 +1,11 @@
-import type { Preset } from './preset';
-import { inWarning, isWorthLogging, phaseLengthMs, remainingMs, type Run } from './run';
-
-export type Cue = 'gong' | 'double-gong' | 'beep';
-export type Position = Pick<Run, 'phase' | 'round'>;
+import { cueFor, type Cue, type SoundSwitches } from './cues';
+import { remainingMs, type Run } from './run';
+import { firstPhase, nextPhase, samePosition, type Position } from './schedule';
 
 export type RunEvent =
-    | { type: 'tick' | 'pause' | 'resume' | 'end' }
+    | { type: 'tick' | 'resume' | 'end' }
+    /** `silent` is for a pause that comes from leaving the app. */
+    | { type: 'pause'; silent?: boolean }
     /** `from` is the phase that was on screen when the hand came down. */
     | { type: 'skip'; from: Position };
 
@@ -15,18 +15,10 @@ export interface Step {
     cue: Cue | null;
 }
 
-export const samePosition = (a: Position, b: Position): boolean =>
-    a.phase === b.phase && a.round === b.round;
-
 const withTimeLeft = (run: Run, ms: number): Run =>
     run.paused
         ? { ...run, phaseEndsAt: null, remainingMsWhenPaused: ms }
         : { ...run, phaseEndsAt: run.savedAt + ms, remainingMsWhenPaused: null };
-
-const enter = (run: Run, position: Position): Run => {
-    const entered = { ...run, ...position };
-    return withTimeLeft(entered, phaseLengthMs(entered));
-};
 
 const finish = (run: Run, status: Run['status']): Run => ({
     ...run,
@@ -39,11 +31,9 @@ const finish = (run: Run, status: Run['status']): Run => ({
 });
 
 const leavePhase = (run: Run, statusIfLast: Run['status']): Run => {
-    const { phase, round, preset } = run;
-    if (phase === 'prep') return enter(run, { phase: 'work', round });
-    if (phase === 'work' && round === preset.rounds) return finish(run, statusIfLast);
-    if (phase === 'work' && preset.restSec > 0) return enter(run, { phase: 'rest', round });
-    return enter(run, { phase: 'work', round: round + 1 });
+    const next = nextPhase(run.preset, run);
+    if (!next) return finish(run, statusIfLast);
+    return withTimeLeft({ ...run, phase: next.phase, round: next.round }, next.seconds * 1000);
 };
 
 const spendUntil = (run: Run, moment: number): Run => ({
@@ -88,29 +78,26 @@ const apply = (run: Run, event: RunEvent): Run => {
     }
 };
 
-const cueBetween = (before: Run, after: Run): Cue | null => {
-    if (after.phase === 'done') return isWorthLogging(after) ? 'double-gong' : null;
-    if (after.gongOwed) return null;
-    if (before.gongOwed || !samePosition(before, after)) return 'gong';
-    return inWarning(after) && !inWarning(before) ? 'beep' : null;
-};
-
 /** Brings the run up to `now`, through any gap, and only then applies the event. */
-export const step = (before: Run, event: RunEvent, now: number): Step => {
-    if (before.phase === 'done') return { run: before, cue: null };
-    const run = apply(catchUp(before, now), event);
-    return { run, cue: cueBetween(before, run) };
+export const advance = (run: Run, event: RunEvent, now: number): Run =>
+    run.phase === 'done' ? run : apply(catchUp(run, now), event);
+
+/** `advance`, with the sound that it calls for. */
+export const step = (before: Run, event: RunEvent, now: number, switches: SoundSwitches): Step => {
+    const after = advance(before, event, now);
+    const announcesPause = event.type === 'pause' && !event.silent;
+    return { run: after, cue: cueFor({ before, after, announcesPause }, switches) };
 };
 
-export const firstStep = (preset: Preset, sessionId: string, now: number): Step => {
-    const phase = preset.prepSec > 0 ? 'prep' : 'work';
+export const firstStep = (preset: Run['preset'], sessionId: string, now: number): Step => {
+    const { phase, round, seconds } = firstPhase(preset);
     const run: Run = {
         sessionId,
         preset,
         startedAt: new Date(now).toISOString(),
         phase,
-        round: 1,
-        phaseEndsAt: now + phaseLengthMs({ preset, phase }),
+        round,
+        phaseEndsAt: now + seconds * 1000,
         remainingMsWhenPaused: null,
         paused: false,
         savedAt: now,

@@ -1,4 +1,4 @@
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { setAudioWarning } from '@/stores/audio-warning';
 import { useRun } from '@/stores/run';
@@ -6,10 +6,9 @@ import { vault } from '@/stores/saving';
 import { useSettings } from '@/stores/settings';
 
 import { loadSounds } from './audio/run-audio';
-import { dropGhostClicks } from './ghost-clicks';
 import { keepScreenOn } from './keep-awake';
 import { recoverSavedRun } from './recovery';
-import { checkpoint, pauseRun, tick } from './run-driver';
+import { checkpoint, pauseRunSilently, tick } from './run-driver';
 
 /** A gong later than this was held up by the OS, and not by a busy moment. */
 const TOO_LATE_MS = 2000;
@@ -20,7 +19,7 @@ let inBackground = false;
 // iOS also reports `inactive`, for a banner or the app switcher. That changes nothing.
 const onAppState = (state: AppStateStatus): void => {
     if (state === 'background') {
-        if (!useSettings.getState().backgroundAudio) pauseRun();
+        if (!useSettings.getState().backgroundAudio) pauseRunSilently();
         checkpoint();
         vault.flush();
         inBackground = true;
@@ -46,5 +45,4 @@ export const launch = (): void => {
     recoverSavedRun();
     warnOfLateGongs();
     AppState.addEventListener('change', onAppState);
-    if (Platform.OS === 'web') dropGhostClicks();
 };

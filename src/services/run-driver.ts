@@ -1,24 +1,24 @@
 import { nanoid } from 'nanoid';
 
 import { msUntilRefresh } from '@/domain/clock-face';
-import type { Preset } from '@/domain/preset';
+import type { Draft } from '@/domain/preset';
 import { isWorthLogging, type Run } from '@/domain/run';
+import { samePosition, type Position } from '@/domain/schedule';
+import { carryOver, firstStep, type Step } from '@/domain/step';
 import {
-    carryOver,
-    firstStep,
-    samePosition,
-    step,
-    type Position,
-    type RunEvent,
-    type Step,
-} from '@/domain/step';
+    msUntilUndoLapses,
+    undoableStep,
+    type UndoableEvent,
+    type UndoableRun,
+} from '@/domain/undo';
 import { showNotice } from '@/stores/notice';
 import { fileFinishedRun, saveRun, useRun } from '@/stores/run';
+import { useSettings } from '@/stores/settings';
 
 import { soundRun } from './audio/run-audio';
 import { pulse } from './haptics';
 import { keepScreenOn, letScreenSleep } from './keep-awake';
-import { acceptTap } from './tap-guard';
+import { ignoreTouchesBriefly } from './touch-guard';
 
 const SAVE_EVERY_MS = 5000;
 
@@ -29,68 +29,83 @@ const finish = (run: Run): void => {
     const logged = isWorthLogging(run);
     letScreenSleep();
     fileFinishedRun(run);
-    useRun.setState({ run: null, summaryId: logged ? run.sessionId : null });
+    useRun.setState({ run: null, unskipped: null, summaryId: logged ? run.sessionId : null });
     if (!logged) showNotice('nothingLogged');
 };
 
-const isDueToSave = (before: Run | null, run: Run): boolean =>
-    !before ||
-    !samePosition(before, run) ||
-    before.paused !== run.paused ||
-    Math.abs(run.savedAt - lastSavedAt) >= SAVE_EVERY_MS;
-
-/** Acts on a step. The sound goes out before anything is drawn or stored. */
-const actOnStep = (before: Run | null, { run, cue }: Step): void => {
-    const activity = run.phase === 'done' ? 'idle' : run.paused ? 'paused' : 'running';
+/** Sets the one timer. A paused run needs it only to withdraw Undo. */
+const scheduleRefresh = ({ run, unskipped }: UndoableRun): void => {
     clearTimeout(refreshTimer);
-    if (activity === 'running') refreshTimer = setTimeout(tick, msUntilRefresh(run));
+    if (run.phase === 'done') return;
+    if (!run.paused) refreshTimer = setTimeout(tick, msUntilRefresh(run));
+    else if (unskipped) refreshTimer = setTimeout(tick, msUntilUndoLapses(unskipped, run.savedAt));
+};
 
-    soundRun(activity, cue);
-    if (before && !samePosition(before, run)) pulse();
-    if (run.phase === 'done') return finish(run);
+/** The sound goes out before anything is drawn or stored. */
+const actOnStep = (before: Run | null, next: UndoableRun & Step, byUser: boolean): void => {
+    const { run, unskipped, cue } = next;
+    const isOver = run.phase === 'done';
+    const hasMoved = before !== null && !samePosition(before, run);
+    scheduleRefresh(next);
 
-    useRun.setState({ run });
-    if (isDueToSave(before, run)) {
+    soundRun(isOver ? 'idle' : run.paused ? 'paused' : 'running', cue);
+    if (hasMoved) pulse();
+    if (byUser || isOver) ignoreTouchesBriefly();
+    if (isOver) return finish(run);
+
+    useRun.setState({ run, unskipped });
+    if (byUser || hasMoved || Math.abs(run.savedAt - lastSavedAt) >= SAVE_EVERY_MS) {
         lastSavedAt = run.savedAt;
         saveRun(run);
     }
 };
 
-const send = (event: RunEvent): void => {
-    const { run } = useRun.getState();
-    if (run) actOnStep(run, step(run, event, Date.now()));
+const send = (event: UndoableEvent): void => {
+    const { run, unskipped } = useRun.getState();
+    if (!run) return;
+    const next = undoableStep({ run, unskipped }, event, Date.now(), useSettings.getState());
+    actOnStep(run, next, event.type !== 'tick');
 };
 
 const begin = (first: Step): void => {
     useRun.setState({ interrupted: null, summaryId: null });
-    actOnStep(null, first);
+    actOnStep(null, { ...first, unskipped: null }, true);
     keepScreenOn();
 };
 
 /** Catches up with the clock. Safe to call at any moment, and as often as anything likes. */
 export const tick = (): void => {
-    if (!useRun.getState().run?.paused) send({ type: 'tick' });
+    const { run, unskipped } = useRun.getState();
+    if (!run?.paused || unskipped) send({ type: 'tick' });
 };
 
-export const startRun = (preset: Preset): void => {
+export const startRun = (preset: Run['preset']): void => {
     const { run, interrupted } = useRun.getState();
-    if (!run && !interrupted && acceptTap()) begin(firstStep(preset, nanoid(), Date.now()));
+    if (!run && !interrupted) begin(firstStep(preset, nanoid(), Date.now()));
+};
+
+/** Runs a draft from the Editor without saving it as a preset. */
+export const startDraft = (draft: Draft): void => {
+    const now = new Date().toISOString();
+    startRun({ ...draft, id: null, builtIn: false, createdAt: now, updatedAt: now });
 };
 
 export const resumeInterruptedRun = (): void => {
     const { interrupted } = useRun.getState();
-    if (interrupted && acceptTap()) begin({ run: carryOver(interrupted, Date.now()), cue: null });
+    if (interrupted) begin({ run: carryOver(interrupted, Date.now()), cue: null });
 };
 
 export const pauseRun = (): void => send({ type: 'pause' });
 
-export const togglePause = (): void => {
-    if (acceptTap()) send({ type: useRun.getState().run?.paused ? 'resume' : 'pause' });
-};
+/** For when leaving the app is what pauses the run. */
+export const pauseRunSilently = (): void => send({ type: 'pause', silent: true });
 
-export const skipPhase = (from: Position): void => {
-    if (acceptTap()) send({ type: 'skip', from });
-};
+export const togglePause = (): void =>
+    send({ type: useRun.getState().run?.paused ? 'resume' : 'pause' });
+
+export const skipPhase = (from: Position): void => send({ type: 'skip', from });
+
+export const undoSkip = (): void => send({ type: 'undo' });
 
 export const endRun = (): void => send({ type: 'end' });
 

@@ -3,6 +3,14 @@ import type { z } from 'zod';
 /** Given the record with some id, if there is one: the record that should stand, if any. */
 export type Revision<Item> = (current: Item | undefined) => Item | undefined;
 
+const hasId = (entry: unknown, id: string): boolean =>
+    (entry as { id?: unknown } | null)?.id === id;
+
+export const withRecordFirst = <Entry>(list: readonly Entry[], id: string): Entry[] => [
+    ...list.filter((entry) => hasId(entry, id)),
+    ...list.filter((entry) => !hasId(entry, id)),
+];
+
 export const readableRecords = <Item>(list: unknown[], schema: z.ZodType<Item>): Item[] =>
     list.flatMap((record) => schema.safeParse(record).data ?? []);
 
@@ -13,9 +21,7 @@ export const reviseRecord = <Entry, Item extends { id: string }>(
     id: string,
     revise: Revision<Item>,
 ): (Entry | Item)[] => {
-    const index = list.findIndex(
-        (entry) => (entry as Partial<Item> | null)?.id === id && schema.safeParse(entry).success,
-    );
+    const index = list.findIndex((entry) => hasId(entry, id) && schema.safeParse(entry).success);
     const revised = revise(index < 0 ? undefined : schema.parse(list[index]));
     const next: (Entry | Item)[] = [...list];
     next.splice(index < 0 ? list.length : index, 1, ...(revised ? [revised] : []));

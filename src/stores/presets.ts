@@ -2,12 +2,12 @@ import { nanoid } from 'nanoid';
 import { create } from 'zustand';
 
 import { presetSchema, type Draft, type Preset } from '@/domain/preset';
-import { readableRecords, reviseRecord, type Revision } from '@/storage/records';
+import { readableRecords, reviseRecord, withRecordFirst, type Revision } from '@/storage/records';
 import { presetsSlot } from '@/storage/slots';
 
 import { vault } from './saving';
 
-/** The user's own presets, oldest first. */
+/** The user's own presets, in their order on screen. A new one comes last. */
 export const usePresets = create<{ presets: Preset[] }>(() => ({
     presets: readableRecords(vault.read(presetsSlot), presetSchema),
 }));
@@ -32,3 +32,9 @@ export const savePreset = (draft: Draft, id: string = nanoid()): void => {
 };
 
 export const deletePreset = (id: string): void => revise(id, () => undefined);
+
+/** Puts the preset first among the user's own. The stored order is the order on screen. */
+export const movePresetToTop = (id: string): void => {
+    usePresets.setState(({ presets }) => ({ presets: withRecordFirst(presets, id) }));
+    vault.change(presetsSlot, (stored) => withRecordFirst(stored, id));
+};

@@ -1,4 +1,4 @@
-import type { LivePhase } from '@/domain/run';
+import type { LivePhase } from '@/domain/schedule';
 
 export interface RunLook {
     /** From the top of the screen to the bottom. */

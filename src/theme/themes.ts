@@ -1,5 +1,7 @@
 const UNIT = 4;
 export const GUTTER = 16;
+/** A page stops growing here, gutters included. */
+export const WIDEST_PAGE = 1132;
 
 const shared = {
     units: (count: number): number => count * UNIT,
@@ -8,6 +10,7 @@ const shared = {
     touchTarget: 48,
     /** Forms and lists stop growing here, so that lines stay readable on a wide screen. */
     readableWidth: 640,
+    widestPage: WIDEST_PAGE,
     radius: { tile: 10, field: 20, bar: 16, card: 32, pill: 999 },
     type: {
         title: { fontSize: 34, lineHeight: 41, fontWeight: '800' },

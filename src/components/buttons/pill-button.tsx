@@ -12,7 +12,7 @@ const LOOKS = {
 
 export type ButtonLook = keyof typeof LOOKS;
 
-interface PillButtonProps extends Pick<TouchableProps, 'onPress' | 'testID' | 'irreversible'> {
+interface PillButtonProps extends Pick<TouchableProps, 'onPress' | 'testID'> {
     label: string;
     look?: ButtonLook;
 }

@@ -7,8 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { RoundButton } from '../buttons/round-button';
 import { Column } from './column';
 import { FormScroll } from './form-scroll';
-import { PageTitle } from './page-title';
-import { SafePage } from './safe-page';
+import { Page } from './page';
 
 interface FormPageProps {
     testID: string;
@@ -31,7 +30,11 @@ export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
 }) => {
     const { bottom } = useSafeAreaInsets();
     return (
-        <SafePage testID={testID}>
+        <Page
+            testID={testID}
+            title={title}
+            action={close && <RoundButton icon={X} testID={`${testID}-close`} {...close} />}
+        >
             {/* Android draws edge to edge, so there too the keyboard does not resize the window. */}
             <KeyboardAvoidingView
                 behavior="padding"
@@ -39,22 +42,12 @@ export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
                 style={{ flex: 1 }}
             >
                 <FormScroll>
-                    <Column>
-                        <PageTitle
-                            title={title}
-                            action={
-                                close && (
-                                    <RoundButton icon={X} testID={`${testID}-close`} {...close} />
-                                )
-                            }
-                        />
-                        {children}
-                    </Column>
+                    <Column>{children}</Column>
                 </FormScroll>
                 <View style={{ paddingBottom: bottom }}>
                     <Column style={styles.footer}>{footer}</Column>
                 </View>
             </KeyboardAvoidingView>
-        </SafePage>
+        </Page>
     );
 };

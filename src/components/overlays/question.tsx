@@ -13,7 +13,6 @@ interface Answer {
     onPress: () => void;
     look: ButtonLook;
     testID: string;
-    irreversible?: boolean;
 }
 
 interface QuestionProps {
@@ -94,7 +93,6 @@ export const Confirmation: FC<ConfirmationProps> = ({
                 onPress: onConfirm,
                 look: 'danger',
                 testID: 'confirm-yes',
-                irreversible: true,
             },
         ]}
     />

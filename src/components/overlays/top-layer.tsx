@@ -1,6 +1,7 @@
 import type { FC, PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { TouchRoot } from '../touch/touch-root';
 
 interface TopLayerProps {
     label: string;
@@ -22,6 +23,6 @@ export const TopLayer: FC<PropsWithChildren<TopLayerProps>> = ({
         supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
         onRequestClose={onRequestClose}
     >
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        <TouchRoot>{children}</TouchRoot>
     </Modal>
 );

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { nanoid } from 'nanoid';
 import { useState, type FC } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import type { z } from 'zod';
 
 import { FormPage } from '@/components/layout/form-page';
 import { GoHome } from '@/components/navigation/go-home';
@@ -30,7 +31,7 @@ export const PresetEditorScreen: FC = () => {
     const params = useLocalSearchParams<Params>();
     const [{ id, draft }] = useState(() => startingPoint(params));
     const [stage, setStage] = useState<'editing' | 'asking' | 'leaving'>('editing');
-    const form = useForm<Draft>({
+    const form = useForm<z.input<typeof draftSchema>, unknown, Draft>({
         defaultValues: draft,
         resolver: zodResolver(draftSchema),
         mode: 'onChange',

@@ -4,8 +4,7 @@ import { useMemo, useState, type FC } from 'react';
 import { CATEGORY_OPTIONS, OptionRow, type Option } from '@/components/forms/option-row';
 import { Column } from '@/components/layout/column';
 import { EmptyLine } from '@/components/layout/empty-line';
-import { PageTitle } from '@/components/layout/page-title';
-import { SafePage } from '@/components/layout/safe-page';
+import { Page } from '@/components/layout/page';
 import type { Category } from '@/domain/preset';
 import { newestFirst } from '@/domain/session';
 import { t } from '@/locale/i18n';
@@ -32,7 +31,7 @@ export const LogScreen: FC = () => {
     const isBlank = sessions.length === 0;
 
     return (
-        <SafePage testID="log">
+        <Page testID="log" title={t('tabs.log')}>
             <FlashList
                 data={shown}
                 keyExtractor={({ id }) => id}
@@ -40,7 +39,6 @@ export const LogScreen: FC = () => {
                 renderItem={({ item }) => <LogRow session={item} />}
                 ListHeaderComponent={
                     <Column>
-                        <PageTitle title={t('tabs.log')} />
                         <WeeksCard sessions={sessions} />
                         <OptionRow
                             label={t('log.filter')}
@@ -56,6 +54,6 @@ export const LogScreen: FC = () => {
                     </EmptyLine>
                 }
             />
-        </SafePage>
+        </Page>
     );
 };

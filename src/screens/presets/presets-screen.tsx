@@ -8,8 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { RoundButton } from '@/components/buttons/round-button';
 import { EmptyLine } from '@/components/layout/empty-line';
-import { PageTitle } from '@/components/layout/page-title';
-import { SafePage } from '@/components/layout/safe-page';
+import { Page } from '@/components/layout/page';
 import { BUILT_IN_PRESETS } from '@/domain/built-in-presets';
 import type { Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
@@ -27,29 +26,14 @@ const styles = StyleSheet.create({
 
 const Heading: FC = () => (
     <View style={styles.header}>
-        <PageTitle
-            title={t('tabs.timer')}
-            action={
-                <RoundButton
-                    icon={Plus}
-                    label={t('presets.add')}
-                    testID="preset-add"
-                    onPress={() => router.navigate('/editor')}
-                />
-            }
-        />
         <AudioBanner />
     </View>
 );
-
-const ignore = (): void => {};
 
 export const PresetsScreen: FC = () => {
     const own = usePresets(({ presets }) => presets);
     const presets = useMemo(() => [...BUILT_IN_PRESETS, ...own], [own]);
     const [menuFor, setMenuFor] = useState<Preset | null>(null);
-    // The lift that ends a long press can still reach its card, under the menu.
-    const start = menuFor ? ignore : startRun;
 
     const { left, right } = useSafeAreaInsets();
     const { columns, cardWidth, sideMargin } = layOutCards(
@@ -67,7 +51,18 @@ export const PresetsScreen: FC = () => {
     );
 
     return (
-        <SafePage testID="presets">
+        <Page
+            testID="presets"
+            title={t('tabs.timer')}
+            action={
+                <RoundButton
+                    icon={Plus}
+                    label={t('presets.add')}
+                    testID="preset-add"
+                    onPress={() => router.navigate('/editor')}
+                />
+            }
+        >
             <FlashList
                 ref={list}
                 data={presets}
@@ -83,12 +78,12 @@ export const PresetsScreen: FC = () => {
                     <PresetCard
                         preset={item}
                         width={cardWidth}
-                        onStart={start}
+                        onStart={startRun}
                         onMenu={setMenuFor}
                     />
                 )}
             />
             {menuFor && <PresetMenu preset={menuFor} onClose={() => setMenuFor(null)} />}
-        </SafePage>
+        </Page>
     );
 };

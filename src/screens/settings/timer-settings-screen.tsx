@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import Music from 'lucide-react-native/icons/music';
 import Sun from 'lucide-react-native/icons/sun';
@@ -7,9 +8,8 @@ import { ScrollView } from 'react-native';
 
 import { Field } from '@/components/forms/field';
 import { Column } from '@/components/layout/column';
-import { PageTitle } from '@/components/layout/page-title';
 import { RowGroup } from '@/components/layout/row-group';
-import { SafePage } from '@/components/layout/safe-page';
+import { Page } from '@/components/layout/page';
 import { t } from '@/locale/i18n';
 
 import { EraseRow } from './components/erase-row';
@@ -17,10 +17,9 @@ import { ToggleRow } from './components/toggle-row';
 import { VolumeRow } from './components/volume-row';
 
 export const TimerSettingsScreen: FC = () => (
-    <SafePage testID="settings">
+    <Page testID="settings" title={t('tabs.settings')}>
         <ScrollView>
             <Column>
-                <PageTitle title={t('tabs.settings')} />
                 <Field label={t('settings.screen')}>
                     <RowGroup>
                         <ToggleRow setting="keepAwake" icon={Sun} />
@@ -31,6 +30,7 @@ export const TimerSettingsScreen: FC = () => (
                         <ToggleRow setting="backgroundAudio" icon={Lock} />
                         <ToggleRow setting="duckOthers" icon={Music} />
                         <ToggleRow setting="warningBeep" icon={BellRing} />
+                        <ToggleRow setting="countdown" icon={Hourglass} />
                         <VolumeRow />
                     </RowGroup>
                 </Field>
@@ -41,5 +41,5 @@ export const TimerSettingsScreen: FC = () => (
                 </Field>
             </Column>
         </ScrollView>
-    </SafePage>
+    </Page>
 );

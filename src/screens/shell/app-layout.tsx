@@ -2,17 +2,16 @@ import { useFonts } from 'expo-font';
 import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type FC } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useUnistyles } from 'react-native-unistyles';
 
 // Loaded here so that, in a browser, it hears Back before the router does.
 import '@/components/navigation/use-back-guard';
+import { TouchRoot } from '@/components/touch/touch-root';
 import { launch } from '@/services/lifecycle';
 import { useRun } from '@/stores/run';
 import { RUN_FONTS } from '@/theme/run-font';
 
 import { ResumePrompt } from './components/resume-prompt';
-import { Toast } from './components/toast';
 
 const showEveryRun = (): (() => void) => {
     // Android can rebuild the screens while the process, and a run in it, lives on.
@@ -30,7 +29,7 @@ export const AppLayout: FC = () => {
     useEffect(showEveryRun, []);
 
     return (
-        <GestureHandlerRootView>
+        <TouchRoot>
             <StatusBar style="auto" />
             <Stack
                 screenOptions={{
@@ -48,8 +47,7 @@ export const AppLayout: FC = () => {
                 <Stack.Screen name="editor" options={{ animation: 'slide_from_bottom' }} />
                 <Stack.Screen name="session/[id]" options={{ animation: 'slide_from_bottom' }} />
             </Stack>
-            <Toast />
             <ResumePrompt />
-        </GestureHandlerRootView>
+        </TouchRoot>
     );
 };

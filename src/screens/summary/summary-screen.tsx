@@ -8,14 +8,8 @@ import { NoteField } from '@/components/session/note-field';
 import { RemoveSessionButton } from '@/components/session/remove-session-button';
 import { SessionFacts } from '@/components/session/session-facts';
 import { t } from '@/locale/i18n';
-import { isBounce } from '@/services/tap-guard';
 import { useSession } from '@/stores/log';
 import { closeSummary, useRun } from '@/stores/run';
-
-// Done lies where Skip was, and a double touch on the last Skip must not close the Summary.
-const done = (): void => {
-    if (!isBounce()) closeSummary();
-};
 
 export const SummaryScreen: FC = () => {
     const session = useSession(useRun(({ summaryId }) => summaryId));
@@ -27,7 +21,13 @@ export const SummaryScreen: FC = () => {
         <FormPage
             testID="summary"
             title={t(`summary.${session.status}`)}
-            footer={<PillButton testID="summary-done" label={t('actions.done')} onPress={done} />}
+            footer={
+                <PillButton
+                    testID="summary-done"
+                    label={t('actions.done')}
+                    onPress={closeSummary}
+                />
+            }
         >
             <SessionFacts
                 session={session}

@@ -4,7 +4,7 @@ import beepSound from '@assets/sounds/beep.wav';
 import doubleGongSound from '@assets/sounds/double-gong.wav';
 import gongSound from '@assets/sounds/gong.wav';
 
-import type { Cue } from '@/domain/step';
+import type { Cue } from '@/domain/cues';
 import { useSettings } from '@/stores/settings';
 
 import { createCallQueue } from '../call-queue';
@@ -21,7 +21,7 @@ const INSPECT_EVERY_MS = 1000;
 
 const enqueue = createCallQueue(reportTrouble);
 
-let cues: Record<Cue, CuePlayer>;
+let cues: Partial<Record<Cue, CuePlayer>>;
 let loop: KeepAlive;
 let activity: Activity = 'idle';
 let inspectedAt = -Infinity;
@@ -84,11 +84,11 @@ export const loadSounds = (onHeartbeat: () => void): void => {
 };
 
 export const playCue = (cue: Cue): void => {
-    const { gongVolume, warningBeep } = useSettings.getState();
-    if (cue === 'beep' && !warningBeep) return;
+    const { gongVolume } = useSettings.getState();
+    if (!cues[cue]) return;
 
-    const strike = (): void => void cues[cue].strike(gongVolume);
-    cues[cue].expectStrike();
+    const strike = (): void => void cues[cue]?.strike(gongVolume);
+    cues[cue]?.expectStrike();
     // Mid-run the session is already set up, and the gong does not wait for the music to dip.
     const isSetUp = loop.isOn || isInMode(wantedMixing());
     settle();

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { PillButton } from '@/components/buttons/pill-button';
 import { AppText } from '@/components/primitives/app-text';
 import { formatTotal } from '@/domain/durations';
-import { NEW_DRAFT, totalSec, type Draft } from '@/domain/preset';
+import { NEW_DRAFT, type Draft } from '@/domain/preset';
+import { totalSec } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
 
 const styles = StyleSheet.create((theme) => ({

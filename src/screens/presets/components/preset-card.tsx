@@ -11,7 +11,8 @@ import { CategoryBadge } from '@/components/primitives/category-badge';
 import { ThemedIcon } from '@/components/primitives/themed-icon';
 import { Touchable } from '@/components/primitives/touchable';
 import { formatClock, formatTotal } from '@/domain/durations';
-import { totalSec, type Preset } from '@/domain/preset';
+import type { Preset } from '@/domain/preset';
+import { totalSec } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
 
 import { CARD_GAP } from '../card-grid';

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { longestPhaseSec, type Preset } from '@/domain/preset';
-import type { LivePhase } from '@/domain/run';
+import type { Run } from '@/domain/run';
+import { allPhases, type LivePhase } from '@/domain/schedule';
 import { PHASE_LOOKS, RUN_COLORS } from '@/theme/run-colors';
 
 import { layOutRun } from '../run-layout';
@@ -19,7 +19,7 @@ import { SkipControl } from './skip-control';
 
 /** What changes only a few times a round. The clock and the flash follow the time themselves. */
 export interface LiveRunProps {
-    preset: Preset;
+    preset: Run['preset'];
     phase: LivePhase;
     round: number;
     paused: boolean;
@@ -34,7 +34,13 @@ export const LiveRun: FC<LiveRunProps> = ({ preset, phase, round, paused, warnin
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const layout = useMemo(
-        () => layOutRun({ width, height, insets, longestSec: longestPhaseSec(preset) }),
+        () =>
+            layOutRun({
+                width,
+                height,
+                insets,
+                longestSec: Math.max(...allPhases(preset).map(({ seconds }) => seconds)),
+            }),
         [width, height, insets, preset],
     );
 

@@ -1,11 +1,10 @@
-import { useState, type FC, type PropsWithChildren } from 'react';
+import type { FC, PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { t } from '@/locale/i18n';
 import { togglePause } from '@/services/run-driver';
-import { isBounce } from '@/services/tap-guard';
 
 import { useSpaceToPause } from '../hooks/use-space-to-pause';
 import { useRawTouch, type TouchHandlers } from '@/components/touch/use-raw-touch';
@@ -15,21 +14,14 @@ const styles = StyleSheet.create({
     fill: { position: 'absolute', inset: 0, outlineOffset: -4 },
 });
 
-const pauseTouch = (): TouchHandlers => {
-    let cameDownAsBounce = false;
-    return {
-        onDown: () => (cameDownAsBounce = isBounce()),
-        onLift: () => cameDownAsBounce || togglePause(),
-    };
-};
+const PAUSE_TOUCH: TouchHandlers = { onDown: () => {}, onLift: togglePause };
 
 /** The whole screen, under the two controls. */
 export const PauseArea: FC<PropsWithChildren<{ paused: boolean }>> = ({ paused, children }) => {
-    const [touch] = useState(pauseTouch);
     useSpaceToPause();
 
     return (
-        <GestureDetector gesture={useRawTouch(touch)}>
+        <GestureDetector gesture={useRawTouch(PAUSE_TOUCH)}>
             <View collapsable={false} style={styles.fill}>
                 {/* Beside the clock, not around it: a screen reader cannot look inside a button. */}
                 <View

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 
 import { isFlashDark } from '@/domain/clock-face';
-import type { LivePhase } from '@/domain/run';
+import type { LivePhase } from '@/domain/schedule';
 import { useRun } from '@/stores/run';
 import { PHASE_LOOKS, RUN_COLORS } from '@/theme/run-colors';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import glyphs from '@assets/glyphs.json';
 
 import { useAnnouncement } from '@/components/primitives/use-announcement';
-import type { LivePhase } from '@/domain/run';
+import type { LivePhase } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
 import { RUN_COLORS } from '@/theme/run-colors';
 import { RUN_FONT, runTextWidth } from '@/theme/run-font';

@@ -3,10 +3,9 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Position } from '@/domain/step';
+import type { Position } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
 import { skipPhase } from '@/services/run-driver';
-import { isBounce } from '@/services/tap-guard';
 import { useRun } from '@/stores/run';
 import { RUN_COLORS } from '@/theme/run-colors';
 
@@ -27,7 +26,7 @@ const skipTouch = (setPressed: (pressed: boolean) => void): TouchHandlers => {
     let aimedAt: Position | null = null;
     return {
         onDown: () => {
-            aimedAt = isBounce() ? null : useRun.getState().run;
+            aimedAt = useRun.getState().run;
             setPressed(true);
         },
         onLift: () => skip(aimedAt),

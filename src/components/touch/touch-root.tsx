@@ -1,0 +1,1 @@
+export { GestureHandlerRootView as TouchRoot } from 'react-native-gesture-handler';

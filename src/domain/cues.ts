@@ -1,0 +1,71 @@
+import { inWarning, isWorthLogging, phaseLengthMs, remainingMs, type Run } from './run';
+import { samePosition } from './schedule';
+import type { Settings } from './settings';
+
+/** A signal, clack or tick that is later than this would mislead, so it is dropped. */
+const STALE_AFTER_MS = 500;
+const SECONDS_OUT = { leftSec: 10, shortestRestSec: 30 };
+const COUNTDOWN_SEC = [3, 2, 1];
+
+export type SoundSwitches = Pick<Settings, 'warningBeep' | 'countdown'>;
+
+/** What one step did to a run. */
+export interface Change {
+    before: Run;
+    after: Run;
+    /** False when leaving the app pauses the run, which makes no sound. */
+    announcesPause: boolean;
+}
+
+const begins = (phase: Run['phase'], { before, after }: Change): boolean =>
+    after.phase === phase && !after.gongOwed && (before.gongOwed || !samePosition(before, after));
+
+/** Whether this step has only just passed the moment with `leftMs` to go in the phase. */
+const justPassed = (leftMs: number, { before, after }: Change): boolean =>
+    samePosition(before, after) &&
+    remainingMs(before) > leftMs &&
+    remainingMs(after) <= leftMs &&
+    leftMs - remainingMs(after) <= STALE_AFTER_MS;
+
+/** The time that was left at the round's latest multiple of `signalSec`. */
+const leftAtLatestSignal = (run: Run): number =>
+    remainingMs(run) + ((phaseLengthMs(run) - remainingMs(run)) % (run.preset.signalSec * 1000));
+
+/**
+ * Every sound, by the name of its file in `assets/sounds`, and when it is due. When several are
+ * due in one step, only the first in this table plays.
+ */
+const IS_DUE = {
+    gong: (change) => begins('work', change),
+    'rest-gong': (change) => begins('rest', change),
+    'double-gong': (change) => begins('done', change) && isWorthLogging(change.after),
+    beep: ({ before, after }, { warningBeep }) =>
+        warningBeep && inWarning(after) && !inWarning(before),
+    signal: (change) =>
+        change.after.phase === 'work' &&
+        change.after.preset.signalSec > 0 &&
+        justPassed(leftAtLatestSignal(change.after), change),
+    clack: (change, { countdown }) =>
+        countdown &&
+        change.after.phase === 'rest' &&
+        change.after.preset.restSec >= SECONDS_OUT.shortestRestSec &&
+        justPassed(SECONDS_OUT.leftSec * 1000, change),
+    tick: (change, { countdown }) => {
+        const { before, after } = change;
+        if (after.phase === 'done') return false;
+        if (before.paused && !after.paused) return true;
+        return (
+            countdown &&
+            after.phase !== 'work' &&
+            COUNTDOWN_SEC.some((seconds) => justPassed(seconds * 1000, change))
+        );
+    },
+    pause: ({ before, after, announcesPause }) => announcesPause && !before.paused && after.paused,
+} satisfies Record<string, (change: Change, switches: SoundSwitches) => boolean>;
+
+export type Cue = keyof typeof IS_DUE;
+export const CUES = Object.keys(IS_DUE) as Cue[];
+
+/** The one sound for a step, however much has happened in it. */
+export const cueFor = (change: Change, switches: SoundSwitches): Cue | null =>
+    CUES.find((cue) => IS_DUE[cue](change, switches)) ?? null;
