@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 
 import common from './en/common.json';
 import editor from './en/editor.json';
+import format from './en/format.json';
 import log from './en/log.json';
 import presets from './en/presets.json';
 import run from './en/run.json';
@@ -9,7 +10,17 @@ import session from './en/session.json';
 import settings from './en/settings.json';
 import shell from './en/shell.json';
 
-const en = { ...common, ...editor, ...log, ...presets, ...run, ...session, ...settings, ...shell };
+const en = {
+    ...common,
+    ...editor,
+    ...format,
+    ...log,
+    ...presets,
+    ...run,
+    ...session,
+    ...settings,
+    ...shell,
+};
 
 declare module 'i18next' {
     interface CustomTypeOptions {

@@ -1,0 +1,12 @@
+import { formatClock } from '@/domain/durations';
+import type { Timing } from '@/domain/schedule';
+
+import { t } from './i18n';
+
+/** "12 × 3:00 / 1:00", or in its short form "12 × 3:00". */
+export const formatOf = (timing: Timing, form: 'full' | 'short' = 'full'): string =>
+    t(`format.${form}`, {
+        rounds: timing.rounds,
+        work: formatClock(timing.workSec),
+        rest: formatClock(timing.restSec),
+    });
