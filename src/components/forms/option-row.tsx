@@ -12,9 +12,6 @@ import { Touchable } from '../primitives/touchable';
 export interface Option<Value> {
     value: Value;
     label: string;
-    /** The colours while it is chosen. */
-    fill: ColorRole;
-    ink: ColorRole;
 }
 
 interface OptionRowProps<Value> {
@@ -27,8 +24,6 @@ interface OptionRowProps<Value> {
 export const CATEGORY_OPTIONS = CATEGORIES.map((value): Option<Category> => ({
     value,
     label: t(`category.${value}`),
-    fill: value,
-    ink: 'onBright',
 }));
 
 const styles = StyleSheet.create((theme) => ({
@@ -67,9 +62,9 @@ export const OptionRow = <Value extends string>({
                     role="radio"
                     aria-checked={chosen}
                     onPress={() => onChange(option.value)}
-                    style={styles.option(chosen ? option.fill : 'surface')}
+                    style={styles.option(chosen ? 'text' : 'surface')}
                 >
-                    <AppText kind="strong" tone={chosen ? option.ink : 'muted'}>
+                    <AppText kind="strong" tone={chosen ? 'onInverse' : 'muted'}>
                         {option.label}
                     </AppText>
                 </Touchable>

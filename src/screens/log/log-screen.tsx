@@ -15,10 +15,7 @@ import { WeeksCard } from './components/weeks-card';
 
 type Filter = Category | 'all';
 
-const FILTERS: Option<Filter>[] = [
-    { value: 'all', label: t('log.all'), fill: 'text', ink: 'onInverse' },
-    ...CATEGORY_OPTIONS,
-];
+const FILTERS: Option<Filter>[] = [{ value: 'all', label: t('log.all') }, ...CATEGORY_OPTIONS];
 
 export const LogScreen: FC = () => {
     const sessions = useSessions();
