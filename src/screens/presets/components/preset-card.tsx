@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
@@ -64,8 +64,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.accent,
     }),
-    menuButton: { position: 'absolute', top: PADDING, right: PADDING + CARD_GAP - 2 },
-    unseen: { opacity: 0, pointerEvents: 'none' },
+    menuButton: { position: 'absolute', bottom: CARD_GAP, right: PADDING + CARD_GAP - 2 },
 }));
 
 export const PresetCard = memo<PresetCardProps>(function PresetCard({
@@ -74,7 +73,6 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
     onStart,
     onMenu,
 }) {
-    const [menuHasFocus, setMenuHasFocus] = useState(false);
     const hold = useMemo(
         () =>
             Gesture.LongPress()
@@ -131,13 +129,12 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                     </Touchable>
                 </View>
             </GestureDetector>
-            {/* A keyboard cannot long-press, so Tab finds this button, which shows only then. */}
-            <View style={[styles.menuButton, !menuHasFocus && styles.unseen]}>
+            <View style={styles.menuButton}>
                 <RoundButton
+                    quiet
+                    testID={`preset-menu-${preset.id}`}
                     icon={Ellipsis}
                     label={`${t('presets.optionsFor')} ${preset.name}`}
-                    onFocus={() => setMenuHasFocus(true)}
-                    onBlur={() => setMenuHasFocus(false)}
                     onPress={() => onMenu(preset)}
                 />
             </View>
