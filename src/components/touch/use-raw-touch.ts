@@ -1,43 +1,113 @@
-import { useMemo } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useEffect, useMemo } from 'react';
+import { Gesture, type PanGesture, type TouchData } from 'react-native-gesture-handler';
 
+/** Long enough that a slow tap from a wrapped hand is still a tap. */
+export const HOLD_MS = 1000;
+
+/**
+ * A Pan that activates stops a list from scrolling and cancels React Native's own touch events.
+ * This one waits for a slide longer than any screen, and reports its fingers meanwhile.
+ */
+const LONGER_THAN_ANY_SCREEN = 100_000;
+
+/** `x` and `y` count from the touched view's corner, `absoluteX` and `absoluteY` from the window's. */
+export type Finger = TouchData;
+
+/** What one touch does. A touch lasts from its first finger down to its last finger up. */
 export interface TouchHandlers {
-    onDown: () => void;
-    /** The last finger has lifted. */
+    onDown?: () => void;
+    /** The last finger has lifted, and the touch was neither held nor void. */
     onLift?: () => void;
-    /** The touch is over, whether it lifted or the system took it. */
+    /** The touch has lasted `HOLD_MS`. Its lift then does nothing. */
+    onHold?: () => void;
+    /** Comes once after every `onDown`: the touch lifted, was held, strayed or was taken away. */
     onOver?: () => void;
+    /** The touch is void once this is true of every finger that is down. */
+    hasStrayed?: (finger: Finger, landing: Finger) => boolean;
 }
 
-const rawTouch = ({ onDown, onLift, onOver }: TouchHandlers): PanGesture => {
-    // Babel turns a gesture's callbacks into worklets, which get copies of the variables that they
-    // use. So only these two functions touch this one.
-    let isDown = false;
-    const open = (): void => {
-        if (!isDown) onDown();
-        isDown = true;
-    };
-    const close = (lifted: boolean): void => {
-        if (!isDown) return;
-        isDown = false;
-        if (lifted) onLift?.();
-        onOver?.();
+/** Asked once for each touch, as its first finger lands. */
+export type HandlersFor = (landing: Finger) => TouchHandlers;
+
+/** A `hasStrayed` rule: the finger is more than `distance` from where it landed. */
+export const slidFurtherThan =
+    (distance: number) =>
+    (finger: Finger, landing: Finger): boolean =>
+        Math.hypot(finger.absoluteX - landing.absoluteX, finger.absoluteY - landing.absoluteY) >
+        distance;
+
+const followTouches = (handlersFor: HandlersFor): { gesture: PanGesture; cancel: () => void } => {
+    const fingers = new Map<number, { now: Finger; landing: Finger }>();
+    let open: TouchHandlers | undefined;
+    let holdTimer: ReturnType<typeof setTimeout> | undefined;
+
+    const close = (outcome?: 'onLift' | 'onHold'): void => {
+        const handlers = open;
+        open = undefined;
+        clearTimeout(holdTimer);
+        if (outcome) handlers?.[outcome]?.();
+        handlers?.onOver?.();
     };
 
-    return Gesture.Pan()
+    const cancel = (): void => {
+        fingers.clear();
+        close();
+    };
+
+    const land = (finger: Finger): void => {
+        // A held key lands again at each repeat.
+        const isFirst = fingers.size === 0;
+        fingers.set(finger.id, { now: finger, landing: finger });
+        if (!isFirst) return;
+        open = handlersFor(finger);
+        open.onDown?.();
+        if (open.onHold) holdTimer = setTimeout(() => close('onHold'), HOLD_MS);
+    };
+
+    const closeIfStrayed = (): void => {
+        const all = [...fingers.values()];
+        if (all.every(({ now, landing }) => open?.hasStrayed?.(now, landing))) close();
+    };
+
+    const move = (moved: Finger[]): void => {
+        for (const finger of moved) {
+            const known = fingers.get(finger.id);
+            if (known) known.now = finger;
+        }
+        closeIfStrayed();
+    };
+
+    const lift = (lifted: Finger[]): void => {
+        move(lifted);
+        for (const { id } of lifted) fingers.delete(id);
+        if (fingers.size === 0) close('onLift');
+        else closeIfStrayed();
+    };
+
+    // Babel turns a gesture's callbacks into worklets, which get copies of the variables that they
+    // use. So the callbacks use none, and only call the functions above.
+    const gesture = Gesture.Pan()
         .runOnJS(true)
-        .onTouchesDown(() => open())
-        .onTouchesUp(({ numberOfTouches }) => {
-            if (numberOfTouches === 0) close(true);
-        })
-        .onTouchesCancelled(() => close(false))
-        .onFinalize(() => close(false));
+        .minDistance(LONGER_THAN_ANY_SCREEN)
+        .onTouchesDown(({ changedTouches }) => changedTouches.forEach(land))
+        .onTouchesMove(({ changedTouches }) => move(changedTouches))
+        .onTouchesUp(({ changedTouches }) => lift(changedTouches))
+        .onTouchesCancelled(() => cancel())
+        .onFinalize(() => cancel());
+
+    return { gesture, cancel };
 };
 
 /**
  * A touch from a wrapped hand: slow, sliding, and with any number of fingers. The library's Tap
- * and LongPress give up at a second finger, so this follows the raw touches of a Pan, which never
- * does. In a browser, holding Enter or Space counts as a touch. `handlers` must not change.
+ * and LongPress give up at a second finger, so this follows the raw touches of a Pan.
+ *
+ * Give the result to a `GestureDetector`, with `touchAction="pan-y"` inside a list. In a browser,
+ * Enter or Space on a focused control counts as a finger on its middle. Memoise `handlersFor`:
+ * a new one cancels the touch in progress, as unmounting does.
  */
-export const useRawTouch = (handlers: TouchHandlers): PanGesture =>
-    useMemo(() => rawTouch(handlers), [handlers]);
+export const useRawTouch = (handlersFor: HandlersFor): PanGesture => {
+    const { gesture, cancel } = useMemo(() => followTouches(handlersFor), [handlersFor]);
+    useEffect(() => cancel, [cancel]);
+    return gesture;
+};

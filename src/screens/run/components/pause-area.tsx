@@ -14,14 +14,14 @@ const styles = StyleSheet.create({
     fill: { position: 'absolute', inset: 0, outlineOffset: -4 },
 });
 
-const PAUSE_TOUCH: TouchHandlers = { onDown: () => {}, onLift: togglePause };
+const pauseTouch = (): TouchHandlers => ({ onLift: togglePause });
 
 /** The whole screen, under the two controls. */
 export const PauseArea: FC<PropsWithChildren<{ paused: boolean }>> = ({ paused, children }) => {
     useSpaceToPause();
 
     return (
-        <GestureDetector gesture={useRawTouch(PAUSE_TOUCH)}>
+        <GestureDetector gesture={useRawTouch(pauseTouch)}>
             <View collapsable={false} style={styles.fill}>
                 {/* Beside the clock, not around it: a screen reader cannot look inside a button. */}
                 <View

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { FC, PropsWithChildren } from 'react';
+import { useCallback, type FC, type PropsWithChildren } from 'react';
 import { Text, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
@@ -48,7 +48,7 @@ export const RunControl: FC<PropsWithChildren<RunControlProps>> = ({
     const unit = frame.height / 72;
 
     return (
-        <GestureDetector gesture={useRawTouch(touch)}>
+        <GestureDetector gesture={useRawTouch(useCallback(() => touch, [touch]))}>
             <View
                 {...assistiveButton(label, onActivate)}
                 testID={testID}
