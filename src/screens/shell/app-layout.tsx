@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { router, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type FC } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 
 // Loaded here so that, in a browser, it hears Back before the router does.
@@ -31,22 +32,28 @@ export const AppLayout: FC = () => {
     return (
         <TouchRoot>
             <StatusBar style="auto" />
-            <Stack
-                screenOptions={{
-                    headerShown: false,
-                    contentStyle: { backgroundColor: theme.colors.background },
-                }}
-            >
-                <Stack.Screen name="(tabs)" />
-                {/* From iOS 26 a swipe anywhere means Back, and on Run it has to mean a tap. */}
-                <Stack.Screen
-                    name="run"
-                    options={{ animation: 'none', fullScreenGestureEnabled: false }}
-                />
-                <Stack.Screen name="summary" options={{ animation: 'none' }} />
-                <Stack.Screen name="editor" options={{ animation: 'slide_from_bottom' }} />
-                <Stack.Screen name="session/[id]" options={{ animation: 'slide_from_bottom' }} />
-            </Stack>
+            {/* It detects edge-to-edge itself. Few visits type, so launch does not preload a keyboard. */}
+            <KeyboardProvider preload={false}>
+                <Stack
+                    screenOptions={{
+                        headerShown: false,
+                        contentStyle: { backgroundColor: theme.colors.background },
+                    }}
+                >
+                    <Stack.Screen name="(tabs)" />
+                    {/* From iOS 26 a swipe anywhere means Back, and on Run it has to mean a tap. */}
+                    <Stack.Screen
+                        name="run"
+                        options={{ animation: 'none', fullScreenGestureEnabled: false }}
+                    />
+                    <Stack.Screen name="summary" options={{ animation: 'none' }} />
+                    <Stack.Screen name="editor" options={{ animation: 'slide_from_bottom' }} />
+                    <Stack.Screen
+                        name="session/[id]"
+                        options={{ animation: 'slide_from_bottom' }}
+                    />
+                </Stack>
+            </KeyboardProvider>
             <ResumePrompt />
         </TouchRoot>
     );
