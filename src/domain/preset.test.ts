@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 
 import { aPreset, aSession, BUILT_INS, settingsWith } from '@test/samples';
 
-import { BUILT_IN_PRESETS } from './built-in-presets';
+import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import { limitEdit } from './characters';
 import { formatClock, formatTotal } from './durations';
 import { draftSchema, presetSchema } from './preset';

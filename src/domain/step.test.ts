@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 
 import { aPreset, BUILT_INS, cueSheet, NOW, seededRandom } from '@test/samples';
 
-import { BUILT_IN_PRESETS } from './built-in-presets';
+import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import { isFlashDark, msUntilRefresh, secondsShown } from './clock-face';
 import { inWarning, remainingMs } from './run';
 import { sessionOf } from './session';

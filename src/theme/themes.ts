@@ -14,7 +14,7 @@ const shared = {
     radius: { tile: 10, field: 20, bar: 16, card: 32, pill: 999 },
     type: {
         title: { fontSize: 34, lineHeight: 41, fontWeight: '800' },
-        name: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+        name: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
         heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
         strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
         body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
@@ -25,12 +25,9 @@ const shared = {
 
 const fixedColors = {
     accent: '#a3e635',
-    sparring: '#fbbf24',
-    conditioning: '#7dd3fc',
-    /** Text on the accent and on both category colours. */
+    /** Text on the accent. */
     onBright: '#0a0a0a',
     switchThumb: '#ffffff',
-    scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 const light = {
@@ -40,7 +37,15 @@ const light = {
         background: '#ffffff',
         surface: '#f5f5f5',
         raised: '#e5e5e5',
+        badge: '#ffffff',
+        /** A dialog or a sheet, its edge, and what dims the screen behind it. */
         floating: '#ffffff',
+        floatingEdge: '#ffffff',
+        scrim: 'rgba(0, 0, 0, 0.6)',
+        /** A preset's rounds, drawn on its card. */
+        strip: '#bdbdbd',
+        sparring: '#d17300',
+        conditioning: '#0b4a8f',
         line: '#d4d4d4',
         trackOff: '#8a8a8a',
         trackOn: '#4d7c0f',
@@ -60,8 +65,14 @@ const dark: Theme = {
         ...fixedColors,
         background: '#0a0a0a',
         surface: '#171717',
-        raised: '#2e2e2e',
-        floating: '#1c1c1c',
+        raised: '#323232',
+        badge: '#262626',
+        floating: '#222222',
+        floatingEdge: '#5c5c5c',
+        scrim: 'rgba(0, 0, 0, 0.75)',
+        strip: '#525252',
+        sparring: '#fbbf24',
+        conditioning: '#0284c7',
         line: '#333333',
         trackOff: '#6b6b6b',
         trackOn: '#65a30d',

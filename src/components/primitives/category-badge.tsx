@@ -8,18 +8,34 @@ import { t } from '@/locale/i18n';
 import { AppText } from './app-text';
 
 const styles = StyleSheet.create((theme) => ({
-    badge: (category: Category) => ({
+    row: { flexDirection: 'row', alignItems: 'center', gap: theme.units(1.5) },
+    pill: {
         paddingHorizontal: theme.units(2.5),
-        paddingVertical: theme.units(1),
+        paddingVertical: 3,
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.badge,
+    },
+    dot: (category: Category) => ({
+        width: theme.units(2),
+        height: theme.units(2),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[category],
     }),
 }));
 
 export const CategoryBadge: FC<{ category: Category }> = ({ category }) => (
-    <View style={styles.badge(category)}>
-        <AppText kind="tag" tone="onBright">
-            {t(`category.${category}`)}
+    <View style={[styles.row, styles.pill]}>
+        <View style={styles.dot(category)} />
+        <AppText kind="tag">{t(`category.${category}`)}</AppText>
+    </View>
+);
+
+/** The badge without its pill, for a legend, which must not look like something to press. */
+export const CategoryKey: FC<{ category: Category; label: string }> = ({ category, label }) => (
+    <View style={styles.row}>
+        <View style={styles.dot(category)} />
+        <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.6}>
+            {label}
         </AppText>
     </View>
 );

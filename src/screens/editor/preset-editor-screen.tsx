@@ -9,7 +9,7 @@ import { FormPage } from '@/components/layout/form-page';
 import { GoHome } from '@/components/navigation/go-home';
 import { useBackGuard } from '@/components/navigation/use-back-guard';
 import { ConfirmDialog } from '@/components/overlays/question';
-import { BUILT_IN_PRESETS } from '@/domain/built-in-presets';
+import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import { draftSchema, NEW_DRAFT, type Draft } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 import { savePreset, usePresets } from '@/stores/presets';

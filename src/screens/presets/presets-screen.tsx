@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { RoundButton } from '@/components/buttons/round-button';
 import { EmptyLine } from '@/components/layout/empty-line';
 import { Page } from '@/components/layout/page';
-import { BUILT_IN_PRESETS } from '@/domain/built-in-presets';
+import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import type { Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 import { startRun } from '@/services/run-driver';

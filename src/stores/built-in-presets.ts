@@ -1,9 +1,14 @@
-import type { Draft, Preset } from './preset';
+import type { Draft, Preset } from '@/domain/preset';
+import { t } from '@/locale/i18n';
 
 const RELEASED_AT = '2027-01-01T00:00:00.000Z';
 
-const builtIn = (id: string, draft: Omit<Draft, 'prepSec' | 'signalSec'>): Preset => ({
+const builtIn = (
+    id: 'boxing' | 'mma' | 'tabata' | 'hiit',
+    draft: Omit<Draft, 'name' | 'prepSec' | 'signalSec'>,
+): Preset => ({
     id,
+    name: t(`presets.builtIn.${id}`),
     ...draft,
     prepSec: 10,
     signalSec: 0,
@@ -14,7 +19,6 @@ const builtIn = (id: string, draft: Omit<Draft, 'prepSec' | 'signalSec'>): Prese
 
 export const BUILT_IN_PRESETS: readonly Preset[] = [
     builtIn('boxing', {
-        name: 'Boxing',
         category: 'sparring',
         rounds: 12,
         workSec: 180,
@@ -22,7 +26,6 @@ export const BUILT_IN_PRESETS: readonly Preset[] = [
         warningSec: 10,
     }),
     builtIn('mma', {
-        name: 'MMA',
         category: 'sparring',
         rounds: 5,
         workSec: 300,
@@ -30,7 +33,6 @@ export const BUILT_IN_PRESETS: readonly Preset[] = [
         warningSec: 10,
     }),
     builtIn('tabata', {
-        name: 'Tabata',
         category: 'conditioning',
         rounds: 8,
         workSec: 20,
@@ -38,7 +40,6 @@ export const BUILT_IN_PRESETS: readonly Preset[] = [
         warningSec: 5,
     }),
     builtIn('hiit', {
-        name: 'HIIT',
         category: 'conditioning',
         rounds: 10,
         workSec: 40,
