@@ -1,44 +1,14 @@
 import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 
-import { aPreset, NOW } from '@test/samples';
+import { check, gaps, presets, scripts } from '@test/arbitraries';
+import { NOW } from '@test/samples';
 
-import { presetSchema } from './preset';
 import { remainingMs, runSchema } from './run';
+import { samePosition } from './schedule';
 import { sessionOf } from './session';
-import { firstStep, samePosition, step } from './step';
-
-const check = (property) => fc.assert(property, { seed: 20_270_106, numRuns: 400 });
-
-/** The whole legal range, with short values often enough that sessions also run to their end. */
-const upTo = (min, short, max) =>
-    fc.oneof(fc.integer({ min, max: short }), fc.integer({ min, max }));
-
-const presets = fc
-    .record({
-        rounds: upTo(1, 4, 99),
-        workSec: upTo(5, 20, 3600),
-        restSec: upTo(0, 2, 1800),
-        warningSec: upTo(0, 4, 60),
-        prepSec: upTo(0, 2, 60),
-    })
-    .map((timing) =>
-        presetSchema.parse(
-            aPreset({ ...timing, warningSec: Math.min(timing.warningSec, timing.workSec - 1) }),
-        ),
-    );
-
-const gaps = fc.oneof(
-    fc.integer({ min: 0, max: 300 }),
-    fc.integer({ min: 0, max: 30 }).map((seconds) => seconds * 1000),
-    fc.integer({ min: 0, max: 30_000 }),
-    fc.integer({ min: 0, max: 8_000_000 }),
-);
-const types = fc.oneof(
-    { weight: 30, arbitrary: fc.constantFrom('tick', 'tick', 'pause', 'resume', 'resume', 'skip') },
-    { weight: 1, arbitrary: fc.constant('end') },
-);
-const scripts = (gap) => fc.array(fc.record({ gap, type: types }), { maxLength: 50, size: 'max' });
+import { DEFAULT_SETTINGS } from './settings';
+import { advance, firstStep, step } from './step';
 
 /**
  * The independent calculation. It knows no deadlines: the session is a tape of phases, and one
@@ -88,14 +58,16 @@ const onTape = (preset, script) => {
     };
 };
 
+const QUIET = { ...DEFAULT_SETTINGS, countdown: false };
+
 /** Plays a script, and shows each step to `watch`. */
 const play = (preset, script, watch = () => {}) => {
     let { run } = firstStep(preset, 'id', NOW);
     let now = NOW;
     for (const { gap, type } of script) {
         now += gap;
-        const from = step(run, { type: 'tick' }, now).run;
-        const next = step(run, { type, from }, now);
+        const from = advance(run, { type: 'tick' }, now);
+        const next = step(run, { type, from }, now, QUIET);
         watch(run, next, type);
         run = next.run;
     }
@@ -137,14 +109,15 @@ test('a gap plays the one sound that is current, and leaves no backlog', () => {
             const script = pauses.map((gap) => ({ gap, type: 'tick' }));
             const warns = ({ phase, left }) => phase === 'work' && left <= preset.warningSec * 1000;
             let index = 0;
-            play(preset, script, (_before, { run, cue }) => {
+            play({ ...preset, signalSec: 0 }, script, (_before, { run, cue }) => {
                 const [was, is] = [index, ++index].map((count) =>
                     onTape(preset, script.slice(0, count)),
                 );
                 let due = warns(is) && !warns(was) ? 'beep' : null;
-                if (!samePosition(was, is)) due = is.phase === 'done' ? 'double-gong' : 'gong';
+                if (!samePosition(was, is))
+                    due = { work: 'gong', rest: 'rest-gong', done: 'double-gong' }[is.phase];
                 expect(cue).toBe(due);
-                expect(step(run, { type: 'tick' }, run.savedAt).cue).toBe(null);
+                expect(step(run, { type: 'tick' }, run.savedAt, QUIET).cue).toBe(null);
             });
         }),
     );

@@ -1,10 +1,13 @@
 import type { FC } from 'react';
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Platform, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: ViewProps['style'];
 }
+
+/** On a phone the touch guard knows a control by the touch's target, so its content is never one. */
+const POINTER_EVENTS = Platform.OS === 'web' ? undefined : 'box-only';
 
 const styles = StyleSheet.create({
     pressed: { opacity: 0.6 },
@@ -14,6 +17,7 @@ const styles = StyleSheet.create({
 export const Touchable: FC<TouchableProps> = ({ style, ...props }) => (
     <Pressable
         role="button"
+        pointerEvents={POINTER_EVENTS}
         {...props}
         style={({ pressed }) => [style, pressed && styles.pressed]}
     />

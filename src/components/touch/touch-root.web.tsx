@@ -1,26 +1,23 @@
-import { isStray, noteLift } from '@/services/touch-guard';
-
-const controlOf = ({ target }: Event): Element =>
-    (target as Element).closest('[tabindex], input, textarea') ?? (target as Element);
-
-/** The control under the first finger, or null if that touch is stray. */
-let pressed: Element | null = null;
+import { noteDown, noteLift, pressedControl } from '@/services/touch-guard';
 
 const filter = (event: Event): void => {
-    const { type, isPrimary, pageX: x, pageY: y, detail } = event as PointerEvent;
-    const control = controlOf(event);
-    if (type === 'pointerdown' && isPrimary) pressed = isStray({ x, y, control }) ? null : control;
-    if (type === 'pointerup' && pressed) noteLift({ x, y, control: pressed });
+    const { type, target, isPrimary, detail, pageX, pageY, timeStamp } = event as PointerEvent;
+    const control = (target as Element).closest('[tabindex], input, textarea') ?? target;
+    const touch = { x: pageX, y: pageY, control, at: timeStamp };
+    if (type === 'pointerdown' && isPrimary) noteDown(touch);
+    if (type === 'pointerup') noteLift(touch);
 
-    // Keys and screen readers click with no detail. A finger clicks whatever is under it as it
-    // lifts, even a screen that has opened since it came down.
+    // A finger clicks whatever is under it as it lifts, even a screen that opened after it came
+    // down. Keys and screen readers click with no detail.
     const isClick = type === 'mousedown' || type === 'click';
-    if (isClick ? detail === 0 || control === pressed : pressed) return;
+    if (isClick ? detail === 0 || control === pressedControl() : pressedControl()) return;
     event.stopImmediatePropagation();
     if (isClick) event.preventDefault();
 };
 
-for (const type of ['pointerdown', 'pointerup', 'touchstart', 'mousedown', 'click']) {
+for (const type of 'pointerdown pointerup touchstart touchmove touchend mousedown click'.split(
+    ' ',
+)) {
     window.addEventListener(type, filter, true);
 }
 
