@@ -1,11 +1,11 @@
 const moduleNameMapper = {
+    '/sound-files$': '<rootDir>/test/phone/sound-files.js',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
     '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
 };
-const soundFiles = { '\\.wav$': '<rootDir>/test/phone/sound-file.js' };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
 /** Screens are rendered under each phone's preset. */
@@ -32,7 +32,7 @@ module.exports = {
             displayName: 'logic',
             roots,
             moduleNameMapper,
-            transform: { '\\.[jt]s$': 'babel-jest', ...soundFiles },
+            transform: { '\\.[jt]s$': 'babel-jest' },
             testMatch: ['**/*.test.ts'],
             testEnvironment: '<rootDir>/test/time-zone-environment.js',
             transformIgnorePatterns: ['/node_modules/(?!nanoid|expo/)'],

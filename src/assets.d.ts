@@ -1,5 +1,2 @@
-/** Metro turns an imported file into an asset reference. */
-declare module '*.wav' {
-    const asset: number;
-    export default asset;
-}
+// Declares Metro's `require.context`.
+/// <reference types="expo/types/metro-require" />

@@ -1,92 +1,120 @@
 // Synthesises every sound of the app. The output is the same on each run.
 import { writeFileSync } from 'node:fs';
 
-const RATE = 44_100;
-const PEAK = 10 ** (-1 / 20);
-
-type Wave = (seconds: number) => number;
-
-const sine = (hz: number, seconds: number): number => Math.sin(2 * Math.PI * hz * seconds);
-const ramp = (value: number): number => Math.min(1, Math.max(0, value));
-
-/** A ring bell's modes: frequency, level, seconds to fall to 1/e, and beat. None is a harmonic. */
-const MODES: [number, number, number, number][] = [
-    [347, 0.22, 1.3, 0.9],
-    [612, 0.8, 1.25, 1.7],
-    [887, 1, 1.05, 2.9],
-    [1397, 0.85, 0.85, 4.1],
-    [1979, 0.62, 0.6, 5.3],
-    [2633, 0.5, 0.42, 6.7],
-    [3358, 0.28, 0.22, 8.3],
-    [4171, 0.2, 0.12, 9.7],
-    [5309, 0.14, 0.06, 12.1],
-];
+import type { Cue } from '../../src/domain/cues';
+import {
+    delayed,
+    driven,
+    mixed,
+    ramp,
+    sine,
+    struck,
+    toWav,
+    type Mode,
+    type Sound,
+    type Wave,
+} from './synthesis';
 
 /** The hammer: a dense cluster of partials that is gone in a few hundredths of a second. */
-const clang: Wave = (seconds) => {
-    let sum = 0;
-    for (let n = 1; n <= 24; n++) sum += sine(900 + ((n * n * 137) % 4300), seconds) * (-1) ** n;
-    return 0.3 * sum * Math.exp(-seconds / 0.012);
-};
+const HAMMER = Array.from({ length: 24 }, (_, index): Mode => {
+    const n = index + 1;
+    return [900 + ((n * n * 137) % 4300), 0.16 * (-1) ** n, 0.012];
+});
 
-const strike: Wave = (seconds) => {
-    if (seconds < 0) return 0;
-    // No bell is perfectly round, so each mode is a close pair, whose beating gives the shimmer.
-    const ring = MODES.reduce(
-        (sum, [hz, level, decay, beat]) =>
-            sum +
-            level *
-                Math.exp(-seconds / decay) *
-                (sine(hz, seconds) + 0.4 * sine(hz + beat, seconds)),
-        0,
-    );
-    return (ring + clang(seconds)) * ramp(seconds / 0.0005);
-};
+/** No bell is perfectly round, so each mode is a close pair, whose beating gives the shimmer. */
+const bell = (modes: Mode[]): Wave =>
+    struck([
+        ...HAMMER,
+        ...modes,
+        ...modes.map(([hz, level, decaySec]): Mode => [hz * 1.003, level * 0.2, decaySec]),
+    ]);
 
-/** Soft saturation lifts the body towards the peak, which is what carries over music. */
-const driven =
-    (wave: Wave): Wave =>
+/** Its strongest modes lie where a phone's speaker is loudest. None is a harmonic of another. */
+const ringBell = driven(
+    1.15,
+    bell([
+        [612, 0.12, 1.1],
+        [887, 0.16, 1],
+        [1397, 0.5, 0.9],
+        [1979, 1, 0.8],
+        [2633, 0.55, 0.6],
+        [3358, 0.35, 0.4],
+        [4171, 0.16, 0.15],
+        [5309, 0.1, 0.07],
+    ]),
+);
+
+/** Nearly an octave down, which is as low as a phone's speaker can still play loudly. */
+const lowBell = driven(
+    2,
+    bell([
+        [403, 0.14, 0.5],
+        [671, 0.2, 0.45],
+        [1063, 1, 0.4],
+        [1301, 0.42, 0.33],
+        [1613, 0.2, 0.22],
+        [2311, 0.12, 0.1],
+    ]),
+);
+
+/** A hand closes on the bell, so that the next strike stands out. */
+const dampedBell: Wave = (seconds) => ringBell(seconds) / (1 + (seconds / 0.3) ** 4);
+
+const woodBlock = driven(
+    1.6,
+    struck([
+        [830, 0.7, 0.03],
+        [1190, 1, 0.028],
+        [1730, 0.7, 0.018],
+        [2470, 0.5, 0.012],
+        [3610, 0.3, 0.006],
+    ]),
+);
+
+/** A flat, steady, electronic note: all that a bell is not. */
+const note =
+    (hz: number, lengthSec: number): Wave =>
     (seconds) =>
-        Math.tanh(0.3 * wave(seconds));
+        (sine(hz, seconds) + 0.18 * sine(3 * hz, seconds)) *
+        ramp(seconds / 0.002) *
+        ramp((lengthSec - seconds) / 0.01);
 
-/** One flat, steady, electronic note: all that the bell is not. */
-const beep: Wave = (seconds) =>
-    (sine(1760, seconds) + 0.18 * sine(5280, seconds)) * ramp(seconds / 0.002);
+/** Slides down an octave from `hz` in `fallSec`. */
+const falling =
+    (hz: number, fallSec: number): Wave =>
+    (seconds) =>
+        sine(hz, (fallSec / Math.LN2) * (1 - 2 ** (-seconds / fallSec))) * ramp(seconds / 0.002);
 
-const render = (wave: Wave, length: number, fade: number, peak = PEAK, rate = RATE): Buffer => {
-    const samples = Array.from({ length: Math.round(length * rate) }, (_, index) => {
-        const seconds = index / rate;
-        return wave(seconds) * ramp((length - seconds) / fade);
-    });
-    const gain = (peak * 32_767) / samples.reduce((max, value) => Math.max(max, Math.abs(value)));
-
-    const file = Buffer.alloc(44 + samples.length * 2);
-    file.write('RIFF', 0);
-    file.writeUInt32LE(file.length - 8, 4);
-    file.write('WAVEfmt ', 8);
-    file.writeUInt32LE(16, 16);
-    file.writeUInt16LE(1, 20); // PCM
-    file.writeUInt16LE(1, 22); // mono
-    file.writeUInt32LE(rate, 24);
-    file.writeUInt32LE(rate * 2, 28);
-    file.writeUInt16LE(2, 32);
-    file.writeUInt16LE(16, 34);
-    file.write('data', 36);
-    file.writeUInt32LE(samples.length * 2, 40);
-    samples.forEach((value, index) => file.writeInt16LE(Math.round(value * gain), 44 + index * 2));
-    return file;
-};
-
-const sounds = {
-    gong: render(driven(strike), 3, 0.6),
-    'double-gong': render(
-        driven((seconds) => strike(seconds) + strike(seconds - 0.45)),
-        3.6,
-        0.6,
-    ),
-    beep: render(beep, 0.45, 0.03, 10 ** (-4 / 20)),
+const SOUNDS: Record<Cue | 'keep-alive', Sound> = {
+    gong: { wave: ringBell, lengthSec: 3, fadeSec: 0.6 },
+    'rest-gong': { wave: lowBell, lengthSec: 1.7, fadeSec: 0.4 },
+    'double-gong': {
+        wave: mixed(dampedBell, delayed(0.45, ringBell)),
+        lengthSec: 3.6,
+        fadeSec: 0.6,
+    },
+    beep: { wave: note(1760, 0.45), lengthSec: 0.45, fadeSec: 0.03, peakDb: -5 },
+    signal: {
+        wave: mixed(
+            ...[2093, 2349, 2794].map((hz, index) => delayed(index * 0.11, note(hz, 0.08))),
+        ),
+        lengthSec: 0.3,
+        fadeSec: 0.01,
+        peakDb: -3,
+    },
+    clack: { wave: mixed(woodBlock, delayed(0.19, woodBlock)), lengthSec: 0.38, fadeSec: 0.03 },
+    tick: { wave: note(1319, 0.09), lengthSec: 0.1, fadeSec: 0.04, peakDb: -3 },
+    pause: { wave: falling(1200, 0.3), lengthSec: 0.3, fadeSec: 0.06, peakDb: -3 },
     // Too low and faint to hear, yet not the digital silence that sends a speaker to sleep.
-    'keep-alive': render((seconds) => sine(30, seconds), 30, 0.001, 10 ** (-60 / 20), 8000),
+    'keep-alive': {
+        wave: (seconds) => sine(30, seconds),
+        lengthSec: 30,
+        fadeSec: 0.001,
+        peakDb: -60,
+        rate: 8000,
+    },
 };
 
-for (const [name, file] of Object.entries(sounds)) writeFileSync(`assets/sounds/${name}.wav`, file);
+for (const [name, sound] of Object.entries(SOUNDS)) {
+    writeFileSync(`assets/sounds/${name}.wav`, toWav(sound));
+}

@@ -1,11 +1,10 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import keepAliveSound from '@assets/sounds/keep-alive.wav';
-
 import { t } from '@/locale/i18n';
 
 import { startPlayback } from './playback';
+import { soundFile } from './sound-files';
 import { reportTrouble } from './trouble';
 
 const HEARTBEAT_MS = 100;
@@ -25,7 +24,7 @@ export class KeepAlive {
     isOn = false;
 
     constructor({ onHeartbeat, onMeddling }: Listeners) {
-        this.player = createAudioPlayer(keepAliveSound, { updateInterval: HEARTBEAT_MS });
+        this.player = createAudioPlayer(soundFile('keep-alive'), { updateInterval: HEARTBEAT_MS });
         this.player.loop = true;
         // Android gives audio focus back only when no registered player is playing. `remove` just
         // unregisters this one, so that the music comes back after each gong.

@@ -1,10 +1,6 @@
 import { Platform } from 'react-native';
 
-import beepSound from '@assets/sounds/beep.wav';
-import doubleGongSound from '@assets/sounds/double-gong.wav';
-import gongSound from '@assets/sounds/gong.wav';
-
-import type { Cue } from '@/domain/cues';
+import { CUES, type Cue } from '@/domain/cues';
 import { useSettings } from '@/stores/settings';
 
 import { createCallQueue } from '../call-queue';
@@ -12,6 +8,7 @@ import { CuePlayer } from './cue-player';
 import { KeepAlive } from './keep-alive';
 import { NEEDS_PRIMING } from './playback';
 import { isInMode, switchMode, type Mixing } from './audio-mode';
+import { soundFile } from './sound-files';
 import { reportTrouble } from './trouble';
 
 export type Activity = 'idle' | 'running' | 'paused';
@@ -21,7 +18,7 @@ const INSPECT_EVERY_MS = 1000;
 
 const enqueue = createCallQueue(reportTrouble);
 
-let cues: Partial<Record<Cue, CuePlayer>>;
+let cues: Record<Cue, CuePlayer>;
 let loop: KeepAlive;
 let activity: Activity = 'idle';
 let inspectedAt = -Infinity;
@@ -69,11 +66,9 @@ const inspect = (): void => {
 
 /** Creates the players. It plays nothing and takes no audio focus. */
 export const loadSounds = (onHeartbeat: () => void): void => {
-    cues = {
-        gong: new CuePlayer(gongSound, settle),
-        'double-gong': new CuePlayer(doubleGongSound, settle),
-        beep: new CuePlayer(beepSound, settle),
-    };
+    cues = Object.fromEntries(
+        CUES.map((cue) => [cue, new CuePlayer(soundFile(cue), settle)]),
+    ) as typeof cues;
     loop = new KeepAlive({
         onHeartbeat: () => {
             onHeartbeat();
@@ -85,10 +80,9 @@ export const loadSounds = (onHeartbeat: () => void): void => {
 
 export const playCue = (cue: Cue): void => {
     const { gongVolume } = useSettings.getState();
-    if (!cues[cue]) return;
 
-    const strike = (): void => void cues[cue]?.strike(gongVolume);
-    cues[cue]?.expectStrike();
+    const strike = (): void => void cues[cue].strike(gongVolume);
+    cues[cue].expectStrike();
     // Mid-run the session is already set up, and the gong does not wait for the music to dip.
     const isSetUp = loop.isOn || isInMode(wantedMixing());
     settle();
