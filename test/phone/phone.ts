@@ -1,6 +1,13 @@
+import { readFileSync } from 'node:fs';
+
 import { NOW, seededRandom } from '../samples';
 
 const nextTurn = () => new Promise(setImmediate);
+
+const lengthMsOf = (name) => {
+    const file = readFileSync(`assets/sounds/${name}.wav`);
+    return Math.round((file.readUInt32LE(40) / file.readUInt32LE(28)) * 1000);
+};
 
 /** What expo-audio gives the app for one sound. The phone decides what its calls do. */
 class Player {
@@ -14,8 +21,8 @@ class Player {
     /** Counts starts and stops, so that events planned for an earlier stretch of playing lapse. */
     stretch = 0;
 
-    constructor(phone, { name, lengthMs }, { updateInterval = 500 } = {}) {
-        Object.assign(this, { phone, name, lengthMs, updateInterval });
+    constructor(phone, name, { updateInterval = 500 } = {}) {
+        Object.assign(this, { phone, name, lengthMs: lengthMsOf(name), updateInterval });
     }
 
     get paused() {
