@@ -5,10 +5,43 @@ export const fitsInCharacters = (text: string, limit: number): boolean =>
     text.length <= limit || countGraphemes(text) <= limit;
 
 /**
- * An edit held to a limit. What is added at the end is cut between characters; an edit anywhere
+ * One character can carry any number of accents, and thousands of them take seconds to draw. So
+ * new text also has a size limit, in UTF-16 units. The longest emoji takes 15.
+ */
+export const sizeLimit = (characters: number): number => characters * 20;
+
+export type Excess = 'tooLong' | 'tooLarge';
+
+/** Which limit new text breaks: the number of characters, or else the size. */
+export const excessOf = (text: string, limit: number): Excess | undefined => {
+    if (!fitsInCharacters(text, limit)) return 'tooLong';
+    return text.length > sizeLimit(limit) ? 'tooLarge' : undefined;
+};
+
+/** Text that was stored oversized may still be shortened, so only growth counts. */
+export const outgrowsSize = (before: string, after: string, limit: number): boolean =>
+    after.length > Math.max(sizeLimit(limit), before.length);
+
+/**
+ * An edit held to both limits. What is added at the end is cut between characters; an edit anywhere
  * else is refused whole, because cutting the end would drop text that was already there.
  */
 export const limitEdit = (before: string, after: string, limit: number): string => {
-    if (fitsInCharacters(after, limit)) return after;
-    return after.startsWith(before) ? collectGraphemes(after).slice(0, limit).join('') : before;
+    const fits = fitsInCharacters(after, limit);
+    if (!fits && !after.startsWith(before)) return before;
+    const kept = fits ? after : collectGraphemes(after).slice(0, limit).join('');
+    return outgrowsSize(before, kept, limit) ? before : kept;
 };
+
+const SPACES_AND_CONTROLS = String.raw`\s\x00-\x1f\x7f-\x9f`;
+/** Unicode's Default_Ignorable_Code_Point, written out so that every engine reads it alike. */
+const IGNORABLE =
+    String.raw`\xad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e` +
+    String.raw`\u2060-\u206f\u3164\ufe00-\ufe0f\ufeff\uffa0\ufff0-\ufff8` +
+    String.raw`\u{1bca0}-\u{1bca3}\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}`;
+/** Such as the Braille cell with no dots. */
+const DRAWN_EMPTY = String.raw`\u2800\ufff9-\ufffc\u{13441}\u{13442}\u{16fe4}\u{1d159}`;
+const VISIBLE = new RegExp(`[^${SPACES_AND_CONTROLS}${IGNORABLE}${DRAWN_EMPTY}]`, 'u');
+
+/** Whether the text shows as nothing. */
+export const isBlank = (text: string): boolean => !VISIBLE.test(text);

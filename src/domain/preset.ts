@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { fitsInCharacters } from './characters';
+import { excessOf, fitsInCharacters, isBlank, type Excess } from './characters';
 
 export const CATEGORIES = ['sparring', 'conditioning'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -16,27 +16,32 @@ export const LIMITS = {
     signalSec: { min: 5, max: 3599 },
 } as const;
 
-/** What the schema reports. The words for each are in `locale/`. */
-export type PresetProblem =
-    'nameBlank' | 'nameTooLong' | 'outOfRange' | 'warningNotShorter' | 'signalNotShorter';
+/** What the Editor can be told. The words for each are in `locale/`. */
+export type PresetProblem = 'blank' | Excess | 'warningNotShorter' | 'signalNotShorter';
 const problem = (error: PresetProblem): { error: PresetProblem } => ({ error });
 
-const within = ({ min, max }: { min: number; max: number }): z.ZodInt =>
-    z.int().min(min, problem('outOfRange')).max(max, problem('outOfRange'));
-
-/** Spaces, zero-width characters and direction marks show as nothing. */
-const VISIBLE_CHARACTER = /[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
+const within = ({ min, max }: { min: number; max: number }): z.ZodInt => z.int().min(min).max(max);
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
-/** What the Editor asks for. Storage checks presets against the same rules. */
-export const draftSchema = z
+/** Looser than a new name, so that every name that an earlier version accepted still opens. */
+const storedName = z
+    .string()
+    .trim()
+    .regex(/[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/, problem('blank'))
+    .refine((name) => fitsInCharacters(name, NAME_LIMIT), problem('tooLong'));
+
+const newName = z
+    .string()
+    .trim()
+    .superRefine((name, context) => {
+        const found = isBlank(name) ? 'blank' : excessOf(name, NAME_LIMIT);
+        if (found) context.addIssue({ code: 'custom', message: found });
+    });
+
+const fieldsSchema = z
     .object({
-        name: z
-            .string()
-            .trim()
-            .regex(VISIBLE_CHARACTER, problem('nameBlank'))
-            .refine((name) => fitsInCharacters(name, NAME_LIMIT), problem('nameTooLong')),
+        name: storedName,
         category: z.enum(CATEGORIES),
         rounds: within(LIMITS.rounds),
         workSec: within(LIMITS.workSec),
@@ -45,10 +50,7 @@ export const draftSchema = z
         prepSec: within(LIMITS.prepSec),
         signalSec: z
             .int()
-            .refine(
-                (seconds) => seconds === 0 || seconds >= LIMITS.signalSec.min,
-                problem('outOfRange'),
-            )
+            .refine((seconds) => seconds === 0 || seconds >= LIMITS.signalSec.min)
             .default(0),
     })
     .refine(({ warningSec, workSec }) => warningSec < workSec, {
@@ -59,14 +61,17 @@ export const draftSchema = z
         ...problem('signalNotShorter'),
         path: ['signalSec'],
     });
+
+/** What the Editor accepts. */
+export const draftSchema = fieldsSchema.safeExtend({ name: newName });
 export type Draft = z.infer<typeof draftSchema>;
 
 const presetId = z.string().min(1);
 const history = { builtIn: z.boolean(), createdAt: timestampSchema, updatedAt: timestampSchema };
 
-export const presetSchema = draftSchema.safeExtend({ id: presetId, ...history });
+export const presetSchema = fieldsSchema.safeExtend({ id: presetId, ...history });
 /** A run's copy of its preset. A draft that was started without being saved has no id. */
-export const snapshotSchema = draftSchema.safeExtend({ id: presetId.nullable(), ...history });
+export const snapshotSchema = fieldsSchema.safeExtend({ id: presetId.nullable(), ...history });
 export type Preset = z.infer<typeof presetSchema>;
 
 export const NEW_DRAFT: Draft = {
@@ -79,3 +84,9 @@ export const NEW_DRAFT: Draft = {
     prepSec: 10,
     signalSec: 0,
 };
+
+export type SteppedField = Exclude<keyof typeof LIMITS, 'signalSec'>;
+
+/** A step that would pass one of the field's limits stops on it. */
+export const keepWithinLimits = (field: SteppedField, value: number): number =>
+    Math.min(LIMITS[field].max, Math.max(LIMITS[field].min, value));

@@ -15,12 +15,15 @@ export type ButtonLook = keyof typeof LOOKS;
 interface PillButtonProps extends Pick<TouchableProps, 'onPress' | 'testID'> {
     label: string;
     look?: ButtonLook;
+    /** Takes an equal part of a row of buttons. */
+    inRow?: boolean;
 }
 
 const styles = StyleSheet.create((theme) => ({
-    pill: (look: ButtonLook) => ({
+    pill: (look: ButtonLook, inRow: boolean) => ({
+        flex: inRow ? 1 : undefined,
         minHeight: theme.units(14),
-        paddingHorizontal: theme.units(5),
+        paddingHorizontal: theme.units(inRow ? 2 : 5),
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
@@ -28,9 +31,14 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-export const PillButton: FC<PillButtonProps> = ({ label, look = 'main', ...props }) => (
-    <Touchable {...props} style={styles.pill(look)}>
-        <AppText kind="strong" tone={LOOKS[look].ink}>
+export const PillButton: FC<PillButtonProps> = ({
+    label,
+    look = 'main',
+    inRow = false,
+    ...props
+}) => (
+    <Touchable {...props} style={styles.pill(look, inRow)}>
+        <AppText kind="strong" tone={LOOKS[look].ink} maxFontSizeMultiplier={inRow ? 1.5 : 2}>
             {label}
         </AppText>
     </Touchable>

@@ -1,34 +1,49 @@
-import type { FC, PropsWithChildren } from 'react';
+import type { FC, PropsWithChildren, Ref } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '../primitives/app-text';
-import { useAnnouncement } from '../primitives/use-announcement';
+import { ProblemLine } from './problem-line';
 
 export interface FieldProps {
     label: string;
-    problem?: string;
+    /** Null while nothing is wrong. Leave it out if nothing ever can be. */
+    problem?: string | null;
+    ref?: Ref<View>;
 }
 
 const styles = StyleSheet.create((theme) => ({
-    field: { gap: theme.units(2) },
-    inset: { paddingHorizontal: theme.units(1) },
+    field: { gap: theme.units(1.5) },
+    label: (hidden: boolean) => ({
+        marginTop: theme.units(0.5),
+        paddingHorizontal: theme.units(1),
+        fontSize: 15,
+        lineHeight: 20,
+        opacity: hidden ? 0 : 1,
+    }),
+    // A second line grows upwards, into the gap above the label.
+    problem: { left: theme.units(1), right: 0, bottom: 0 },
 }));
 
-/** A label, what it names, and what is wrong with it. */
-export const Field: FC<PropsWithChildren<FieldProps>> = ({ label, problem, children }) => {
-    useAnnouncement(problem);
+/** A label and what it names. A problem takes the label's place, so that no control moves. */
+export const Field: FC<PropsWithChildren<FieldProps>> = ({ label, problem, ref, children }) => {
+    const heading = (
+        <AppText kind="strong" tone="muted" style={styles.label(Boolean(problem))}>
+            {label}
+        </AppText>
+    );
     return (
-        <View style={styles.field}>
-            <AppText kind="strong" tone="muted" style={styles.inset}>
-                {label}
-            </AppText>
-            {children}
-            {problem !== undefined && (
-                <AppText role="alert" aria-live="polite" tone="danger" style={styles.inset}>
-                    {problem}
-                </AppText>
+        // A phone drops a view that only lays out its children, and then cannot measure it.
+        <View ref={ref} collapsable={!ref} style={styles.field}>
+            {problem === undefined ? (
+                heading
+            ) : (
+                <View>
+                    {heading}
+                    <ProblemLine problem={problem} style={styles.problem} />
+                </View>
             )}
+            {children}
         </View>
     );
 };

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { CATEGORIES, type Category } from '@/domain/preset';
 import { t } from '@/locale/i18n';
-import type { ColorRole } from '@/theme/themes';
 
 import { AppText } from '../primitives/app-text';
 import { Touchable } from '../primitives/touchable';
@@ -34,15 +33,16 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.units(7),
         backgroundColor: theme.colors.surface,
     },
-    option: (fill: ColorRole) => ({
+    option: (chosen: boolean, isPair: boolean) => ({
         flexGrow: 1,
-        minWidth: theme.touchTarget,
+        // Two are halves. More take the room that their words need.
+        minWidth: isPair ? '49%' : theme.touchTarget,
         minHeight: theme.touchTarget,
         paddingHorizontal: theme.units(3),
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
-        backgroundColor: theme.colors[fill],
+        backgroundColor: chosen ? theme.colors.text : undefined,
     }),
 }));
 
@@ -62,7 +62,7 @@ export const OptionRow = <Value extends string>({
                     role="radio"
                     aria-checked={chosen}
                     onPress={() => onChange(option.value)}
-                    style={styles.option(chosen ? 'text' : 'surface')}
+                    style={styles.option(chosen, options.length === 2)}
                 >
                     <AppText kind="strong" tone={chosen ? 'onInverse' : 'muted'}>
                         {option.label}

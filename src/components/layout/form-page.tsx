@@ -1,53 +1,100 @@
-import X from 'lucide-react-native/icons/x';
-import type { FC, PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useState, type FC, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RoundButton } from '../buttons/round-button';
-import { Column } from './column';
-import { FormScroll } from './form-scroll';
+import { t } from '@/locale/i18n';
+
+import { AppText } from '../primitives/app-text';
+import { FormScroll, SCROLL_MARGIN } from './form-scroll';
 import { Page } from './page';
+import { usePageWidth } from './use-page-width';
 
 interface FormPageProps {
     testID: string;
     title: string;
-    close?: { label: string; onPress: () => void };
-    /** Pinned under the form, and above the keyboard. */
+    action?: ReactNode;
+    /** A row that is pinned under the form. */
     footer: ReactNode;
+    /** Draws the line over the footer even when the whole form is in view. */
+    ruled?: boolean;
 }
 
+/** On an upright phone it covers the place of Run's End, so nothing that scrolls can be there. */
+const FOOTER_HEIGHT = 88;
+const WIDE_FOOTER_HEIGHT = 72;
+const FOOTER_RISES_FROM = 500;
+
 const styles = StyleSheet.create((theme) => ({
-    footer: { paddingTop: theme.units(2) },
+    content: (sideMargin: number) => ({
+        gap: theme.units(2),
+        paddingHorizontal: sideMargin,
+        paddingBottom: SCROLL_MARGIN,
+    }),
+    footer: (sideMargin: number, height: number, bottom: number, ruled: boolean) => ({
+        height: height + bottom,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.units(2),
+        paddingHorizontal: sideMargin,
+        paddingBottom: bottom,
+        borderTopWidth: 1,
+        borderColor: ruled ? theme.colors.line : theme.colors.background,
+        backgroundColor: theme.colors.background,
+    }),
+    // Set into the footer's line.
+    moreBelow: {
+        position: 'absolute',
+        top: -theme.units(2.25),
+        alignSelf: 'center',
+        paddingHorizontal: theme.units(2),
+        borderRadius: theme.units(2),
+        backgroundColor: theme.colors.background,
+        pointerEvents: 'none',
+    },
 }));
 
 export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
-    testID,
-    title,
-    close,
     footer,
+    ruled = false,
     children,
+    ...page
 }) => {
     const { bottom } = useSafeAreaInsets();
+    const { sideMargin, isWide } = usePageWidth();
+    const [hasMoreBelow, setHasMoreBelow] = useState(false);
+    const footerHeight = isWide ? WIDE_FOOTER_HEIGHT : FOOTER_HEIGHT;
+    // A phone on its side has room over the keyboard for the field or for the footer, not both.
+    const footerRises = useWindowDimensions().height >= FOOTER_RISES_FROM;
+
     return (
-        <Page
-            testID={testID}
-            title={title}
-            action={close && <RoundButton icon={X} testID={`${testID}-close`} {...close} />}
-        >
-            {/* Android draws edge to edge, so there too the keyboard does not resize the window. */}
-            <KeyboardAvoidingView
-                behavior="padding"
-                keyboardVerticalOffset={-bottom}
-                style={{ flex: 1 }}
+        <Page {...page}>
+            <FormScroll
+                bottomOffset={(footerRises ? footerHeight : 0) + 2 * SCROLL_MARGIN}
+                extraKeyboardSpace={-bottom}
+                contentStyle={styles.content(sideMargin)}
+                onMoreBelow={setHasMoreBelow}
             >
-                <FormScroll>
-                    <Column>{children}</Column>
-                </FormScroll>
-                <View style={{ paddingBottom: bottom }}>
-                    <Column style={styles.footer}>{footer}</Column>
+                {children}
+            </FormScroll>
+            <KeyboardStickyView enabled={footerRises} offset={{ opened: bottom }}>
+                <View
+                    style={styles.footer(sideMargin, footerHeight, bottom, ruled || hasMoreBelow)}
+                >
+                    {footer}
                 </View>
-            </KeyboardAvoidingView>
+                {hasMoreBelow && (
+                    <AppText
+                        kind="tag"
+                        tone="muted"
+                        maxFontSizeMultiplier={1.2}
+                        style={styles.moreBelow}
+                    >
+                        {t('form.moreBelow')}
+                    </AppText>
+                )}
+            </KeyboardStickyView>
         </Page>
     );
 };

@@ -1,52 +1,70 @@
-import { createContext, use, useMemo, useRef, type FC, type PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, use, useCallback, useRef, type FC, type PropsWithChildren } from 'react';
+import { View, type ViewProps } from 'react-native';
+import {
+    KeyboardAwareScrollView,
+    KeyboardController,
+    type KeyboardAwareScrollViewProps,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-interface FormScrolling {
-    /** Scrolls a part of the form into view. */
-    reveal: (view: View | null) => void;
-    /** Reveals it now and again whenever the keyboard changes the room, until it is given null. */
-    keepInView: (view: View | null) => void;
+interface FormScrollProps extends Pick<
+    KeyboardAwareScrollViewProps,
+    'bottomOffset' | 'extraKeyboardSpace'
+> {
+    contentStyle: ViewProps['style'];
+    /** Is told whether any of the form lies below what is in view. */
+    onMoreBelow: (hasMore: boolean) => void;
 }
 
-const FormScrollContext = createContext<FormScrolling>({ reveal() {}, keepInView() {} });
+type Reveal = (view: View | null) => Promise<void>;
 
-export const useFormScroll = (): FormScrolling => use(FormScrollContext);
+const RevealContext = createContext<Reveal>(async () => {});
 
-const MARGIN = 8;
+/** Puts the keyboard away, and scrolls just enough to show a part of the form. */
+export const useReveal = (): Reveal => use(RevealContext);
 
-export const FormScroll: FC<PropsWithChildren> = ({ children }) => {
-    const scroller = useRef<ScrollView>(null);
+/** The room kept around a revealed view. Content ends in as much, so less than this is not "more". */
+export const SCROLL_MARGIN = 8;
+
+export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
+    contentStyle,
+    onMoreBelow,
+    children,
+    ...keyboardRoom
+}) => {
+    const scroller = useRef<KeyboardAwareScrollViewRef>(null);
     const content = useRef<View>(null);
-    const viewport = useRef({ top: 0, height: 0 });
-    const kept = useRef<View | null>(null);
+    const measured = useRef({ top: 0, height: 0, contentHeight: 0 });
 
-    const scrolling = useMemo((): FormScrolling => {
-        const reveal = (view: View | null): void => {
-            if (!content.current) return;
-            view?.measureLayout(content.current, (_left, top, _width, height) => {
-                const lowest = top + height + MARGIN - viewport.current.height;
-                const y = Math.max(lowest, Math.min(viewport.current.top, top - MARGIN));
-                scroller.current?.scrollTo({ y, animated: false });
-            });
-        };
-        return { reveal, keepInView: (view) => reveal((kept.current = view)) };
+    const note = (change: Partial<typeof measured.current>): void => {
+        const { top, height, contentHeight } = Object.assign(measured.current, change);
+        onMoreBelow(height > 0 && contentHeight - top - height > SCROLL_MARGIN);
+    };
+
+    const reveal = useCallback<Reveal>(async (view) => {
+        await KeyboardController.dismiss();
+        if (!content.current) return;
+        view?.measureLayout(content.current, (_left, top, _width, height) => {
+            const lowest = top + height + SCROLL_MARGIN - measured.current.height;
+            const y = Math.max(lowest, Math.min(measured.current.top, top - SCROLL_MARGIN), 0);
+            scroller.current?.scrollTo({ y, animated: false });
+        });
     }, []);
 
     return (
-        <ScrollView
+        <KeyboardAwareScrollView
             ref={scroller}
+            {...keyboardRoom}
             keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={16}
-            onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
-            onLayout={({ nativeEvent }) => {
-                viewport.current.height = nativeEvent.layout.height;
-                scrolling.reveal(kept.current);
-            }}
-            onContentSizeChange={() => scrolling.reveal(kept.current)}
+            // Otherwise the form would scroll back under a finger when the keyboard goes.
+            disableScrollOnKeyboardHide
+            onScroll={({ nativeEvent }) => note({ top: nativeEvent.contentOffset.y })}
+            onLayout={({ nativeEvent }) => note({ height: nativeEvent.layout.height })}
+            onContentSizeChange={(_width, contentHeight) => note({ contentHeight })}
         >
-            <View ref={content} collapsable={false}>
-                <FormScrollContext value={scrolling}>{children}</FormScrollContext>
+            <View ref={content} collapsable={false} style={contentStyle}>
+                <RevealContext value={reveal}>{children}</RevealContext>
             </View>
-        </ScrollView>
+        </KeyboardAwareScrollView>
     );
 };

@@ -6,7 +6,9 @@ import type { ColorRole, Theme } from '@/theme/themes';
 
 type Kind = keyof Theme['type'];
 
+/** A phone's `Text` ignores `aria-live`: use `accessibilityLiveRegion`. */
 interface AppTextProps extends TextProps {
+    'aria-live'?: never;
     kind?: Kind;
     tone?: ColorRole;
 }

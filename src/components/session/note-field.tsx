@@ -1,19 +1,35 @@
 import { useCallback, useEffect, useRef, useState, type FC } from 'react';
 import { AppState } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { limitEdit } from '@/domain/characters';
+import { excessOf, limitEdit, sizeLimit, type Excess } from '@/domain/characters';
 import { NOTE_LIMIT, type Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { editSession } from '@/stores/log';
 
-import { TextField } from '../forms/text-field';
+import { Field } from '../forms/field';
+import { TextBox } from '../forms/text-box';
 
 /** Each save rewrites the whole log, so it waits for a gap in the typing. */
 const SAVE_AFTER_MS = 400;
 
+const LIMITS = { limit: NOTE_LIMIT, size: sizeLimit(NOTE_LIMIT) };
+
+const styles = StyleSheet.create((theme) => ({
+    box: {
+        minHeight: theme.units(27),
+        padding: theme.units(4),
+        lineHeight: theme.type.body.lineHeight,
+        borderRadius: theme.radius.field,
+        // A phone's box grows with its text unasked.
+        _web: { fieldSizing: 'content' },
+    },
+}));
+
 /** Keeps the note however the screen is left: there is no Save to forget. */
 export const NoteField: FC<{ session: Session; testID: string }> = ({ session, testID }) => {
-    const [{ note, refused }, setTyped] = useState({ note: session.note, refused: false });
+    const [note, setNote] = useState(session.note);
+    const [excess, setExcess] = useState<Excess>();
     const unsaved = useRef<string | null>(null);
 
     const save = useCallback((): void => {
@@ -34,20 +50,32 @@ export const NoteField: FC<{ session: Session; testID: string }> = ({ session, t
         };
     }, [save]);
 
+    const edit = (text: string): string => {
+        const kept = limitEdit(note, text, NOTE_LIMIT);
+        unsaved.current = kept;
+        setNote(kept);
+        setExcess(kept === text ? undefined : excessOf(text, NOTE_LIMIT));
+        return kept;
+    };
+
     return (
-        <TextField
-            multiline
-            testID={testID}
+        <Field
             label={t('session.note')}
-            placeholder={t('session.notePlaceholder')}
-            problem={refused ? t('session.noteTooLong', { limit: NOTE_LIMIT }) : undefined}
-            value={note}
-            onBlur={save}
-            onChangeText={(text) => {
-                const kept = limitEdit(note, text, NOTE_LIMIT);
-                unsaved.current = kept;
-                setTyped({ note: kept, refused: kept !== text });
-            }}
-        />
+            problem={excess ? t(`session.noteProblems.${excess}`, LIMITS) : null}
+        >
+            <TextBox
+                multiline
+                testID={testID}
+                label={t('session.note')}
+                placeholder={t('session.notePlaceholder')}
+                textAlignVertical="top"
+                scrollEnabled={false}
+                maxFontSizeMultiplier={2}
+                value={note}
+                onEdit={edit}
+                onBlur={save}
+                style={styles.box}
+            />
+        </Field>
     );
 };

@@ -11,6 +11,7 @@ interface RemoveSessionButtonProps {
     label: string;
     question: string;
     testID: string;
+    inRow: boolean;
 }
 
 export const RemoveSessionButton: FC<RemoveSessionButtonProps> = ({

@@ -1,51 +1,66 @@
 import { useEffect, type FC } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { FormPage } from '@/components/layout/form-page';
+import { TwoColumns } from '@/components/layout/two-columns';
+import { usePageWidth } from '@/components/layout/use-page-width';
 import { GoHome } from '@/components/navigation/go-home';
-import { CategoryBadge } from '@/components/primitives/category-badge';
-import { NoteField } from '@/components/session/note-field';
 import { RemoveSessionButton } from '@/components/session/remove-session-button';
-import { SessionFacts } from '@/components/session/session-facts';
+import { SessionCard } from '@/components/session/session-card';
+import { SessionFields } from '@/components/session/session-fields';
 import { t } from '@/locale/i18n';
 import { useSession } from '@/stores/log';
 import { closeSummary, useRun } from '@/stores/run';
 
+const styles = StyleSheet.create((theme) => ({
+    underNote: { marginTop: theme.units(2) },
+    firstColumn: { width: '50%' },
+}));
+
 export const SummaryScreen: FC = () => {
     const session = useSession(useRun(({ summaryId }) => summaryId));
+    const { isWide } = usePageWidth();
     // Back means Done.
     useEffect(() => closeSummary, []);
     if (!session) return <GoHome />;
+
+    // Run's End is in one of the bottom corners, and Discard keeps out of both: it follows the note,
+    // or on a wide window it starts at the middle of the footer.
+    const discard = (
+        <RemoveSessionButton
+            sessionId={session.id}
+            testID="summary-discard"
+            label={t('actions.discard')}
+            question={t('summary.discardTitle')}
+            inRow={isWide}
+        />
+    );
 
     return (
         <FormPage
             testID="summary"
             title={t(`summary.${session.status}`)}
             footer={
-                <PillButton
-                    testID="summary-done"
-                    label={t('actions.done')}
-                    onPress={closeSummary}
-                />
+                <>
+                    {isWide && <View style={styles.firstColumn} />}
+                    {isWide && discard}
+                    <PillButton
+                        inRow
+                        testID="summary-done"
+                        label={t('actions.done')}
+                        onPress={closeSummary}
+                    />
+                </>
             }
         >
-            <SessionFacts
-                session={session}
-                more={[
-                    [t('session.status'), session.status],
-                    [
-                        t('category.label'),
-                        <CategoryBadge key="badge" category={session.category} />,
-                    ],
-                ]}
+            <TwoColumns
+                sideBySide={isWide}
+                first={<SessionCard session={session} look="loud" />}
+                second={<SessionFields session={session} noteTestID="summary-note" />}
             />
-            <NoteField session={session} testID="summary-note" />
-            <RemoveSessionButton
-                sessionId={session.id}
-                testID="summary-discard"
-                label={t('actions.discard')}
-                question={t('summary.discardTitle')}
-            />
+            {!isWide && <View style={styles.underNote}>{discard}</View>}
         </FormPage>
     );
 };

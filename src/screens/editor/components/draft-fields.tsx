@@ -1,110 +1,78 @@
-import type { FC, PropsWithChildren, Ref } from 'react';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { memo, type FC } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { CategoryField } from '@/components/forms/category-field';
-import { Field, type FieldProps } from '@/components/forms/field';
-import { TextField } from '@/components/forms/text-field';
-import { twoDigits } from '@/domain/durations';
+import { CategorySwitch } from '@/components/forms/category-switch';
+import { TwoColumns } from '@/components/layout/two-columns';
+import { usePageWidth } from '@/components/layout/use-page-width';
 import type { Draft } from '@/domain/preset';
-import { t } from '@/locale/i18n';
 
-import { useDraftField } from '../hooks/use-draft-field';
-import { PlusMinus } from './plus-minus';
+import { useDraftField, type DraftControl, type DraftField } from '../hooks/use-draft-field';
+import { NameInput } from './name-input';
+import {
+    LengthInput,
+    PrepInput,
+    RoundsInput,
+    SignalInput,
+    WarningInput,
+    type Length,
+} from './number-inputs';
 
-const DURATIONS = ['workSec', 'restSec', 'warningSec', 'prepSec'] as const;
-const HELD_SECONDS_STEP = 5;
+interface InForm {
+    control: DraftControl;
+}
 
-const styles = StyleSheet.create((theme) => ({
-    steppers: { flexDirection: 'row', gap: theme.units(2) },
-}));
+/** Ties an input to one field, and draws it again only when that field's value or problem changes. */
+const boundTo = <Name extends keyof Draft>(name: Name, input: FC<DraftField<Name>>): FC<InForm> => {
+    const Input = memo(input);
+    return function BoundInput({ control }) {
+        return <Input {...useDraftField(control, name)} />;
+    };
+};
 
-/** A stepper stops only at zero. Past a limit, the field says so and the value stays as it is. */
-const stepped = (value: number, by: number): number => (value + by < 0 ? value : value + by);
+const Name = boundTo('name', NameInput);
+const Category = boundTo('category', CategorySwitch);
+const Rounds = boundTo('rounds', RoundsInput);
+const Work = boundTo<Length>('workSec', LengthInput);
+const Rest = boundTo<Length>('restSec', LengthInput);
+const Warning = boundTo('warningSec', WarningInput);
+const Prep = boundTo('prepSec', PrepInput);
+const Signal = boundTo('signalSec', SignalInput);
 
-/** Held seconds land on the fives, whichever second they start from. */
-const toNextFive = (seconds: number, direction: 1 | -1): number =>
-    (direction > 0 ? Math.floor : Math.ceil)(seconds / HELD_SECONDS_STEP) * HELD_SECONDS_STEP +
-    direction * HELD_SECONDS_STEP -
-    seconds;
+/** Warning and Get ready share a row that is this wide, at the usual text size. */
+const SHARED_ROW_WIDTH = 280;
 
-const NameInput: FC = () => {
-    const { anchor, onChange, ...field } = useDraftField('name');
-    return (
-        <View ref={anchor} collapsable={false}>
-            <TextField
-                {...field}
-                testID="editor-name"
-                placeholder={t('editor.namePlaceholder')}
-                returnKeyType="done"
-                onChangeText={onChange}
-            />
-        </View>
+export const DraftFields = memo<InForm>(function DraftFields(form) {
+    const { contentWidth, isWide } = usePageWidth();
+    const { fontScale } = useWindowDimensions();
+    const warningAndPrep = (
+        <TwoColumns
+            sideBySide={contentWidth / (isWide ? 2 : 1) >= SHARED_ROW_WIDTH * fontScale}
+            first={<Warning {...form} />}
+            second={<Prep {...form} />}
+        />
     );
-};
 
-const CategoryInput: FC = () => {
-    const { value, onChange } = useController<Draft, 'category'>({ name: 'category' }).field;
-    return <CategoryField value={value} onChange={onChange} />;
-};
-
-const StepperField: FC<PropsWithChildren<FieldProps & { anchor: Ref<View> }>> = ({
-    anchor,
-    children,
-    ...field
-}) => (
-    <View ref={anchor} collapsable={false}>
-        <Field {...field}>
-            <View style={styles.steppers}>{children}</View>
-        </Field>
-    </View>
-);
-
-const RoundsInput: FC = () => {
-    const { value, onChange, ...field } = useDraftField('rounds');
     return (
-        <StepperField {...field}>
-            <PlusMinus
-                what={field.label}
-                shown={String(value)}
-                testID="editor-rounds"
-                onStep={(direction) => onChange(stepped(value, direction))}
+        <>
+            <TwoColumns
+                sideBySide={isWide}
+                first={<Name {...form} />}
+                second={<Category {...form} />}
             />
-        </StepperField>
+            {isWide ? (
+                <>
+                    <TwoColumns sideBySide first={<Rounds {...form} />} second={warningAndPrep} />
+                    <TwoColumns sideBySide first={<Work {...form} />} second={<Rest {...form} />} />
+                </>
+            ) : (
+                <>
+                    <Rounds {...form} />
+                    <Work {...form} />
+                    <Rest {...form} />
+                    {warningAndPrep}
+                </>
+            )}
+            <Signal {...form} />
+        </>
     );
-};
-
-const DurationInput: FC<{ name: (typeof DURATIONS)[number] }> = ({ name }) => {
-    const { value, onChange, ...field } = useDraftField(name);
-    const move = (by: number): void => onChange(stepped(value, by));
-    return (
-        <StepperField {...field}>
-            <PlusMinus
-                what={t('editor.spokenUnits.minutes', { field: field.label })}
-                shown={String(Math.floor(value / 60))}
-                unit={t('editor.units.minutes')}
-                testID={`editor-${name}-minutes`}
-                onStep={(direction) => move(direction * 60)}
-            />
-            <PlusMinus
-                what={t('editor.spokenUnits.seconds', { field: field.label })}
-                shown={twoDigits(value % 60)}
-                unit={t('editor.units.seconds')}
-                testID={`editor-${name}-seconds`}
-                onStep={(direction, held) => move(held ? toNextFive(value, direction) : direction)}
-            />
-        </StepperField>
-    );
-};
-
-export const DraftFields: FC = () => (
-    <>
-        <NameInput />
-        <CategoryInput />
-        <RoundsInput />
-        {DURATIONS.map((name) => (
-            <DurationInput key={name} name={name} />
-        ))}
-    </>
-);
+});

@@ -1,46 +1,44 @@
-import { useController, type ControllerRenderProps } from 'react-hook-form';
+import { useCallback } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import type { View } from 'react-native';
 
-import { useFormScroll } from '@/components/layout/form-scroll';
-import { formatClock } from '@/domain/durations';
-import { LIMITS, NAME_LIMIT, type Draft, type PresetProblem } from '@/domain/preset';
+import { useReveal } from '@/components/layout/form-scroll';
+import { sizeLimit } from '@/domain/characters';
+import { NAME_LIMIT, type Draft, type PresetProblem } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
-export type FieldName = Exclude<keyof Draft, 'category'>;
+export type DraftControl = Control<Draft>;
 
-interface DraftField<Name extends FieldName> {
-    label: string;
+export interface DraftField<Name extends keyof Draft> {
+    name: Name;
     value: Draft[Name];
-    onChange: ControllerRenderProps['onChange'];
-    problem: string | undefined;
-    /** For the view around the field, so that a refused Save can scroll to it. */
+    onChange: (value: Draft[Name]) => void;
+    problem: string | null;
+    /** For the view around the field, so that a refused Save or Start can scroll to it. */
     anchor: (view: View | null) => void;
 }
 
-const describe = (name: FieldName, problem: PresetProblem): string => {
-    if (name === 'name') return t(`editor.problems.${problem}`, { limit: NAME_LIMIT });
-    const show = name === 'rounds' ? String : formatClock;
-    return t(`editor.problems.${problem}`, {
-        field: t(`editor.${name}`),
-        min: show(LIMITS[name].min),
-        max: show(LIMITS[name].max),
-    });
-};
+/** These are measured against the work, so a change to the work checks them again. */
+const WORK_RULES = { deps: ['warningSec', 'signalSec'] satisfies (keyof Draft)[] };
 
-export const useDraftField = <Name extends FieldName>(name: Name): DraftField<Name> => {
-    const { reveal } = useFormScroll();
-    const { field, fieldState } = useController<Draft, Name>({
-        name,
-        // The warning is measured against the work, so a change to the work checks it again.
-        rules: name === 'workSec' ? { deps: ['warningSec'] } : undefined,
-    });
+export const describeProblem = (problem: PresetProblem): string =>
+    t(`editor.problems.${problem}`, { limit: NAME_LIMIT, size: sizeLimit(NAME_LIMIT) });
+
+export const useDraftField = <Name extends keyof Draft>(
+    control: DraftControl,
+    name: Name,
+): DraftField<Name> => {
+    const reveal = useReveal();
+    const rules = name === 'workSec' ? WORK_RULES : undefined;
+    const { field, fieldState } = useController({ control, name, rules });
+    const { value, onChange, ref: register } = field;
     const problem = fieldState.error?.message as PresetProblem | undefined;
 
     return {
-        label: t(`editor.${name as FieldName}`),
-        value: field.value as Draft[Name],
-        onChange: field.onChange,
-        problem: problem && describe(name, problem),
-        anchor: (view) => field.ref({ focus: () => reveal(view) }),
+        name,
+        value: value as Draft[Name],
+        onChange,
+        problem: problem ? describeProblem(problem) : null,
+        anchor: useCallback((view) => register({ focus: () => reveal(view) }), [register, reveal]),
     };
 };

@@ -2,30 +2,34 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { TouchableProps } from '@/components/primitives/touchable';
 
+export type Direction = 1 | -1;
+
 const HOLD_MS = 400;
 const REPEAT_MS = 120;
 
-/** Props for a button that acts once on a tap, and again and again while it is held. */
-export const useHoldToRepeat = (act: (held: boolean) => void): TouchableProps => {
-    const [held, setHeld] = useState(false);
-    const latestAct = useRef(act);
+/** Gives the props for a button that steps once on a tap, and again and again while it is held. */
+export const useHoldToRepeat = (
+    step: (direction: Direction, held: boolean) => void,
+): ((direction: Direction) => TouchableProps) => {
+    const [held, setHeld] = useState<Direction | null>(null);
+    const latestStep = useRef(step);
 
     useEffect(() => {
-        latestAct.current = act;
+        latestStep.current = step;
     });
     useEffect(() => {
-        if (!held) return;
-        const timer = setInterval(() => latestAct.current(true), REPEAT_MS);
+        if (held === null) return;
+        const timer = setInterval(() => latestStep.current(held, true), REPEAT_MS);
         return () => clearInterval(timer);
     }, [held]);
 
-    return {
+    return (direction) => ({
         delayLongPress: HOLD_MS,
-        onPress: () => act(false),
+        onPress: () => step(direction, false),
         onLongPress: () => {
-            act(true);
-            setHeld(true);
+            step(direction, true);
+            setHeld(direction);
         },
-        onPressOut: () => setHeld(false),
-    };
+        onPressOut: () => setHeld(null),
+    });
 };

@@ -1,0 +1,59 @@
+import { useEffect, useState, type FC } from 'react';
+import { TextInput, type TextInputChangeEvent, type TextInputProps } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+    label: string;
+    value: string;
+    /** Is offered the edited text, and returns the text to keep. */
+    onEdit: (text: string) => string;
+}
+
+/** Both phones send the selection with a change, though React Native's types leave it out. */
+interface Change {
+    selection?: { end: number };
+    target: { selectionEnd: number };
+}
+
+const cursorAfter = (event: TextInputChangeEvent): number => {
+    const { selection, target } = event.nativeEvent as unknown as Change;
+    return selection?.end ?? target.selectionEnd;
+};
+
+const styles = StyleSheet.create((theme) => ({
+    box: {
+        backgroundColor: theme.colors.surface,
+        color: theme.colors.text,
+        fontSize: theme.type.body.fontSize,
+    },
+}));
+
+/** A text input whose cursor stays where it was when an edit is refused. */
+export const TextBox: FC<TextBoxProps> = ({ label, value, onEdit, style, ...props }) => {
+    const { theme } = useUnistyles();
+    const [putBack, setPutBack] = useState<TextInputProps['selection']>();
+    // The selection is set for one render only. After that, the cursor is the user's again.
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    useEffect(() => setPutBack(undefined), [putBack]);
+
+    const change = (event: TextInputChangeEvent): void => {
+        const { text } = event.nativeEvent;
+        if (onEdit(text) !== value) return;
+        const cursor = Math.max(0, cursorAfter(event) - (text.length - value.length));
+        setPutBack({ start: cursor, end: cursor });
+    };
+
+    return (
+        <TextInput
+            aria-label={label}
+            {...props}
+            value={value}
+            selection={putBack}
+            onChange={change}
+            // In landscape, Android would cover the whole form with its own text editor.
+            disableFullscreenUI
+            placeholderTextColor={theme.colors.muted}
+            style={[styles.box, style]}
+        />
+    );
+};

@@ -1,0 +1,76 @@
+import { memo, type FC } from 'react';
+import { Text, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Touchable } from '@/components/primitives/touchable';
+import { formatClock } from '@/domain/durations';
+import { t } from '@/locale/i18n';
+
+interface ChipRowProps {
+    name: 'workSec' | 'restSec' | 'signalSec';
+    /** In seconds. */
+    choices: readonly number[];
+    value: number;
+    onChange: (seconds: number) => void;
+}
+
+interface ChipProps extends Pick<ChipRowProps, 'name' | 'onChange'> {
+    seconds: number;
+    chosen: boolean;
+    /** How many chips share the row. */
+    count: number;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    row: { flexDirection: 'row', justifyContent: 'space-between' },
+    // The gaps are what is left over, so six chips still get 48 pt each on the narrowest phone.
+    chip: (chosen: boolean, count: number) => ({
+        width: `${100 / count - 1}%`,
+        minWidth: theme.touchTarget,
+        height: theme.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors[chosen ? 'text' : 'surface'],
+    }),
+    time: (chosen: boolean) => ({
+        fontSize: 15,
+        fontWeight: '700',
+        color: theme.colors[chosen ? 'onInverse' : 'text'],
+    }),
+}));
+
+const Chip = memo<ChipProps>(function Chip({ name, seconds, chosen, count, onChange }) {
+    const shown = name === 'signalSec' && seconds === 0 ? t('editor.off') : formatClock(seconds);
+    return (
+        <Touchable
+            role="radio"
+            aria-checked={chosen}
+            // VoiceOver does not read a group's name, so each chip says which field it sets.
+            aria-label={`${t(`editor.${name}`)} ${shown}`}
+            testID={`editor-${name}-${seconds}`}
+            onPress={() => onChange(seconds)}
+            style={styles.chip(chosen, count)}
+        >
+            <Text maxFontSizeMultiplier={1.3} style={styles.time(chosen)}>
+                {shown}
+            </Text>
+        </Touchable>
+    );
+});
+
+/** Common lengths, one tap each. */
+export const ChipRow: FC<ChipRowProps> = ({ name, choices, value, onChange }) => (
+    <View role="radiogroup" aria-label={t(`editor.${name}`)} style={styles.row}>
+        {choices.map((seconds) => (
+            <Chip
+                key={seconds}
+                name={name}
+                seconds={seconds}
+                chosen={seconds === value}
+                count={choices.length}
+                onChange={onChange}
+            />
+        ))}
+    </View>
+);
