@@ -1,4 +1,4 @@
-import { aPreset, aSession } from '../test/samples';
+import { aHistory, aPreset, aSession } from '../test/samples';
 import { createPreset } from './support/editor';
 import { expect, gymFor, test } from './support/test';
 
@@ -22,6 +22,7 @@ test('resuming carries on at the same time left, and credits none of the time aw
 }) => {
     await killAndReopen(gym, 600_000);
     await expect(gym.text('Resume session?')).toBeVisible();
+    await expect(gym.text('Work in round 2 of 12, 2:00 left')).toBeVisible();
     await page.keyboard.press('Escape');
     await page.touchscreen.tap(195, 60);
     await gym.tap('resume-yes');
@@ -36,6 +37,7 @@ test('resuming carries on at the same time left, and credits none of the time aw
 test('declining logs the session once, as ended early', async ({ gym }) => {
     await killAndReopen(gym, 60_000);
     await gym.tap('resume-no');
+    await expect(gym.byId('toast')).toHaveText('Session logged as ended early');
     await gym.reload();
     await expect(gym.byId('preset-boxing')).toBeVisible();
     await expect(gym.byId('resume-yes')).toBeHidden();
@@ -46,6 +48,7 @@ test('a stale run is logged without asking', async ({ gym }) => {
     await killAndReopen(gym, 120_000 + 30 * 60_000);
     await expect(gym.byId('preset-boxing')).toBeVisible();
     await expect(gym.byId('resume-yes')).toBeHidden();
+    await expect(gym.byId('toast')).toHaveText('Session logged as ended early');
     expect(await gym.stored('sessions')).toMatchObject(LOGGED);
 });
 
@@ -66,9 +69,11 @@ test('failed writes show one toast, stop nothing, and Retry stores all of them o
     await gym.open();
     await gym.setProbe('failWrites', true);
     await createPreset(gym, { name: 'Unsaved' });
+    await gym.wait(400);
     await gym.start('tabata');
     await gym.wait(240_000);
     await gym.byId('summary-note').fill('Kept');
+    await gym.wait(400);
     await gym.tap('summary-done');
     await gym.tap('toast-retry');
     await expect(gym.text('Could not save')).toHaveCount(1);
@@ -79,6 +84,46 @@ test('failed writes show one toast, stop nothing, and Retry stores all of them o
     await expect(gym.byId('toast')).toBeHidden();
     expect(await gym.stored('presets')).toMatchObject([{ name: 'Unsaved' }]);
     expect(await gym.stored('sessions')).toMatchObject([{ status: 'completed', note: 'Kept' }]);
+    expect(await gym.stored('runState')).toBe(null);
+});
+
+test('while reads throw the app opens and says so, and the data appears afterwards', async ({
+    gym,
+    page,
+}) => {
+    await page.addInitScript(() => {
+        const { getItem } = Storage.prototype;
+        Storage.prototype.getItem = function (key) {
+            if (!window.unlocked) throw new DOMException('', 'SecurityError');
+            return getItem.call(this, key);
+        };
+    });
+    await gym.open({ stored: { presets: [aPreset()], sessions: [aSession()] } });
+    await expect(gym.byId('preset-boxing')).toBeVisible();
+    await gym.tap('tab-log');
+    await gym.wait(5000);
+    await expect(gym.byId('toast')).toContainText('Could not read your data');
+
+    await page.evaluate(() => (window.unlocked = true));
+    await gym.wait(2000);
+    await expect(gym.byId('log-row')).toHaveCount(1);
+    await expect(gym.byId('toast')).toBeHidden();
+    await gym.tap('tab-timer');
+    await expect(gym.byId('preset-pads')).toBeVisible();
+});
+
+test('with a long log the Summary comes first, and a reload at that moment loses nothing', async ({
+    gym,
+}) => {
+    await gym.open({ stored: { presets: [aPreset({ rounds: 1 })], sessions: aHistory(1000) } });
+    await gym.start('pads');
+    await gym.wait(10_100);
+    await expect(gym.text('Session complete')).toBeVisible();
+    expect(await gym.stored('sessions')).toHaveLength(1000);
+
+    await gym.reload();
+    await gym.wait(1000);
+    expect((await gym.stored('sessions')).slice(1000)).toMatchObject([{ status: 'completed' }]);
     expect(await gym.stored('runState')).toBe(null);
 });
 

@@ -1,9 +1,10 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 
 import { boot, storeWith } from '@test/phone/boot';
 import { IPhone } from '@test/phone/iphone';
 import { aPreset, aSession, BUILT_INS, NOW } from '@test/samples';
 
+import { NEW_DRAFT } from '@/domain/preset';
 import { remainingMs } from '@/domain/run';
 
 const HALF_HOUR = 1_800_000;
@@ -24,7 +25,7 @@ const killedMidRound = async ({ paused = false } = {}) => {
 
 test.each([false, true])('resuming carries on from the last save (paused: %s)', async (paused) => {
     const app = relaunch(await killedMidRound({ paused }), 600_000);
-    app.resumeInterruptedRun();
+    app.acceptInterruptedRun();
     expect(app.run()).toMatchObject({ phase: 'work', round: 1, paused, workMs: 60_000 });
     expect(remainingMs(app.run())).toBe(120_000);
     await app.phone.wait(100);
@@ -85,7 +86,7 @@ describe('at every write of a session', () => {
     const expectLoggedOnce = ({ ms, entries }, answer) => {
         const app = relaunch(storeWith(entries), ms + 1000);
         if (answer === 'resume') {
-            app.resumeInterruptedRun();
+            app.acceptInterruptedRun();
             app.endRun();
         } else app.declineInterruptedRun();
 
@@ -146,5 +147,158 @@ describe('at every write of a session', () => {
         expect(expectLoggedOnce(afterKill, 'decline')).toBeLessThan(
             24_000 - workMsBy(lastSaveMs) + 1000,
         );
+    });
+});
+
+describe('the toast', () => {
+    const killedInGetReady = () => {
+        const app = boot();
+        app.startRun(aPreset(BUILT_INS.boxing));
+        return app.store;
+    };
+
+    test.each([
+        ['loggedEarly', killedMidRound, 1],
+        ['nothingLogged', killedInGetReady, 0],
+    ])('reads %s for a declined run and for a stale one', async (notice, killed, entries) => {
+        const declining = relaunch(await killed(), 80_000);
+        expect(declining.useNotice.getState()).toBe(null);
+        declining.declineInterruptedRun();
+        const stale = relaunch(await killed(), 2 * HALF_HOUR);
+        for (const app of [declining, stale]) {
+            expect(app.useNotice.getState()).toBe(notice);
+            expect(app.loadSessions()).toHaveLength(entries);
+            expect([app.stored('runState'), app.useRun.getState().interrupted]).toEqual([
+                null,
+                null,
+            ]);
+        }
+    });
+
+    test('lasts 4 s from its latest showing, through any save', async () => {
+        const app = boot();
+        app.showNotice('nothingLogged');
+        await app.phone.wait(3000);
+        app.showNotice('nothingLogged');
+        app.changeSettings({ keepAwake: false });
+        await app.phone.wait(3900);
+        expect(app.useNotice.getState()).toBe('nothingLogged');
+        await app.phone.wait(200);
+        expect(app.useNotice.getState()).toBe(null);
+    });
+});
+
+describe('an offer that is left open', () => {
+    test('goes stale by itself, and a touch that was aimed at it does nothing', async () => {
+        const app = relaunch(await killedMidRound(), 190_000 + HALF_HOUR - 5000);
+        const guard = jest.spyOn(jest.requireActual('./touch-guard'), 'ignoreTouchesBriefly');
+        await app.phone.wait(4900);
+        expect(app.useRun.getState().interrupted).not.toBe(null);
+        await app.phone.wait(200);
+        expect(app.useRun.getState().interrupted).toBe(null);
+        expect(app.useNotice.getState()).toBe('loggedEarly');
+        expect(app.stored('sessions')).toMatchObject([{ endedAt: iso(70_000) }]);
+        expect(guard).toHaveBeenCalledTimes(1);
+    });
+
+    test('cannot be accepted after six days in which no timer ran', async () => {
+        const app = relaunch(await killedMidRound(), 80_000);
+        app.phone.clockOffset += 6 * 86_400_000;
+        app.acceptInterruptedRun();
+        expect(app.run()).toBe(null);
+        expect(app.stored('sessions')).toMatchObject([{ workSecDone: 60 }]);
+    });
+});
+
+test.each(['acceptInterruptedRun', 'declineInterruptedRun'])(
+    'a run of an unsaved draft is offered, and after %s logged with no preset id',
+    async (answer) => {
+        const first = boot();
+        first.startDraft({ ...NEW_DRAFT, name: '3 × 3:00' });
+        await first.phone.wait(20_000);
+        first.checkpoint();
+
+        const app = relaunch(first.store, 60_000);
+        app[answer]();
+        app.endRun();
+        expect(app.stored('sessions')).toMatchObject([
+            { presetId: null, presetName: '3 × 3:00', workSecDone: 10 },
+        ]);
+        expect(app.store.getAllKeys()).toEqual(['sessions']);
+    },
+);
+
+describe('while the log cannot be written', () => {
+    /** Tabata is finished, and HIIT has run for 106 s. */
+    const twoRuns = async () => {
+        const app = boot();
+        app.store.failing = ['sessions'];
+        app.startRun(aPreset({ ...BUILT_INS.tabata, name: 'Tabata' }));
+        await app.phone.wait(241_000);
+        app.startRun(aPreset({ ...BUILT_INS.hiit, name: 'HIIT' }));
+        await app.phone.wait(106_000);
+        app.store.failing = false;
+        return app;
+    };
+    const TABATA = { presetName: 'Tabata', status: 'completed', workSecDone: 160 };
+
+    test('a later run is saved too, and both outlive a kill', async () => {
+        const app = relaunch((await twoRuns()).store, 400_000);
+        expect(app.stored('sessions')).toMatchObject([TABATA]);
+        expect(app.useNotice.getState()).toBe(null);
+        app.declineInterruptedRun();
+        expect(app.stored('sessions')).toMatchObject([
+            TABATA,
+            { presetName: 'HIIT', workSecDone: 75 },
+        ]);
+        expect(app.stored('runState')).toBe(null);
+    });
+
+    test('the earlier run leaves `runState` once it is logged, and the live one stays', async () => {
+        const app = await twoRuns();
+        app.vault.flush();
+        expect(app.stored('sessions')).toMatchObject([TABATA]);
+        expect(app.stored('runState')).toMatchObject({ preset: { name: 'HIIT' } });
+        expect(app.stored('runState')).not.toHaveProperty('earlierRuns');
+    });
+
+    test('damage to the later run does not lose the earlier one', async () => {
+        const runState = { ...(await twoRuns()).stored('runState'), round: 0 };
+        const app = relaunch(storeWith({ runState }), 400_000);
+        expect(app.stored('sessions')).toMatchObject([TABATA]);
+        expect(app.stored('runState.unreadable.1')).toEqual(runState);
+    });
+
+    test('a session that is discarded does not come back after a kill', async () => {
+        const app = await twoRuns();
+        app.store.failing = ['sessions'];
+        app.deleteSession(app.loadSessions()[0].id);
+        app.store.failing = false;
+        expect(relaunch(app.store, 400_000).loadSessions()).toEqual([]);
+    });
+});
+
+describe('a saved run that cannot be read at launch', () => {
+    const launchLocked = async () =>
+        relaunch(Object.assign(await killedMidRound(), { failingReads: ['runState'] }), 80_000);
+
+    test('is offered once it can be', async () => {
+        const app = await launchLocked();
+        await app.phone.wait(3000);
+        expect(app.useRun.getState().interrupted).toBe(null);
+        app.store.failingReads = false;
+        await app.phone.wait(2000);
+        expect(app.useRun.getState().interrupted).toMatchObject({ workMs: 60_000 });
+    });
+
+    test('is logged if another run has begun by then, which goes on', async () => {
+        const app = await launchLocked();
+        app.startRun(aPreset({ name: 'Next' }));
+        await app.phone.wait(3000);
+        app.store.failingReads = false;
+        await app.phone.wait(2000);
+        expect(app.stored('sessions')).toMatchObject([{ workSecDone: 60 }]);
+        expect(app.stored('runState')).toMatchObject({ phase: 'work', preset: { name: 'Next' } });
+        expect(app.useRun.getState().interrupted).toBe(null);
     });
 });

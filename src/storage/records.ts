@@ -1,4 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** An entry of a stored list as a record, or undefined if it breaks the rules. */
+export type RecordReader<Item> = (entry: unknown) => Item | undefined;
 
 /** Given the record with some id, if there is one: the record that should stand, if any. */
 export type Revision<Item> = (current: Item | undefined) => Item | undefined;
@@ -6,24 +9,34 @@ export type Revision<Item> = (current: Item | undefined) => Item | undefined;
 const hasId = (entry: unknown, id: string): boolean =>
     (entry as { id?: unknown } | null)?.id === id;
 
+/** Compiles the schema at its first use, so that checking thousands of records stays cheap. */
+export const readerFor = <Item>(schema: z.ZodType<Item>): RecordReader<Item> => {
+    let compiled: z.ZodType<Item> | undefined;
+    return (entry) => (compiled ??= z.compile(schema)).safeParse(entry).data;
+};
+
+export const readableRecords = <Item>(list: unknown[], read: RecordReader<Item>): Item[] =>
+    list.map(read).filter((record) => record !== undefined);
+
 export const withRecordFirst = <Entry>(list: readonly Entry[], id: string): Entry[] => [
     ...list.filter((entry) => hasId(entry, id)),
     ...list.filter((entry) => !hasId(entry, id)),
 ];
 
-export const readableRecords = <Item>(list: unknown[], schema: z.ZodType<Item>): Item[] =>
-    list.flatMap((record) => schema.safeParse(record).data ?? []);
-
-/** Adds, replaces or removes one record. All others, readable or not, stay exactly as they are. */
+/**
+ * Adds, changes or removes one record. A changed record keeps the fields that the schema does not
+ * know, and all other entries, readable or not, stay exactly as they are.
+ */
 export const reviseRecord = <Entry, Item extends { id: string }>(
     list: readonly Entry[],
-    schema: z.ZodType<Item>,
+    read: RecordReader<Item>,
     id: string,
     revise: Revision<Item>,
 ): (Entry | Item)[] => {
-    const index = list.findIndex((entry) => hasId(entry, id) && schema.safeParse(entry).success);
-    const revised = revise(index < 0 ? undefined : schema.parse(list[index]));
+    const index = list.findIndex((entry) => hasId(entry, id) && read(entry));
+    const revised = revise(index < 0 ? undefined : read(list[index]));
     const next: (Entry | Item)[] = [...list];
-    next.splice(index < 0 ? list.length : index, 1, ...(revised ? [revised] : []));
+    const replacement = revised ? [{ ...list[index], ...revised }] : [];
+    next.splice(index < 0 ? list.length : index, 1, ...replacement);
     return next;
 };

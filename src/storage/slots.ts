@@ -1,19 +1,22 @@
 import { z } from 'zod';
 
-import { runSchema, type Run } from '@/domain/run';
+import { runSchema } from '@/domain/run';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
 
-/** One key of stored format 1, and how to read the JSON under it. A null value has no key. */
+/** One stored key, and how to read the JSON under it. A value keeps its unknown fields. */
 export interface Slot<Value> {
     key: string;
     /** What a missing key reads as. */
     empty: Value;
     schema: z.ZodType<Value>;
     /** What can still be used of JSON that fails the schema. */
-    salvage?: (json: unknown) => Value;
-    /** Set when a change must not be stored ahead of earlier changes to other keys. */
-    waitsItsTurn?: boolean;
+    salvage?(json: unknown): Value;
+    /** What to store for a value, if not the value itself. Null deletes the key. */
+    toJson?(value: Value): unknown;
 }
+
+const fieldsOf = (json: unknown): Record<string, unknown> =>
+    z.looseObject({}).safeParse(json).data ?? {};
 
 /** Records are checked one by one, later, so that a bad one neither hides others nor is lost. */
 const listSlot = (key: string): Slot<unknown[]> => ({
@@ -28,23 +31,37 @@ export const sessionsSlot = listSlot('sessions');
 export const settingsSlot: Slot<Settings> = {
     key: 'settings',
     empty: DEFAULT_SETTINGS,
-    schema: settingsSchema,
+    schema: settingsSchema.loose(),
     salvage: (json) => {
-        const readable = Object.entries(json ?? {}).filter(
-            ([name, value]) =>
-                Object.hasOwn(DEFAULT_SETTINGS, name) &&
-                settingsSchema.shape[name as keyof Settings].safeParse(value).success,
-        );
-        return { ...DEFAULT_SETTINGS, ...Object.fromEntries(readable) };
+        const fields = fieldsOf(json);
+        for (const [name, rule] of Object.entries(settingsSchema.shape)) {
+            if (!rule.safeParse(fields[name]).success) delete fields[name];
+        }
+        return { ...DEFAULT_SETTINGS, ...fields };
     },
 };
 
-export const runSlot: Slot<Run | null> = {
+/** A run as it is stored, before the schema fills in defaults and drops unknown fields. */
+export type StoredRun = z.input<typeof runSchema>;
+
+const isStoredRun = (json: unknown): json is StoredRun => runSchema.safeParse(json).success;
+
+const runsIn = (json: unknown): unknown[] => {
+    const { earlierRuns = [], ...newest } = fieldsOf(json);
+    return [earlierRuns, newest].flat();
+};
+
+/**
+ * Every run that is not in the log yet, oldest first. There is more than one only if the log could
+ * not be written, so the key holds the newest run, with any others under its `earlierRuns`.
+ */
+export const runsSlot: Slot<StoredRun[]> = {
     key: 'runState',
-    empty: null,
-    schema: runSchema,
-    // Until its session is in the log, a finished run is the only copy of that session.
-    waitsItsTurn: true,
+    empty: [],
+    schema: z.preprocess(runsIn, z.array(z.custom<StoredRun>(isStoredRun))),
+    salvage: (json) => runsIn(json).filter(isStoredRun),
+    toJson: (runs) =>
+        runs.length > 1 ? { ...runs.at(-1), earlierRuns: runs.slice(0, -1) } : (runs[0] ?? null),
 };
 
 export const audioWarningSlot: Slot<true | null> = {

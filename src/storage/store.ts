@@ -1,4 +1,4 @@
-/** Text under keys. `set` and `delete` throw when the write fails. */
+/** Text under keys. Any call throws when it fails. */
 export interface Store {
     getString(key: string): string | undefined;
     set(key: string, value: string): void;

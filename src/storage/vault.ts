@@ -1,110 +1,113 @@
+import { createSlotStore, type Change } from './slot-store';
 import type { Slot } from './slots';
 import type { Store } from './store';
 
-export type Change<Value> = (current: Value) => Value;
-
-/** Reads and changes slots. A change that cannot be stored waits in memory, in its order. */
+/** Reads and changes slots, and never throws. What fails waits in memory for the next `flush`. */
 export interface Vault {
-    /** What is stored now, with the waiting changes applied. Never writes. */
-    read<Value>(slot: Slot<Value>): Value;
+    /**
+     * What is stored now, with the waiting changes applied. Never writes. If the read fails, the
+     * slot counts as empty for now, and `onReadable` is called once it can be read.
+     */
+    read<Value>(slot: Slot<Value>, onReadable: () => void): Value;
+    /** The length of the stored text, or 0 if it cannot be read. It parses nothing. */
+    sizeOf(slot: Slot<unknown>): number;
+    /** Adds a change to those that wait. `onStored` is called once it is safely stored. */
+    queue<Value>(slot: Slot<Value>, change: Change<Value>, onStored?: () => void): void;
+    /** `queue`, then `flush`. */
     change<Value>(slot: Slot<Value>, change: Change<Value>): void;
-    /** Tries again to store all that is waiting. */
+    /** Tries every write that waits, and every read that failed. */
     flush(): void;
     /** Deletes every key, and forgets every waiting change. */
     erase(): void;
 }
 
-interface Write<Value = unknown> {
-    slot: Slot<Value>;
-    changes: Change<Value>[];
+export interface VaultListeners {
+    onReadFailed(): void;
+    onFlushed(outcome: { allStored: boolean; allRead: boolean }): void;
 }
 
-const parseJson = (text: string): unknown => {
-    try {
-        return JSON.parse(text);
-    } catch {
-        return undefined;
-    }
-};
+interface Write<Value = unknown> {
+    change: Change<Value>;
+    onStored?: () => void;
+}
 
-const fails = (attempt: () => void): boolean => {
+const succeeds = (attempt: () => unknown): boolean => {
     try {
         attempt();
-        return false;
-    } catch {
         return true;
+    } catch {
+        return false;
     }
 };
 
-const applyAll = <Value>(value: Value, changes: Change<Value>[]): Value =>
-    changes.reduce((current, change) => change(current), value);
+export const createVault = (store: Store, { onReadFailed, onFlushed }: VaultListeners): Vault => {
+    const slots = createSlotStore(store);
+    const waiting = new Map<Slot<unknown>, Write[]>();
+    const unread = new Map<Slot<unknown>, () => void>();
+    let isErasing = false;
 
-export const createVault = (store: Store, onFlush: (allStored: boolean) => void): Vault => {
-    let waiting: Write[] = [];
-    let keysToErase: string[] = [];
+    const withWaiting = <Value>(slot: Slot<Value>, stored: Value): Value =>
+        ((waiting.get(slot) ?? []) as Write<Value>[]).reduce(
+            (value, { change }) => change(value),
+            stored,
+        );
 
-    const load = <Value>(slot: Slot<Value>): { value: Value; unreadable?: string } => {
-        const text = keysToErase.includes(slot.key) ? undefined : store.getString(slot.key);
-        if (text === undefined) return { value: slot.empty };
-        const json = parseJson(text);
-        const parsed = slot.schema.safeParse(json);
-        return parsed.success
-            ? { value: parsed.data }
-            : { value: slot.salvage?.(json) ?? slot.empty, unreadable: text };
-    };
+    const deleteEveryKey = (): void => store.getAllKeys().forEach((key) => store.delete(key));
 
-    const setAside = (key: string, text: string): void => {
-        for (let copy = 1; ; copy++) {
-            const copyKey = `${key}.unreadable.${copy}`;
-            const kept = store.getString(copyKey);
-            if (kept === text) return;
-            if (kept === undefined) return store.set(copyKey, text);
-        }
-    };
-
-    // Changes apply to what is stored at this moment, so another tab's records survive.
-    const write = ({ slot, changes }: Write): void => {
-        const { value, unreadable } = load(slot);
-        if (unreadable !== undefined) setAside(slot.key, unreadable);
-        const next = applyAll(value, changes);
-        if (next === null) store.delete(slot.key);
-        else store.set(slot.key, JSON.stringify(next));
-    };
-
-    // One failure does not hold up the rest: a later write may be the deletion that makes room.
     const flush = (): void => {
-        keysToErase = keysToErase.filter((key) => fails(() => store.delete(key)));
-        const unwritten: Write[] = [];
-        for (const entry of waiting) {
-            const mustWait =
-                keysToErase.includes(entry.slot.key) ||
-                (entry.slot.waitsItsTurn && unwritten.length > 0);
-            if (mustWait || fails(() => write(entry))) unwritten.push(entry);
+        const callbacks: ((() => void) | undefined)[] = [];
+        isErasing &&= !succeeds(deleteEveryKey);
+
+        // A key's changes are written together, and one key's failure does not hold up the next:
+        // a later change may be the deletion that makes room for an earlier one.
+        for (const [slot, writes] of isErasing ? [] : waiting) {
+            if (succeeds(() => slots.update(slot, (stored) => withWaiting(slot, stored)))) {
+                waiting.delete(slot);
+                callbacks.push(...writes.map(({ onStored }) => onStored));
+            }
         }
-        waiting = unwritten;
-        onFlush(waiting.length + keysToErase.length === 0);
+        for (const [slot, onReadable] of unread) {
+            if (succeeds(() => slots.read(slot))) {
+                unread.delete(slot);
+                callbacks.push(onReadable);
+            }
+        }
+
+        // These come last, because a callback may make a change and so flush again.
+        onFlushed({ allStored: waiting.size === 0 && !isErasing, allRead: unread.size === 0 });
+        for (const callback of callbacks) callback?.();
     };
 
-    const writesTo = <Value>(slot: Slot<Value>, among: Write[]): Write<Value>[] =>
-        among.filter((entry) => entry.slot === slot) as Write<Value>[];
+    const queue: Vault['queue'] = (slot, change, onStored) => {
+        waiting.set(slot, [...(waiting.get(slot) ?? []), { change, onStored } as Write]);
+    };
 
     return {
-        read: (slot) =>
-            applyAll(
-                load(slot).value,
-                writesTo(slot, waiting).flatMap(({ changes }) => changes),
-            ),
+        read: (slot, onReadable) => {
+            let stored = slot.empty;
+            if (!isErasing && !succeeds(() => (stored = slots.read(slot)))) {
+                unread.set(slot, onReadable);
+                onReadFailed();
+            }
+            return withWaiting(slot, stored);
+        },
+        sizeOf: ({ key }) => {
+            try {
+                return store.getString(key)?.length ?? 0;
+            } catch {
+                return 0;
+            }
+        },
+        queue,
         change: (slot, change) => {
-            // Changes to one key are written together, so that a deletion offsets an addition.
-            const [joined] = writesTo(slot, slot.waitsItsTurn ? waiting.slice(-1) : waiting);
-            if (joined) joined.changes.push(change);
-            else waiting.push({ slot, changes: [change] } as Write);
+            queue(slot, change);
             flush();
         },
         flush,
         erase: () => {
-            waiting = [];
-            keysToErase = store.getAllKeys();
+            waiting.clear();
+            unread.clear();
+            isErasing = true;
             flush();
         },
     };

@@ -10,7 +10,7 @@ import { useSettings } from './settings';
 export const eraseAllData = (): void => {
     vault.erase();
     usePresets.setState({ presets: [] });
-    useLog.setState({ sessions: [] });
+    useLog.setState({ sessions: [], recent: [] });
     useSettings.setState(DEFAULT_SETTINGS);
     useAudioWarning.setState(false);
     useRun.setState({ interrupted: null, summaryId: null });

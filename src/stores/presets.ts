@@ -2,21 +2,32 @@ import { nanoid } from 'nanoid';
 import { create } from 'zustand';
 
 import { presetSchema, type Draft, type Preset } from '@/domain/preset';
-import { readableRecords, reviseRecord, withRecordFirst, type Revision } from '@/storage/records';
+import {
+    readableRecords,
+    readerFor,
+    reviseRecord,
+    withRecordFirst,
+    type Revision,
+} from '@/storage/records';
 import { presetsSlot } from '@/storage/slots';
 
 import { vault } from './saving';
 
+const readPreset = readerFor(presetSchema);
+
+const readPresets = (): { presets: Preset[] } => {
+    const stored = vault.read(presetsSlot, () => usePresets.setState(readPresets()));
+    return { presets: readableRecords(stored, readPreset) };
+};
+
 /** The user's own presets, in their order on screen. A new one comes last. */
-export const usePresets = create<{ presets: Preset[] }>(() => ({
-    presets: readableRecords(vault.read(presetsSlot), presetSchema),
-}));
+export const usePresets = create<{ presets: Preset[] }>(readPresets);
 
 const revise = (id: string, revision: Revision<Preset>): void => {
     usePresets.setState(({ presets }) => ({
-        presets: reviseRecord(presets, presetSchema, id, revision),
+        presets: reviseRecord(presets, readPreset, id, revision),
     }));
-    vault.change(presetsSlot, (stored) => reviseRecord(stored, presetSchema, id, revision));
+    vault.change(presetsSlot, (stored) => reviseRecord(stored, readPreset, id, revision));
 };
 
 /** Stores the draft over the preset with this id, or as a new preset. */

@@ -3,10 +3,11 @@ import { create } from 'zustand';
 import { isWorthLogging, type Run } from '@/domain/run';
 import { sessionOf } from '@/domain/session';
 import type { Unskipped } from '@/domain/undo';
-import { runSlot } from '@/storage/slots';
 
 import { logSession } from './log';
-import { vault } from './saving';
+import { forgetRun, saveRun } from './saved-runs';
+
+export { saveRun };
 
 interface RunStore {
     /** The live run, paused or not. */
@@ -26,17 +27,11 @@ export const useRun = create<RunStore>(() => ({
     summaryId: null,
 }));
 
-export const readSavedRun = (): Run | null => vault.read(runSlot);
-
-export const saveRun = (run: Run): void => vault.change(runSlot, () => run);
-
 /** In this order, a kill between any two writes leaves the session logged or still to be logged. */
 export const fileFinishedRun = (run: Run): void => {
-    if (isWorthLogging(run)) {
-        saveRun(run);
-        logSession(sessionOf(run));
-    }
-    vault.change(runSlot, (saved) => (saved?.sessionId === run.sessionId ? null : saved));
+    if (!isWorthLogging(run)) return forgetRun(run.sessionId);
+    saveRun(run);
+    logSession(sessionOf(run));
 };
 
 export const closeSummary = (): void => useRun.setState({ summaryId: null });

@@ -3,7 +3,29 @@ import { create } from 'zustand';
 import { deviceStore } from '@/storage/device-store';
 import { createVault } from '@/storage/vault';
 
-/** True while any change exists only in memory. */
+import { hideNotice, showNotice } from './notice';
+
+/** Shorter than a notice lasts, so "Could not read" stays up for as long as reads fail. */
+const READ_AGAIN_MS = 2000;
+
+/** True while a change that failed to be stored exists only in memory. */
 export const useSaveFailed = create<boolean>(() => false);
 
-export const vault = createVault(deviceStore, (allStored) => useSaveFailed.setState(!allStored));
+let flushTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Flushes after `ms`, in place of any flush that was planned before. */
+export const flushAfter = (ms: number): void => {
+    clearTimeout(flushTimer);
+    flushTimer = setTimeout(() => vault.flush(), ms);
+};
+
+export const vault = createVault(deviceStore, {
+    // A read can happen in the middle of a render, which is no time to show a notice.
+    onReadFailed: () => flushAfter(0),
+    onFlushed: ({ allStored, allRead }) => {
+        useSaveFailed.setState(!allStored);
+        if (allRead) return hideNotice('readFailed');
+        showNotice('readFailed');
+        flushAfter(READ_AGAIN_MS);
+    },
+});

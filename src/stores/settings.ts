@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 
-import type { Settings } from '@/domain/settings';
+import { settingsSchema, type Settings } from '@/domain/settings';
 import { settingsSlot } from '@/storage/slots';
 
 import { vault } from './saving';
 
-export const useSettings = create<Settings>(() => vault.read(settingsSlot));
+const readSettings = (): Settings =>
+    settingsSchema.parse(vault.read(settingsSlot, () => useSettings.setState(readSettings())));
+
+export const useSettings = create<Settings>(readSettings);
 
 export const changeSettings = (change: Partial<Settings>): void => {
     useSettings.setState(change);

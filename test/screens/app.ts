@@ -1,6 +1,6 @@
 // Drives the whole app under Jest's phone presets. Import this before anything from `@/`, so that
 // the mocks are in place when the app's modules load.
-import './native-mocks';
+import { played } from './native-mocks';
 
 import { afterEach, jest } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
@@ -9,8 +9,6 @@ import { endRun, tick } from '@/services/run-driver';
 import { deviceStore } from '@/storage/device-store';
 import { eraseAllData } from '@/stores/erase';
 import { useNotice } from '@/stores/notice';
-
-import { played } from './native-mocks';
 
 export { played };
 
@@ -48,7 +46,7 @@ export const open = async (initialUrl = '/') => {
 
 // Every test starts with no run, no data and no recorded calls, in whatever order they run.
 afterEach(async () => {
-    store.failing = false;
+    Object.assign(store, { failing: false, failingReads: false });
     await act(async () => {
         endRun();
         eraseAllData();

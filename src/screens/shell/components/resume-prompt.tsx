@@ -5,8 +5,7 @@ import { TopLayer } from '@/components/overlays/top-layer';
 import { secondsShown } from '@/domain/clock-face';
 import { formatClock } from '@/domain/durations';
 import { t } from '@/locale/i18n';
-import { declineInterruptedRun } from '@/services/recovery';
-import { resumeInterruptedRun } from '@/services/run-driver';
+import { acceptInterruptedRun, declineInterruptedRun } from '@/services/recovery';
 import { useRun } from '@/stores/run';
 
 /** Both answers have consequences, so Back and Escape give neither. */
@@ -14,22 +13,24 @@ const stayOpen = (): void => {};
 
 export const ResumePrompt: FC = () => {
     const run = useRun(({ interrupted }) => interrupted);
-    if (!run) return null;
+    if (!run || run.phase === 'done') return null;
+
+    const position = t(`recovery.${run.phase}`, {
+        round: run.round,
+        rounds: run.preset.rounds,
+        time: formatClock(secondsShown(run)),
+    });
 
     return (
         <TopLayer label={t('recovery.title')} onRequestClose={stayOpen}>
             <Question
                 title={t('recovery.title')}
                 subject={run.preset.name}
-                message={t('recovery.position', {
-                    round: run.round,
-                    rounds: run.preset.rounds,
-                    time: formatClock(secondsShown(run)),
-                })}
+                message={run.paused ? t('recovery.paused', { position }) : position}
                 answers={[
                     {
                         label: t('recovery.yes'),
-                        onPress: resumeInterruptedRun,
+                        onPress: acceptInterruptedRun,
                         look: 'main',
                         testID: 'resume-yes',
                     },

@@ -1,0 +1,71 @@
+import type { Slot } from './slots';
+import type { Store } from './store';
+
+export type Change<Value> = (current: Value) => Value;
+
+/** Turns a Store's text into values and back. A call throws when the Store does. */
+export interface SlotStore {
+    read<Value>(slot: Slot<Value>): Value;
+    /** Changes what is stored at this moment, so that another browser tab's records survive. */
+    update<Value>(slot: Slot<Value>, change: Change<Value>): void;
+}
+
+interface Parsed<Value> {
+    text: string | undefined;
+    value: Value;
+    /** Some or all of the text could not be used. */
+    isDamaged?: boolean;
+}
+
+const parseJson = (text: string): unknown => {
+    try {
+        return JSON.parse(text);
+    } catch {
+        return undefined;
+    }
+};
+
+const parse = <Value>(slot: Slot<Value>, text: string | undefined): Parsed<Value> => {
+    if (text === undefined) return { text, value: slot.empty };
+    const json = parseJson(text);
+    const result = slot.schema.safeParse(json);
+    if (result.success) return { text, value: result.data };
+    return { text, value: slot.salvage?.(json) ?? slot.empty, isDamaged: true };
+};
+
+export const createSlotStore = (store: Store): SlotStore => {
+    /** What was last read or written under each key. The same text is never parsed twice. */
+    const lastSeen = new Map<string, Parsed<unknown>>();
+
+    const load = <Value>(slot: Slot<Value>): Parsed<Value> => {
+        const text = store.getString(slot.key);
+        const seen = lastSeen.get(slot.key) as Parsed<Value> | undefined;
+        const parsed = seen && seen.text === text ? seen : parse(slot, text);
+        lastSeen.set(slot.key, parsed);
+        return parsed;
+    };
+
+    const setAside = (key: string, text: string): void => {
+        for (let copy = 1; ; copy++) {
+            const copyKey = `${key}.unreadable.${copy}`;
+            const kept = store.getString(copyKey);
+            if (kept === text) return;
+            if (kept === undefined) return store.set(copyKey, text);
+        }
+    };
+
+    return {
+        read: (slot) => load(slot).value,
+        update: (slot, change) => {
+            const before = load(slot);
+            if (before.isDamaged) setAside(slot.key, before.text!);
+
+            const value = change(before.value);
+            const json = slot.toJson ? slot.toJson(value) : value;
+            if (json === null) return store.delete(slot.key);
+            const text = JSON.stringify(json);
+            store.set(slot.key, text);
+            lastSeen.set(slot.key, { text, value });
+        },
+    };
+};

@@ -1,0 +1,89 @@
+import { expect, test } from '@jest/globals';
+
+import { boot, storeWith } from '@test/phone/boot';
+import { aPreset, aSession, settingsWith } from '@test/samples';
+
+import { NEW_DRAFT } from '@/domain/preset';
+
+const STORED = {
+    presets: [aPreset()],
+    sessions: [aSession()],
+    settings: settingsWith({ keepAwake: false }),
+    audioWarning: true,
+};
+const ids = (records) => records.map(({ id }) => id);
+
+const bootLocked = (failingReads = true) =>
+    boot({ store: Object.assign(storeWith(STORED), { failingReads }) });
+
+const shown = (app) => ({
+    presets: app.usePresets.getState().presets,
+    sessions: app.loadSessions(),
+    settings: app.useSettings.getState(),
+    audioWarning: app.useAudioWarning.getState(),
+});
+
+test('the app opens on its defaults, says why, and shows the data once it can be read', async () => {
+    const app = bootLocked();
+    expect(shown(app)).toEqual({
+        presets: [],
+        sessions: [],
+        settings: settingsWith(),
+        audioWarning: false,
+    });
+    for (let second = 0; second < 10; second++) {
+        await app.phone.wait(1000);
+        expect(app.useNotice.getState()).toBe('readFailed');
+    }
+    expect(app.useSaveFailed.getState()).toBe(false);
+
+    app.store.failingReads = false;
+    await app.phone.wait(2000);
+    expect(shown(app)).toEqual(STORED);
+    expect(app.useNotice.getState()).toBe(null);
+});
+
+test('the timer runs, nothing is written over, and the changes join the data later', async () => {
+    const app = bootLocked();
+    const before = new Map(app.store.entries);
+    app.savePreset({ ...NEW_DRAFT, name: 'Bag' }, 'bag');
+    app.changeSettings({ gongVolume: 0.5 });
+    app.startRun(aPreset());
+    await app.phone.wait(31_000);
+    expect(app.loadSessions()).toMatchObject([{ status: 'completed', workSecDone: 20 }]);
+    expect(app.store.entries).toEqual(before);
+    expect(app.useSaveFailed.getState()).toBe(true);
+
+    app.store.failingReads = false;
+    await app.phone.wait(2000);
+    const { presets, sessions, settings } = shown(app);
+    expect(ids(presets)).toEqual(['pads', 'bag']);
+    expect(sessions).toMatchObject([aSession(), { workSecDone: 20 }]);
+    expect(settings).toEqual(settingsWith({ keepAwake: false, gongVolume: 0.5 }));
+    expect(['presets', 'sessions', 'settings', 'runState'].map(app.stored)).toEqual([
+        presets,
+        sessions,
+        settings,
+        null,
+    ]);
+    expect(app.useSaveFailed.getState()).toBe(false);
+});
+
+test('one key that cannot be read holds up no other', () => {
+    const app = bootLocked(['presets']);
+    app.deletePreset('pads');
+    app.deleteSession('session');
+    expect([ids(app.stored('presets')), app.stored('sessions')]).toEqual([['pads'], []]);
+});
+
+test('an erase waits until the keys can be listed, and the old data never shows', async () => {
+    const app = bootLocked();
+    app.eraseAllData();
+    await app.phone.wait(100);
+    expect([app.useSaveFailed.getState(), app.useNotice.getState()]).toEqual([true, null]);
+
+    app.store.failingReads = false;
+    app.vault.flush();
+    expect(app.store.getAllKeys()).toEqual([]);
+    expect(shown(app)).toMatchObject({ presets: [], sessions: [], audioWarning: false });
+});
