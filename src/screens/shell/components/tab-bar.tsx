@@ -3,7 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import type { FC } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/primitives/app-text';
@@ -16,6 +16,9 @@ export const TABS = [
     { route: 'log', name: 'log', icon: ChartColumn },
     { route: 'settings', name: 'settings', icon: Settings },
 ] as const;
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const styles = StyleSheet.create((theme) => ({
     behind: { backgroundColor: theme.colors.background },
@@ -53,7 +56,7 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
                 return (
                     <Touchable
                         key={route}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-selected={selected}
                         testID={`tab-${name}`}
                         onPress={() => navigation.navigate(route)}

@@ -1,0 +1,54 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type FC } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { PillButton } from '@/components/buttons/pill-button';
+import { AppText } from '@/components/primitives/app-text';
+import { useAnnouncement } from '@/components/primitives/use-announcement';
+import { TouchRoot } from '@/components/touch/touch-root';
+import { t } from '@/locale/i18n';
+import { closeSummary, useRun } from '@/stores/run';
+
+const CENTRED = { flexGrow: 1, justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create((theme) => ({
+    screen: { backgroundColor: theme.colors.background },
+    content: {
+        width: '100%',
+        maxWidth: theme.units(110),
+        alignSelf: 'center',
+        gap: theme.units(4),
+        padding: theme.gutter,
+    },
+}));
+
+/** Takes the place of every screen when one of them throws. A run needs no screen, and goes on. */
+export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
+    const { top, bottom } = useSafeAreaInsets();
+    const runStatus = useRun(({ run }) => run && (run.paused ? 'runPaused' : 'runGoesOn'));
+    useAnnouncement(t('crash.title'));
+    // If the Summary is what threw, "Try again" must not lead back to it. Its session is in the Log.
+    useEffect(closeSummary, []);
+
+    return (
+        <TouchRoot>
+            <ScrollView
+                role="main"
+                testID="crash"
+                style={styles.screen}
+                contentContainerStyle={CENTRED}
+            >
+                <View style={[styles.content, { marginTop: top, marginBottom: bottom }]}>
+                    <AppText kind="name" role="heading">
+                        {t('crash.title')}
+                    </AppText>
+                    <AppText tone="muted">{t('crash.message')}</AppText>
+                    {runStatus && <AppText kind="strong">{t(`crash.${runStatus}`)}</AppText>}
+                    <PillButton testID="crash-retry" label={t('crash.retry')} onPress={retry} />
+                </View>
+            </ScrollView>
+        </TouchRoot>
+    );
+};
