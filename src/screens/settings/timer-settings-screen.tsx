@@ -3,43 +3,56 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import Music from 'lucide-react-native/icons/music';
 import Sun from 'lucide-react-native/icons/sun';
-import type { FC } from 'react';
-import { ScrollView } from 'react-native';
+import { useState, type FC } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { Field } from '@/components/forms/field';
-import { Column } from '@/components/layout/column';
-import { RowGroup } from '@/components/layout/row-group';
 import { Page } from '@/components/layout/page';
+import { usePageWidth } from '@/components/layout/use-page-width';
 import { t } from '@/locale/i18n';
 
 import { EraseRow } from './components/erase-row';
+import { SettingsGroup } from './components/settings-group';
 import { ToggleRow } from './components/toggle-row';
 import { VolumeRow } from './components/volume-row';
 
-export const TimerSettingsScreen: FC = () => (
-    <Page testID="settings" title={t('tabs.settings')}>
-        <ScrollView>
-            <Column>
-                <Field label={t('settings.screen')}>
-                    <RowGroup>
-                        <ToggleRow setting="keepAwake" icon={Sun} />
-                    </RowGroup>
-                </Field>
-                <Field label={t('settings.sound')}>
-                    <RowGroup>
-                        <ToggleRow setting="backgroundAudio" icon={Lock} />
-                        <ToggleRow setting="duckOthers" icon={Music} />
-                        <ToggleRow setting="warningBeep" icon={BellRing} />
-                        <ToggleRow setting="countdown" icon={Hourglass} />
-                        <VolumeRow />
-                    </RowGroup>
-                </Field>
-                <Field label={t('settings.data')}>
-                    <RowGroup>
-                        <EraseRow />
-                    </RowGroup>
-                </Field>
-            </Column>
-        </ScrollView>
-    </Page>
-);
+const styles = StyleSheet.create((theme) => ({
+    content: (isWide: boolean) => ({
+        flexDirection: isWide ? 'row' : 'column',
+        columnGap: theme.units(4),
+        paddingBottom: theme.units(3),
+    }),
+    column: { flex: 1 },
+}));
+
+export const TimerSettingsScreen: FC = () => {
+    const { sideMargin, isWide } = usePageWidth();
+    // Otherwise a finger that drifts up or down would lose the slider to the page.
+    const [isSliding, setSliding] = useState(false);
+
+    return (
+        <Page testID="settings" title={t('tabs.settings')}>
+            <ScrollView scrollEnabled={!isSliding}>
+                <View style={[styles.content(isWide), { paddingHorizontal: sideMargin }]}>
+                    <View style={isWide && styles.column}>
+                        <SettingsGroup title={t('settings.sound')}>
+                            <ToggleRow setting="backgroundAudio" icon={Lock} />
+                            <ToggleRow setting="duckOthers" icon={Music} />
+                            <ToggleRow setting="warningBeep" icon={BellRing} />
+                            <ToggleRow setting="countdown" icon={Hourglass} />
+                            <VolumeRow onSliding={setSliding} />
+                        </SettingsGroup>
+                    </View>
+                    <View style={isWide && styles.column}>
+                        <SettingsGroup title={t('settings.screen')}>
+                            <ToggleRow setting="keepAwake" icon={Sun} />
+                        </SettingsGroup>
+                        <SettingsGroup title={t('settings.data')}>
+                            <EraseRow />
+                        </SettingsGroup>
+                    </View>
+                </View>
+            </ScrollView>
+        </Page>
+    );
+};

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { FC } from 'react';
-import { Switch } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
+import { Platform, Switch, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { IconRow } from '@/components/layout/icon-row';
 import { Touchable } from '@/components/primitives/touchable';
@@ -13,6 +13,12 @@ interface ToggleRowProps {
     setting: Exclude<keyof Settings, 'gongVolume'>;
     icon: LucideIcon;
 }
+
+const styles = StyleSheet.create({
+    // On iOS a Switch aligns itself to the top of its row.
+    switch: { alignSelf: 'center' },
+    cover: { position: 'absolute', inset: 0 },
+});
 
 export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
     const { colors } = useUnistyles().theme;
@@ -26,15 +32,19 @@ export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
             <IconRow icon={icon} label={label} hint={t(`settings.${setting}Hint`)}>
                 <Switch
                     testID={`setting-${setting}`}
-                    aria-label={label}
+                    // A phone's Switch ignores `aria-label`.
+                    accessibilityLabel={label}
                     value={isOn}
                     onValueChange={toggle}
                     trackColor={{ false: colors.trackOff, true: colors.trackOn }}
                     thumbColor={colors.switchThumb}
                     // react-native-web has a prop of its own for the thumb of a switch that is on.
                     {...{ activeThumbColor: colors.switchThumb }}
+                    style={styles.switch}
                 />
             </IconRow>
+            {/* A native switch would take touches itself, including those that the app ignores. */}
+            {Platform.OS !== 'web' && <View collapsable={false} style={styles.cover} />}
         </Touchable>
     );
 };
