@@ -13,6 +13,8 @@ const iso = (ms) => new Date(NOW + ms).toISOString();
 const relaunch = (store, ms) =>
     boot({ store, phone: Object.assign(new IPhone(), { now: NOW + ms }) });
 
+const spyOnGuard = () => jest.spyOn(jest.requireActual('./touch-guard'), 'ignoreTouchesBriefly');
+
 /** Boxing, last saved 70 s after the tap: 60 s into round 1, whose deadline is at 190 s. */
 const killedMidRound = async ({ paused = false } = {}) => {
     const app = boot();
@@ -191,7 +193,7 @@ describe('the toast', () => {
 describe('an offer that is left open', () => {
     test('goes stale by itself, and a touch that was aimed at it does nothing', async () => {
         const app = relaunch(await killedMidRound(), 190_000 + HALF_HOUR - 5000);
-        const guard = jest.spyOn(jest.requireActual('./touch-guard'), 'ignoreTouchesBriefly');
+        const guard = spyOnGuard();
         await app.phone.wait(4900);
         expect(app.useRun.getState().interrupted).not.toBe(null);
         await app.phone.wait(200);
@@ -282,23 +284,27 @@ describe('a saved run that cannot be read at launch', () => {
     const launchLocked = async () =>
         relaunch(Object.assign(await killedMidRound(), { failingReads: ['runState'] }), 80_000);
 
-    test('is offered once it can be', async () => {
+    test('is offered once it can be, and ignores a touch that was on its way', async () => {
         const app = await launchLocked();
+        const guard = spyOnGuard();
         await app.phone.wait(3000);
         expect(app.useRun.getState().interrupted).toBe(null);
         app.store.failingReads = false;
         await app.phone.wait(2000);
         expect(app.useRun.getState().interrupted).toMatchObject({ workMs: 60_000 });
+        expect(guard).toHaveBeenCalledTimes(1);
     });
 
     test('is logged if another run has begun by then, which goes on', async () => {
         const app = await launchLocked();
         app.startRun(aPreset({ name: 'Next' }));
         await app.phone.wait(3000);
+        const guard = spyOnGuard();
         app.store.failingReads = false;
         await app.phone.wait(2000);
         expect(app.stored('sessions')).toMatchObject([{ workSecDone: 60 }]);
         expect(app.stored('runState')).toMatchObject({ phase: 'work', preset: { name: 'Next' } });
+        expect(guard).not.toHaveBeenCalled();
         expect(app.useRun.getState().interrupted).toBe(null);
     });
 });

@@ -43,7 +43,7 @@ export const acceptInterruptedRun = (): void => {
 export const recoverSavedRun = (): void => {
     // A run can be live already, if the saved ones could not be read at launch.
     const { run: live } = useRun.getState();
-    const saved = readSavedRuns(recoverSavedRun).filter(
+    const saved = readSavedRuns(recoverLate).filter(
         ({ sessionId }) => sessionId !== live?.sessionId,
     );
     const offered = live ? null : (saved.findLast((run) => isResumable(run, Date.now())) ?? null);
@@ -51,4 +51,10 @@ export const recoverSavedRun = (): void => {
     for (const run of saved) if (run !== offered) logAsSaved(run);
     useRun.setState({ interrupted: offered });
     watchOffer();
+};
+
+/** The prompt may now open under a finger that was meant for something else. */
+const recoverLate = (): void => {
+    recoverSavedRun();
+    if (useRun.getState().interrupted) ignoreTouchesBriefly();
 };

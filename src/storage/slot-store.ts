@@ -8,6 +8,8 @@ export interface SlotStore {
     read<Value>(slot: Slot<Value>): Value;
     /** Changes what is stored at this moment, so that another browser tab's records survive. */
     update<Value>(slot: Slot<Value>, change: Change<Value>): void;
+    /** Deletes every key, whether or not it is a slot's. */
+    clear(): void;
 }
 
 interface Parsed<Value> {
@@ -66,6 +68,10 @@ export const createSlotStore = (store: Store): SlotStore => {
             const text = JSON.stringify(json);
             store.set(slot.key, text);
             lastSeen.set(slot.key, { text, value });
+        },
+        clear: () => {
+            lastSeen.clear();
+            for (const key of store.getAllKeys()) store.delete(key);
         },
     };
 };

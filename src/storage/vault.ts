@@ -43,7 +43,9 @@ const succeeds = (attempt: () => unknown): boolean => {
 export const createVault = (store: Store, { onReadFailed, onFlushed }: VaultListeners): Vault => {
     const slots = createSlotStore(store);
     const waiting = new Map<Slot<unknown>, Write[]>();
+    /** The slots whose read failed, each with what to call once it can be read. */
     const unread = new Map<Slot<unknown>, () => void>();
+    /** Until an erase has gone through, every slot reads as empty and every change waits. */
     let isErasing = false;
 
     const withWaiting = <Value>(slot: Slot<Value>, stored: Value): Value =>
@@ -52,11 +54,9 @@ export const createVault = (store: Store, { onReadFailed, onFlushed }: VaultList
             stored,
         );
 
-    const deleteEveryKey = (): void => store.getAllKeys().forEach((key) => store.delete(key));
-
     const flush = (): void => {
         const callbacks: ((() => void) | undefined)[] = [];
-        isErasing &&= !succeeds(deleteEveryKey);
+        if (isErasing && succeeds(slots.clear)) isErasing = false;
 
         // A key's changes are written together, and one key's failure does not hold up the next:
         // a later change may be the deletion that makes room for an earlier one.
