@@ -10,7 +10,7 @@ import { NEW_DRAFT } from '@/domain/preset';
 
 const bootAt = (now, store) => boot({ store, phone: Object.assign(new IPhone(), { now }) });
 
-describe.each([1])('stored format %i, as the app wrote it', (format) => {
+describe.each([1, 2])('stored format %i, as the app wrote it', (format) => {
     const stored = JSON.parse(readFileSync(`test/fixtures/format-${format}.json`, 'utf8'));
     const [presets, sessions, settings, run] = ['presets', 'sessions', 'settings', 'runState'].map(
         (key) => JSON.parse(stored[key]),
