@@ -1,12 +1,13 @@
 import { beforeAll, describe, expect, test } from '@jest/globals';
 
-import { aSession } from '@test/samples';
+import { aHistory, aSession } from '@test/samples';
 
-import { conditioningRatio, weeklyTotals } from './weekly-totals';
+import { conditioningRatio, groupByWeek, recentWeeks, workMinutes } from './weekly-totals';
 
 const HOUR = 3_600_000;
 const at = (ms, workSecDone, category = 'sparring') =>
     aSession({ startedAt: new Date(ms).toISOString(), workSecDone, category });
+const chartOf = (sessions, now) => recentWeeks(groupByWeek(sessions), now);
 
 // Each Monday is written with its own offset, so the expected values owe nothing to dayjs.
 describe.each([
@@ -30,7 +31,7 @@ describe.each([
                 at(monday - 1, 100),
                 at(monday, 1000),
             ];
-            const totals = weeklyTotals(sessions, monday + ms).map(({ sparring }) => sparring);
+            const totals = chartOf(sessions, monday + ms).map(({ sparring }) => sparring);
             expect(totals).toEqual([0, 0, 0, 0, 0, 1, 110, 1000]);
         },
     );
@@ -46,19 +47,46 @@ describe.each([
             at(local('2027-01-04T00:00'), 1000),
             at(local('2027-01-11T00:00'), 9),
         ];
-        const weeks = weeklyTotals(sessions, local('2027-01-06T12:00'));
+        const weeks = chartOf(sessions, local('2027-01-06T12:00'));
         expect(weeks.map(({ sparring }) => sparring)).toEqual([7, 0, 0, 0, 0, 0, 101, 1000]);
         expect(weeks[6].conditioning).toBe(10);
+    });
+
+    test('every session of two years lands in the week of its Monday, newest first', () => {
+        const sessions = aHistory(600, monday, 29);
+        const shuffled = [...sessions].sort((a, b) => a.id.localeCompare(b.id));
+        const expected = new Map();
+        for (const session of sessions.toReversed()) {
+            const day = new Date(session.startedAt);
+            const date = day.getDate() - ((day.getDay() + 6) % 7);
+            const key = new Date(day.getFullYear(), day.getMonth(), date).getTime();
+            expected.set(key, [...(expected.get(key) ?? []), session]);
+        }
+        const sum = (list, category, field) =>
+            list.reduce((total, one) => total + (one.category === category ? one[field] : 0), 0);
+
+        expect(groupByWeek(shuffled)).toEqual(
+            [...expected].map(([startsAt, list]) => ({
+                startsAt,
+                sparring: sum(list, 'sparring', 'workSecDone'),
+                conditioning: sum(list, 'conditioning', 'workSecDone'),
+                sparringRounds: sum(list, 'sparring', 'roundsCompleted'),
+                sessions: list.map((session) => ({
+                    session,
+                    startedAt: Date.parse(session.startedAt),
+                })),
+            })),
+        );
     });
 });
 
 test.each([
-    [1400, 1000, '1.4'],
-    [160, 2160, '0.1'],
-    [1, 20, '0.1'],
-    [1, 21, '<0.1'],
-    [0, 60, '0.0'],
-    [6000, 60, '100.0'],
+    [1400, 1000, 1.4],
+    [160, 2160, 0.1],
+    [1, 20, 0.1],
+    [1, 21, 'tiny'],
+    [0, 60, 0],
+    [6000, 60, 100],
     [60, 0, null],
 ])(
     '%i s of conditioning to %i s of sparring in the last four weeks is %s',
@@ -76,3 +104,13 @@ test.each([
         ).toBe(ratio);
     },
 );
+
+test.each([
+    [0, 0],
+    [2, 'tiny'],
+    [3, 0.1],
+    [160, 2.7],
+    [2160, 36],
+])('%i s of work is %s minutes', (sparring, minutes) => {
+    expect(workMinutes({ sparring }, 'sparring')).toBe(minutes);
+});

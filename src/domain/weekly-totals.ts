@@ -9,44 +9,73 @@ dayjs.extend(isoWeek);
 const CHART_WEEKS = 8;
 const RATIO_WEEKS = 4;
 
-/** Seconds of work in one local ISO week. */
-export interface Week extends Record<Category, number> {
-    startsAt: number;
-    endsAt: number;
+export interface DatedSession {
+    session: Session;
+    startedAt: number;
 }
 
-/** This week and the seven before it, oldest first. */
-export const weeklyTotals = (sessions: readonly Session[], now: number): Week[] => {
-    // Weeks are stepped on the calendar, since one with a daylight-saving change is not 168 hours.
-    const monday = (weeksAgo: number): number =>
-        dayjs(now).subtract(weeksAgo, 'week').startOf('isoWeek').valueOf();
-    const weeks = Array.from({ length: CHART_WEEKS }, (_, index): Week => {
-        const weeksAgo = CHART_WEEKS - 1 - index;
-        return {
-            startsAt: monday(weeksAgo),
-            endsAt: monday(weeksAgo - 1),
-            sparring: 0,
-            conditioning: 0,
-        };
-    });
+/** One local ISO week, with its seconds of work in each category. */
+export interface Week extends Record<Category, number> {
+    startsAt: number;
+    sparringRounds: number;
+    /** Newest first. */
+    sessions: DatedSession[];
+}
 
-    for (const session of sessions) {
-        const startedAt = Date.parse(session.startedAt);
-        const week = weeks.find(
-            ({ startsAt, endsAt }) => startsAt <= startedAt && startedAt < endsAt,
-        );
-        if (week) week[session.category] += session.workSecDone;
+/** A number to one decimal, or 'tiny' if it is more than nothing but would round to 0.0. */
+export type Figure = number | 'tiny';
+
+const emptyWeek = (startsAt: number): Week => ({
+    startsAt,
+    sparring: 0,
+    conditioning: 0,
+    sparringRounds: 0,
+    sessions: [],
+});
+
+/** The weeks that have sessions, newest first. The calendar is asked once a week, not per session. */
+export const groupByWeek = (sessions: readonly Session[]): Week[] => {
+    const newestFirst = sessions
+        .map((session) => ({ session, startedAt: Date.parse(session.startedAt) }))
+        .sort((a, b) => b.startedAt - a.startedAt);
+
+    const weeks: Week[] = [];
+    let week: Week | undefined;
+    for (const dated of newestFirst) {
+        if (!week || dated.startedAt < week.startsAt) {
+            week = emptyWeek(dayjs(dated.startedAt).startOf('isoWeek').valueOf());
+            weeks.push(week);
+        }
+        const { category, workSecDone, roundsCompleted } = dated.session;
+        week[category] += workSecDone;
+        if (category === 'sparring') week.sparringRounds += roundsCompleted;
+        week.sessions.push(dated);
     }
     return weeks;
 };
 
-/** Conditioning per unit of sparring over the last four weeks, or null with no sparring. */
-export const conditioningRatio = (weeks: readonly Week[]): string | null => {
-    const total = (category: Category): number =>
-        weeks.slice(-RATIO_WEEKS).reduce((sum, week) => sum + week[category], 0);
-    const [conditioning, sparring] = [total('conditioning'), total('sparring')];
-    if (sparring === 0) return null;
+/** This week and the seven before it, oldest first and with the empty ones filled in. */
+export const recentWeeks = (weeks: readonly Week[], now: number): Week[] =>
+    Array.from({ length: CHART_WEEKS }, (_, index) => {
+        // Weeks are stepped on the calendar, since one with a clock change is not 168 hours long.
+        const monday = dayjs(now)
+            .subtract(CHART_WEEKS - 1 - index, 'week')
+            .startOf('isoWeek')
+            .valueOf();
+        return weeks.find(({ startsAt }) => startsAt === monday) ?? emptyWeek(monday);
+    });
 
-    const tenths = Math.round((conditioning * 10) / sparring);
-    return tenths === 0 && conditioning > 0 ? '<0.1' : (tenths / 10).toFixed(1);
+const quotient = (amount: number, divisor: number): Figure => {
+    const tenths = Math.round((amount * 10) / divisor);
+    return tenths === 0 && amount > 0 ? 'tiny' : tenths / 10;
+};
+
+export const workMinutes = (week: Week, category: Category): Figure => quotient(week[category], 60);
+
+/** Conditioning per unit of sparring in the last four of these weeks, or null with no sparring. */
+export const conditioningRatio = (recent: readonly Week[]): Figure | null => {
+    const total = (category: Category): number =>
+        recent.slice(-RATIO_WEEKS).reduce((sum, week) => sum + week[category], 0);
+    const sparring = total('sparring');
+    return sparring === 0 ? null : quotient(total('conditioning'), sparring);
 };

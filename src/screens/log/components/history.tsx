@@ -1,0 +1,122 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type FC } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { CATEGORY_OPTIONS, OptionRow, type Option } from '@/components/forms/option-row';
+import { EmptyLine } from '@/components/layout/empty-line';
+import { useKeptPlace } from '@/components/layout/use-kept-place';
+import { usePageWidth } from '@/components/layout/use-page-width';
+import type { Category } from '@/domain/preset';
+import type { Session } from '@/domain/session';
+import { groupByWeek, recentWeeks, type DatedSession, type Week } from '@/domain/weekly-totals';
+import { t } from '@/locale/i18n';
+import { GUTTER } from '@/theme/themes';
+
+import { useToday } from '../hooks/use-today';
+import { LogRow } from './log-row';
+import { WeekHeader } from './week-header';
+import { WeeksCard } from './weeks-card';
+
+type Filter = Category | 'all';
+type Item = Week | DatedSession;
+
+const FILTERS: Option<Filter>[] = [{ value: 'all', label: t('log.all') }, ...CATEGORY_OPTIONS];
+
+/** About one row beyond the window is drawn. */
+const DRAW_DISTANCE = 80;
+const UNANCHORED = { disabled: true };
+
+const styles = StyleSheet.create((theme) => ({
+    columns: { flex: 1, flexDirection: 'row' },
+    side: { flexGrow: 0, flexShrink: 0 },
+    header: { gap: theme.units(2) },
+}));
+
+const keyOf = (item: Item): string =>
+    'session' in item ? `session-${item.session.id}` : `week-${item.startsAt}`;
+const typeOf = (item: Item): string => ('session' in item ? 'session' : 'week');
+
+/** Each week that has a session to show, followed by those sessions. */
+const itemsOf = (weeks: Week[], filter: Filter): Item[] => {
+    const items: Item[] = [];
+    for (const week of weeks) {
+        const shown =
+            filter === 'all'
+                ? week.sessions
+                : week.sessions.filter(({ session }) => session.category === filter);
+        if (shown.length > 0) items.push(week, ...shown);
+    }
+    return items;
+};
+
+/** The chart, the filter and the list. A wide window has the chart beside the other two. */
+export const History: FC<{ sessions: Session[] }> = ({ sessions }) => {
+    const today = useToday();
+    const [filter, setFilter] = useState<Filter>('all');
+    // Grouped afresh when `today` changes, since a change of zone moves the weeks' edges.
+    const { weeks, recent } = useMemo(() => {
+        const all = groupByWeek(sessions);
+        return { weeks: all, recent: recentWeeks(all, today.getTime()) };
+    }, [sessions, today]);
+    const items = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
+
+    const { contentWidth, sideMargin, isWide } = usePageWidth();
+    const cardWidth = isWide ? (contentWidth - GUTTER) / 2 : contentWidth;
+    const card = <WeeksCard weeks={recent} width={cardWidth} />;
+
+    const list = useRef<FlashListRef<Item>>(null);
+    const notePlace = useKeptPlace(list, isWide ? 2 : 1);
+    const renderItem = useCallback(
+        ({ item }: { item: Item }) =>
+            'session' in item ? (
+                <LogRow dated={item} />
+            ) : (
+                <WeekHeader week={item} thisYear={today.getFullYear()} />
+            ),
+        [today],
+    );
+
+    return (
+        <View style={styles.columns}>
+            {isWide && (
+                <ScrollView
+                    tabIndex={0}
+                    style={[styles.side, { width: cardWidth, marginLeft: sideMargin }]}
+                >
+                    {card}
+                </ScrollView>
+            )}
+            <FlashList
+                ref={list}
+                data={items}
+                keyExtractor={keyOf}
+                getItemType={typeOf}
+                renderItem={renderItem}
+                drawDistance={DRAW_DISTANCE}
+                maintainVisibleContentPosition={UNANCHORED}
+                contentContainerStyle={{
+                    paddingLeft: isWide ? GUTTER : sideMargin,
+                    paddingRight: sideMargin,
+                }}
+                onScroll={notePlace}
+                ListHeaderComponent={
+                    <View style={styles.header}>
+                        {!isWide && card}
+                        <OptionRow
+                            label={t('log.filter')}
+                            options={FILTERS}
+                            value={filter}
+                            onChange={setFilter}
+                        />
+                    </View>
+                }
+                ListEmptyComponent={
+                    filter === 'all' ? null : (
+                        <EmptyLine>{t(`log.emptyFilter.${filter}`)}</EmptyLine>
+                    )
+                }
+            />
+        </View>
+    );
+};
