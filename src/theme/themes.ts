@@ -44,7 +44,7 @@ const light = {
         scrim: 'rgba(0, 0, 0, 0.6)',
         /** A preset's rounds, drawn on its card. */
         strip: '#bdbdbd',
-        sparring: '#d17300',
+        sparring: '#cc7700',
         conditioning: '#0b4a8f',
         line: '#d4d4d4',
         trackOff: '#8a8a8a',

@@ -1,8 +1,4 @@
-import BottomSheet, {
-    BottomSheetBackdrop,
-    BottomSheetScrollView,
-    type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { FC } from 'react';
 import { View } from 'react-native';
@@ -29,22 +25,10 @@ interface MenuSheetProps {
 
 const styles = StyleSheet.create((theme) => ({
     header: { flexDirection: 'row', alignItems: 'center', gap: theme.units(3) },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0, textAlign: 'left' },
+    scrim: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: theme.colors.scrim },
     content: { gap: 0, paddingTop: theme.units(5), paddingHorizontal: theme.units(5) },
 }));
-
-// The close button does for a screen reader what the scrim does for a finger.
-const Scrim: FC<BottomSheetBackdropProps> = (props) => (
-    <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-    />
-);
 
 /** Goes inside a TopLayer. */
 export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
@@ -52,51 +36,72 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
     const { top, bottom, left, right } = useSafeAreaInsets();
 
     return (
-        <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            // Room for over-dragging is scrolled into view when a browser moves the focus here.
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            topInset={top}
-            handleComponent={null}
-            backgroundComponent={null}
-            backdropComponent={Scrim}
-            onClose={onClose}
-            style={{
-                backgroundColor: theme.colors.floating,
-                borderTopLeftRadius: theme.radius.card,
-                borderTopRightRadius: theme.radius.card,
-            }}
-        >
-            <BottomSheetScrollView
-                contentContainerStyle={{
-                    paddingBottom: bottom,
-                    paddingLeft: left,
-                    paddingRight: right,
+        <>
+            <BottomSheet
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                enablePanDownToClose
+                // Room for over-dragging is scrolled into view when a browser moves the focus here.
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                topInset={top}
+                handleComponent={null}
+                backgroundComponent={null}
+                onClose={onClose}
+                style={{
+                    backgroundColor: theme.colors.floating,
+                    boxShadow: `0 0 0 1px ${theme.colors.floatingEdge}`,
+                    borderTopLeftRadius: theme.radius.card,
+                    borderTopRightRadius: theme.radius.card,
                 }}
             >
-                <Column testID="menu" style={styles.content}>
-                    <View style={styles.header}>
-                        <AppText
-                            kind="heading"
-                            role="heading"
-                            numberOfLines={2}
-                            style={styles.title}
-                        >
-                            {title}
-                        </AppText>
-                        <RoundButton quiet icon={X} label={t('actions.close')} onPress={onClose} />
-                    </View>
-                    {choices.map(({ onPress, ...row }) => (
-                        <Touchable key={row.label} onPress={onPress}>
-                            <IconRow {...row} />
-                        </Touchable>
-                    ))}
-                </Column>
-            </BottomSheetScrollView>
-        </BottomSheet>
+                <BottomSheetScrollView
+                    contentContainerStyle={{
+                        paddingBottom: bottom,
+                        paddingLeft: left,
+                        paddingRight: right,
+                    }}
+                >
+                    <Column testID="menu" style={styles.content}>
+                        <View style={styles.header}>
+                            <AppText
+                                kind="heading"
+                                role="heading"
+                                numberOfLines={2}
+                                style={styles.title}
+                            >
+                                {title}
+                            </AppText>
+                            <RoundButton
+                                quiet
+                                icon={X}
+                                label={t('actions.close')}
+                                onPress={onClose}
+                            />
+                        </View>
+                        {choices.map(({ onPress, ...row }) => (
+                            <Touchable key={row.label} onPress={onPress}>
+                                <IconRow {...row} />
+                            </Touchable>
+                        ))}
+                    </Column>
+                </BottomSheetScrollView>
+            </BottomSheet>
+            {/*
+             * The library's backdrop is a gesture, which the touch guard does not see. This one comes
+             * last so that focus starts in the sheet, whose X does its job for keys and screen readers.
+             */}
+            <Touchable
+                testID="menu-scrim"
+                role="none"
+                accessible={false}
+                importantForAccessibility="no"
+                focusable={false}
+                tabIndex={-1}
+                onPress={onClose}
+                style={styles.scrim}
+            />
+        </>
     );
 };

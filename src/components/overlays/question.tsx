@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { drawnText } from '@/domain/drawn-text';
 import { t } from '@/locale/i18n';
 
 import { PillButton, type ButtonLook } from '../buttons/pill-button';
@@ -35,6 +36,8 @@ const styles = StyleSheet.create((theme) => ({
         maxWidth: 400,
         maxHeight: '100%',
         borderRadius: theme.radius.card,
+        borderWidth: 1,
+        borderColor: theme.colors.floatingEdge,
         backgroundColor: theme.colors.floating,
         overflow: 'hidden',
     },
@@ -51,19 +54,21 @@ export const Question: FC<QuestionProps & { answers: Answer[] }> = ({
 }) => (
     <View style={styles.scrim}>
         <View style={styles.card}>
-            <ScrollView bounces={false}>
-                <View style={styles.content}>
-                    <AppText kind="heading" role="heading">
-                        {title}
-                    </AppText>
-                    {subject !== undefined && <AppText kind="strong">{subject}</AppText>}
-                    <AppText tone="muted" style={styles.message}>
-                        {message}
-                    </AppText>
-                    {answers.map((answer) => (
-                        <PillButton key={answer.testID} {...answer} />
-                    ))}
-                </View>
+            <ScrollView
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+            >
+                <AppText kind="heading" role="heading">
+                    {title}
+                </AppText>
+                {subject !== undefined && <AppText kind="strong">{drawnText(subject)}</AppText>}
+                <AppText tone="muted" style={styles.message}>
+                    {message}
+                </AppText>
+                {answers.map((answer) => (
+                    <PillButton key={answer.testID} {...answer} />
+                ))}
             </ScrollView>
         </View>
     </View>

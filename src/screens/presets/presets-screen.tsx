@@ -1,89 +1,131 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useRef, useState, type FC } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fragment, useCallback, useMemo, useRef, useState, type FC } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RoundButton } from '@/components/buttons/round-button';
 import { EmptyLine } from '@/components/layout/empty-line';
 import { Page } from '@/components/layout/page';
-import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
+import { useKeptPlace } from '@/components/layout/use-kept-place';
+import { usePageWidth } from '@/components/layout/use-page-width';
+import { AppText } from '@/components/primitives/app-text';
 import type { Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
-import { startRun } from '@/services/run-driver';
+import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import { usePresets } from '@/stores/presets';
 
-import { CARD_GAP, layOutCards } from './card-grid';
 import { AudioBanner } from './components/audio-banner';
-import { PresetCard } from './components/preset-card';
+import { CARD_GAP, PresetCard } from './components/preset-card';
 import { PresetMenu } from './components/preset-menu';
+import { useHandScroll } from './hooks/use-hand-scroll';
+import { useReveal } from './hooks/use-reveal';
 
-const styles = StyleSheet.create({
-    header: { gap: CARD_GAP, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
-});
+/** About one card beyond the window is drawn. */
+const DRAW_DISTANCE = 80;
+const UNANCHORED = { disabled: true };
 
-const Heading: FC = () => (
-    <View style={styles.header}>
-        <AudioBanner />
-    </View>
+const styles = StyleSheet.create((theme) => ({
+    builtIns: { flexDirection: 'row', flexWrap: 'wrap' },
+    heading: { paddingHorizontal: theme.units(2), paddingVertical: theme.units(1) },
+}));
+
+const keyOf = ({ id }: Preset): string => id;
+
+const NoPresets: FC = () => <EmptyLine>{t('presets.empty')}</EmptyLine>;
+
+const ADD_BUTTON = (
+    <RoundButton
+        icon={Plus}
+        label={t('presets.add')}
+        testID="preset-add"
+        onPress={() => router.navigate('/editor')}
+    />
 );
 
 export const PresetsScreen: FC = () => {
     const own = usePresets(({ presets }) => presets);
-    const presets = useMemo(() => [...BUILT_IN_PRESETS, ...own], [own]);
     const [menuFor, setMenuFor] = useState<Preset | null>(null);
 
-    const { left, right } = useSafeAreaInsets();
-    const { columns, cardWidth, sideMargin } = layOutCards(
-        useWindowDimensions().width - left - right,
-    );
+    // One column or two: either way the four built-ins make a full block.
+    const { contentWidth, sideMargin, isWide } = usePageWidth();
+    const columns = isWide ? 2 : 1;
+    const cellWidth = Math.floor((contentWidth + CARD_GAP) / columns);
+
+    const list = useRef<FlashListRef<Preset>>(null);
+    const scroll = useHandScroll();
+    const notePlace = useKeptPlace(list, columns);
+    const { reveal, aim } = useReveal(list);
 
     // A new preset joins the end of the list, which may be out of sight.
-    const list = useRef<FlashListRef<Preset>>(null);
     const countSeen = useRef(own.length);
     useFocusEffect(
         useCallback(() => {
-            if (own.length > countSeen.current) list.current?.scrollToEnd({ animated: false });
+            if (own.length > countSeen.current) reveal(own.length - 1);
             countSeen.current = own.length;
-        }, [own.length]),
+        }, [own.length, reveal]),
+    );
+
+    const renderCard = useCallback(
+        ({ item }: { item: Preset }) => (
+            <PresetCard preset={item} cellWidth={cellWidth} scroll={scroll} onMenu={setMenuFor} />
+        ),
+        [cellWidth, scroll],
+    );
+
+    // The built-ins are the list's header, which is drawn at once. Its items are drawn in batches.
+    const hasOwn = own.length > 0;
+    const header = useMemo(
+        () => (
+            <>
+                <AudioBanner />
+                <View style={styles.builtIns}>
+                    {BUILT_IN_PRESETS.map((item) => (
+                        <Fragment key={item.id}>{renderCard({ item })}</Fragment>
+                    ))}
+                </View>
+                {hasOwn && (
+                    <AppText kind="strong" tone="muted" role="heading" style={styles.heading}>
+                        {t('presets.own')}
+                    </AppText>
+                )}
+            </>
+        ),
+        [hasOwn, renderCard],
     );
 
     return (
-        <Page
-            testID="presets"
-            title={t('tabs.timer')}
-            action={
-                <RoundButton
-                    icon={Plus}
-                    label={t('presets.add')}
-                    testID="preset-add"
-                    onPress={() => router.navigate('/editor')}
-                />
-            }
-        >
+        <Page testID="presets" title={t('tabs.timer')} action={ADD_BUTTON}>
             <FlashList
                 ref={list}
-                data={presets}
+                data={own}
                 numColumns={columns}
-                keyExtractor={({ id }) => id}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={{ paddingHorizontal: sideMargin }}
-                ListHeaderComponent={Heading}
-                ListFooterComponent={
-                    own.length === 0 ? <EmptyLine>{t('presets.empty')}</EmptyLine> : null
-                }
-                renderItem={({ item }) => (
-                    <PresetCard
-                        preset={item}
-                        width={cardWidth}
-                        onStart={startRun}
-                        onMenu={setMenuFor}
-                    />
-                )}
+                keyExtractor={keyOf}
+                renderItem={renderCard}
+                ListHeaderComponent={header}
+                ListEmptyComponent={NoPresets}
+                drawDistance={DRAW_DISTANCE}
+                maintainVisibleContentPosition={UNANCHORED}
+                contentContainerStyle={{ paddingHorizontal: sideMargin - CARD_GAP / 2 }}
+                // A list that fits has no reason to take a sliding touch away from a card.
+                alwaysBounceVertical={false}
+                onCommitLayoutEffect={aim}
+                // A browser reports a drag only as a moving touch.
+                onTouchMove={scroll.noteDrag}
+                onScrollBeginDrag={scroll.noteDrag}
+                onScroll={() => {
+                    scroll.noteScroll();
+                    notePlace();
+                }}
             />
-            {menuFor && <PresetMenu preset={menuFor} onClose={() => setMenuFor(null)} />}
+            {menuFor && (
+                <PresetMenu
+                    preset={menuFor}
+                    onMovedToTop={() => reveal(0)}
+                    onClose={() => setMenuFor(null)}
+                />
+            )}
         </Page>
     );
 };

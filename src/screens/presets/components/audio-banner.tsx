@@ -2,18 +2,29 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import type { FC } from 'react';
 import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { RoundButton } from '@/components/buttons/round-button';
 import { IconRow } from '@/components/layout/icon-row';
 import { RowGroup } from '@/components/layout/row-group';
+import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
 import { setAudioWarning, useAudioWarning } from '@/stores/audio-warning';
 
-export const AudioBanner: FC = () =>
-    useAudioWarning() && (
-        <View role="alert" testID="audio-banner">
+import { CARD_GAP } from './preset-card';
+
+const WARNING = t('notices.audioWarning');
+
+const styles = StyleSheet.create({
+    banner: { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
+});
+
+const Banner: FC = () => {
+    useAnnouncement(WARNING);
+    return (
+        <View role="alert" aria-live="polite" testID="audio-banner" style={styles.banner}>
             <RowGroup>
-                <IconRow icon={VolumeX} tone="danger" label={t('notices.audioWarning')}>
+                <IconRow icon={VolumeX} tone="danger" label={WARNING}>
                     <RoundButton
                         quiet
                         icon={X}
@@ -24,3 +35,6 @@ export const AudioBanner: FC = () =>
             </RowGroup>
         </View>
     );
+};
+
+export const AudioBanner: FC = () => useAudioWarning() && <Banner />;

@@ -1,143 +1,159 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
-import { memo, useMemo } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { memo } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RoundButton } from '@/components/buttons/round-button';
 import { AppText } from '@/components/primitives/app-text';
 import { CategoryBadge } from '@/components/primitives/category-badge';
 import { ThemedIcon } from '@/components/primitives/themed-icon';
 import { Touchable } from '@/components/primitives/touchable';
+import { drawnText } from '@/domain/drawn-text';
 import { formatClock, formatTotal } from '@/domain/durations';
 import type { Preset } from '@/domain/preset';
-import { totalSec } from '@/domain/schedule';
+import { allPhases, sumSec } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
+import { formatOf } from '@/locale/preset-format';
+import { startRun } from '@/services/run-driver';
 
-import { CARD_GAP } from '../card-grid';
+import { useCardTouch } from '../hooks/use-card-touch';
+import type { HandScroll } from '../hooks/use-hand-scroll';
 import { PresetStrip } from './preset-strip';
 
 interface PresetCardProps {
     preset: Preset;
-    width: number;
-    onStart: (preset: Preset) => void;
+    /** Of the card and half a gap on either side. */
+    cellWidth: number;
+    scroll: HandScroll;
     onMenu: (preset: Preset) => void;
 }
 
-/** Long enough that a slow tap from a wrapped hand still starts the timer. */
-const HOLD_MS = 1000;
-const HOLD_DRIFT = 24;
-const PADDING = 20;
-/** The play sign takes what the figures leave of a card's width, and goes if that is too little. */
-const PLAY_SIZE = { most: 56, least: 36 };
-const WIDTH_FOR_FIGURES = 272;
+export const CARD_GAP = 8;
+const PLAY_SIZE = 52;
+/** The play sign and the "…" button stand in a column on the right, and the rest keeps out of it. */
+const PADDING = { left: 20, right: 16 + PLAY_SIZE + 8 };
+
+const ACTIONS = [{ name: 'options', label: t('presets.options') }];
+const START_HINT = t('presets.startHint');
 
 const styles = StyleSheet.create((theme) => ({
-    cell: { flex: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
-    grow: { flexGrow: 1 },
+    cell: { flexGrow: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
     card: {
         flexGrow: 1,
-        justifyContent: 'space-between',
-        gap: theme.units(2.5),
-        paddingHorizontal: PADDING,
-        paddingTop: theme.units(4),
-        paddingBottom: PADDING,
+        minHeight: theme.units(29),
+        paddingLeft: PADDING.left,
+        paddingRight: PADDING.right,
+        paddingTop: theme.units(3.5),
+        paddingBottom: 21,
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    top: { flexDirection: 'row', alignItems: 'center', gap: theme.units(2) },
-    words: { flex: 1, gap: theme.units(0.5) },
-    line: {
+    title: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         columnGap: theme.units(2.5),
+        rowGap: theme.units(1),
     },
-    figures: { alignItems: 'baseline' },
     name: { flexShrink: 1, textAlign: 'left' },
-    play: (size: number) => ({
-        width: size,
-        height: size,
+    figures: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        alignContent: 'flex-start',
+        columnGap: theme.units(2),
+        paddingTop: theme.units(1),
+        paddingBottom: theme.units(3),
+    },
+    play: {
+        position: 'absolute',
+        top: theme.units(3),
+        right: theme.gutter,
+        width: PLAY_SIZE,
+        height: PLAY_SIZE,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.accent,
-    }),
-    menuButton: { position: 'absolute', bottom: CARD_GAP, right: PADDING + CARD_GAP - 2 },
+    },
+    // It fills the card's corner, so that a near miss does not start the timer.
+    menuButton: {
+        position: 'absolute',
+        bottom: CARD_GAP,
+        right: CARD_GAP / 2,
+        width: PLAY_SIZE + 2 * theme.gutter,
+        height: theme.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radius.pill,
+    },
 }));
+
+/** A finger's press has touches on a phone, and a count of clicks in a browser. */
+const isFromFinger = ({ nativeEvent }: GestureResponderEvent): boolean =>
+    'changedTouches' in nativeEvent || Boolean((nativeEvent as UIEvent).detail);
 
 export const PresetCard = memo<PresetCardProps>(function PresetCard({
     preset,
-    width,
-    onStart,
+    cellWidth,
+    scroll,
     onMenu,
 }) {
-    const hold = useMemo(
-        () =>
-            Gesture.LongPress()
-                .runOnJS(true)
-                .minDuration(HOLD_MS)
-                .maxDistance(HOLD_DRIFT)
-                .onStart(() => onMenu(preset)),
-        [preset, onMenu],
-    );
-    const playSize = Math.min(PLAY_SIZE.most, width - WIDTH_FOR_FIGURES);
-    const figures = {
-        rounds: preset.rounds,
-        work: formatClock(preset.workSec),
-        rest: formatClock(preset.restSec),
-        total: formatTotal(totalSec(preset)),
-    };
+    const touch = useCardTouch(preset, scroll, onMenu);
+    const name = drawnText(preset.name);
+    const phases = allPhases(preset);
 
     return (
-        <View style={styles.cell}>
-            <GestureDetector gesture={hold} touchAction="pan-y">
-                <View collapsable={false} style={styles.grow}>
-                    <Touchable
-                        testID={`preset-${preset.id}`}
-                        accessibilityHint={t('presets.startHint')}
-                        accessibilityActions={[{ name: 'options', label: t('presets.options') }]}
-                        onAccessibilityAction={() => onMenu(preset)}
-                        onPress={() => onStart(preset)}
-                        style={styles.card}
-                    >
-                        <View style={styles.top}>
-                            <View style={styles.words}>
-                                <View style={styles.line}>
-                                    <AppText kind="name" numberOfLines={3} style={styles.name}>
-                                        {preset.name}
-                                    </AppText>
-                                    <CategoryBadge category={preset.category} />
-                                </View>
-                                <View style={[styles.line, styles.figures]}>
-                                    <AppText kind="heading" maxFontSizeMultiplier={1.4}>
-                                        {t('presets.format', figures)}
-                                    </AppText>
-                                    <AppText kind="detail" tone="muted">
-                                        {t('presets.total', figures)}
-                                    </AppText>
-                                </View>
-                            </View>
-                            {playSize >= PLAY_SIZE.least && (
-                                <View style={styles.play(playSize)}>
-                                    <ThemedIcon icon={Play} tone="onBright" filled />
-                                </View>
-                            )}
-                        </View>
-                        <PresetStrip timing={preset} width={width - 2 * PADDING} />
-                    </Touchable>
-                </View>
+        <View style={[styles.cell, { width: cellWidth }]}>
+            <GestureDetector gesture={touch} touchAction="pan-y">
+                <Touchable
+                    testID={`preset-${preset.id}`}
+                    accessibilityHint={START_HINT}
+                    accessibilityActions={ACTIONS}
+                    onAccessibilityAction={() => onMenu(preset)}
+                    // Fingers belong to the gesture. This is for keys and screen readers.
+                    onPress={(event) => isFromFinger(event) || startRun(preset)}
+                    style={styles.card}
+                >
+                    <View style={styles.title}>
+                        <AppText kind="name" numberOfLines={3} style={styles.name}>
+                            {name}
+                        </AppText>
+                        <CategoryBadge category={preset.category} />
+                    </View>
+                    <View style={styles.figures}>
+                        <AppText kind="heading" maxFontSizeMultiplier={1.3}>
+                            {formatOf(preset)}
+                        </AppText>
+                        <AppText kind="detail" tone="muted">
+                            {t('presets.total', { total: formatTotal(sumSec(phases)) })}
+                        </AppText>
+                        {preset.signalSec > 0 && (
+                            <AppText kind="detail" tone="muted">
+                                {t('presets.signal', { every: formatClock(preset.signalSec) })}
+                            </AppText>
+                        )}
+                    </View>
+                    <PresetStrip
+                        phases={phases}
+                        width={cellWidth - CARD_GAP - PADDING.left - PADDING.right}
+                    />
+                    <View testID="play-sign" style={styles.play}>
+                        <ThemedIcon icon={Play} tone="onBright" size={20} filled />
+                    </View>
+                </Touchable>
             </GestureDetector>
-            <View style={styles.menuButton}>
-                <RoundButton
-                    quiet
-                    testID={`preset-menu-${preset.id}`}
-                    icon={Ellipsis}
-                    label={`${t('presets.optionsFor')} ${preset.name}`}
-                    onPress={() => onMenu(preset)}
-                />
-            </View>
+            <Touchable
+                testID={`preset-menu-${preset.id}`}
+                aria-label={t('presets.optionsFor', { name })}
+                onPress={() => onMenu(preset)}
+                style={styles.menuButton}
+            >
+                <AppText kind="heading" tone="muted" allowFontScaling={false}>
+                    •••
+                </AppText>
+            </Touchable>
         </View>
     );
 });

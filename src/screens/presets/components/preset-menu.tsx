@@ -1,17 +1,32 @@
 import { router } from 'expo-router';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type FC } from 'react';
 
-import { MenuSheet, type MenuChoice } from '@/components/overlays/menu-sheet';
+import type { MenuChoice } from '@/components/overlays/menu-sheet';
 import { Confirmation } from '@/components/overlays/question';
 import { TopLayer } from '@/components/overlays/top-layer';
+import { drawnText } from '@/domain/drawn-text';
 import type { Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
-import { deletePreset } from '@/stores/presets';
+import { deletePreset, movePresetToTop } from '@/stores/presets';
 
-export const PresetMenu: FC<{ preset: Preset; onClose: () => void }> = ({ preset, onClose }) => {
+interface PresetMenuProps {
+    preset: Preset;
+    onMovedToTop: () => void;
+    onClose: () => void;
+}
+
+/** The sheet's library is large, so it is first evaluated when a menu opens, and not at launch. */
+const loadSheet = (): typeof import('@/components/overlays/menu-sheet') =>
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require('@/components/overlays/menu-sheet');
+
+export const PresetMenu: FC<PresetMenuProps> = ({ preset, onMovedToTop, onClose }) => {
+    const { MenuSheet } = loadSheet();
+    const name = drawnText(preset.name);
     const [deleting, setDeleting] = useState(false);
 
     const openEditor = (purpose: 'edit' | 'copy') => (): void => {
@@ -25,6 +40,15 @@ export const PresetMenu: FC<{ preset: Preset; onClose: () => void }> = ({ preset
               { icon: Pencil, label: t('actions.edit'), onPress: openEditor('edit') },
               duplicate,
               {
+                  icon: ArrowUpToLine,
+                  label: t('presets.moveToTop'),
+                  onPress: () => {
+                      movePresetToTop(preset.id);
+                      onClose();
+                      onMovedToTop();
+                  },
+              },
+              {
                   icon: Trash,
                   label: t('actions.delete'),
                   tone: 'danger',
@@ -34,11 +58,11 @@ export const PresetMenu: FC<{ preset: Preset; onClose: () => void }> = ({ preset
 
     // One layer serves both: iOS cannot present a second while the first is closing.
     return (
-        <TopLayer label={preset.name} onRequestClose={onClose}>
+        <TopLayer label={name} onRequestClose={onClose}>
             {deleting ? (
                 <Confirmation
                     title={t('presets.deleteTitle')}
-                    subject={preset.name}
+                    subject={name}
                     message={t('presets.deleteMessage')}
                     confirmLabel={t('actions.delete')}
                     onCancel={onClose}
@@ -48,7 +72,7 @@ export const PresetMenu: FC<{ preset: Preset; onClose: () => void }> = ({ preset
                     }}
                 />
             ) : (
-                <MenuSheet title={preset.name} choices={choices} onClose={onClose} />
+                <MenuSheet title={name} choices={choices} onClose={onClose} />
             )}
         </TopLayer>
     );

@@ -1,14 +1,20 @@
 import type { FC } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
 
 import { SegmentStrip } from '@/components/primitives/segment-strip';
-import { allPhases, type Timing } from '@/domain/schedule';
-import { PHASE_LOOKS } from '@/theme/run-colors';
+import type { PlannedPhase } from '@/domain/schedule';
 
-/** The session from its first gong to its last, to scale and in Run's colours. */
-export const PresetStrip: FC<{ timing: Timing; width: number }> = ({ timing, width }) => {
-    const segments = allPhases(timing)
+const STRIP_HEIGHT = 6;
+
+/** The session from its first gong to its last, to scale: work is a bar, and rest a gap. */
+export const PresetStrip: FC<{ phases: PlannedPhase[]; width: number }> = ({ phases, width }) => {
+    const { strip } = useUnistyles().theme.colors;
+    const segments = phases
         .filter(({ phase }) => phase !== 'prep')
-        .map(({ phase, seconds }) => ({ weight: seconds, color: PHASE_LOOKS[phase].backdrop[0] }));
+        .map(({ phase, seconds }) => ({
+            weight: seconds,
+            color: phase === 'work' ? strip : 'transparent',
+        }));
 
-    return <SegmentStrip segments={segments} width={width} height={8} />;
+    return <SegmentStrip segments={segments} width={width} height={STRIP_HEIGHT} />;
 };
