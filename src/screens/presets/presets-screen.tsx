@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useCallback, useMemo, useRef, useState, type FC } from 'react';
 import { View } from 'react-native';
@@ -19,8 +19,8 @@ import { usePresets } from '@/stores/presets';
 import { AudioBanner } from './components/audio-banner';
 import { CARD_GAP, PresetCard } from './components/preset-card';
 import { PresetMenu } from './components/preset-menu';
+import { useFollowedPreset } from './hooks/use-followed-preset';
 import { useHandScroll } from './hooks/use-hand-scroll';
-import { useReveal } from './hooks/use-reveal';
 
 /** About one card beyond the window is drawn. */
 const DRAW_DISTANCE = 80;
@@ -55,17 +55,8 @@ export const PresetsScreen: FC = () => {
 
     const list = useRef<FlashListRef<Preset>>(null);
     const scroll = useHandScroll();
-    const notePlace = useKeptPlace(list, columns);
-    const { reveal, aim } = useReveal(list);
-
-    // A new preset joins the end of the list, which may be out of sight.
-    const countSeen = useRef(own.length);
-    useFocusEffect(
-        useCallback(() => {
-            if (own.length > countSeen.current) reveal(own.length - 1);
-            countSeen.current = own.length;
-        }, [own.length, reveal]),
-    );
+    const { startIndex, notePlace } = useKeptPlace(list, columns, own.length);
+    const aim = useFollowedPreset(list, own);
 
     const renderCard = useCallback(
         ({ item }: { item: Preset }) => (
@@ -98,7 +89,9 @@ export const PresetsScreen: FC = () => {
     return (
         <Page testID="presets" title={t('tabs.timer')} action={ADD_BUTTON}>
             <FlashList
+                key={columns}
                 ref={list}
+                initialScrollIndex={startIndex}
                 data={own}
                 numColumns={columns}
                 keyExtractor={keyOf}
@@ -122,7 +115,7 @@ export const PresetsScreen: FC = () => {
             {menuFor && (
                 <PresetMenu
                     preset={menuFor}
-                    onMovedToTop={() => reveal(0)}
+
                     onClose={() => setMenuFor(null)}
                 />
             )}

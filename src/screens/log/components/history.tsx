@@ -62,11 +62,12 @@ export const History: FC<{ sessions: Session[] }> = ({ sessions }) => {
     const items = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
 
     const { contentWidth, sideMargin, isWide } = usePageWidth();
+    const columns = isWide ? 2 : 1;
     const cardWidth = isWide ? (contentWidth - GUTTER) / 2 : contentWidth;
     const card = <WeeksCard weeks={recent} width={cardWidth} />;
 
     const list = useRef<FlashListRef<Item>>(null);
-    const notePlace = useKeptPlace(list, isWide ? 2 : 1);
+    const { startIndex, notePlace } = useKeptPlace(list, columns, items.length);
     const renderItem = useCallback(
         ({ item }: { item: Item }) =>
             'session' in item ? (
@@ -88,7 +89,9 @@ export const History: FC<{ sessions: Session[] }> = ({ sessions }) => {
                 </ScrollView>
             )}
             <FlashList
+                key={columns}
                 ref={list}
+                initialScrollIndex={startIndex}
                 data={items}
                 keyExtractor={keyOf}
                 getItemType={typeOf}

@@ -15,7 +15,6 @@ import { deletePreset, movePresetToTop } from '@/stores/presets';
 
 interface PresetMenuProps {
     preset: Preset;
-    onMovedToTop: () => void;
     onClose: () => void;
 }
 
@@ -24,7 +23,7 @@ const loadSheet = (): typeof import('@/components/overlays/menu-sheet') =>
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     require('@/components/overlays/menu-sheet');
 
-export const PresetMenu: FC<PresetMenuProps> = ({ preset, onMovedToTop, onClose }) => {
+export const PresetMenu: FC<PresetMenuProps> = ({ preset, onClose }) => {
     const { MenuSheet } = loadSheet();
     const name = drawnText(preset.name);
     const [deleting, setDeleting] = useState(false);
@@ -45,7 +44,6 @@ export const PresetMenu: FC<PresetMenuProps> = ({ preset, onMovedToTop, onClose 
                   onPress: () => {
                       movePresetToTop(preset.id);
                       onClose();
-                      onMovedToTop();
                   },
               },
               {
