@@ -5,6 +5,8 @@ import { version } from './package.json';
 
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const appId = isDevelopment ? 'app.roundtimer.dev' : 'app.roundtimer';
+/** 1.2.3 is build 10203, so each version is a later build for both stores. */
+const build = version.split('.').reduce((sum, part) => sum * 100 + Number(part), 0);
 const ICON_RED = '#c8102e';
 
 /** Expo's template and the libraries ask for these, and the app uses none of them. */
@@ -25,14 +27,17 @@ const config: ExpoConfig = {
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: './assets/images/icon.png',
+    experiments: { typedRoutes: true },
     updates: { enabled: false },
     ios: {
         bundleIdentifier: appId,
+        buildNumber: String(build),
         supportsTablet: true,
         config: { usesNonExemptEncryption: false },
     },
     android: {
         package: appId,
+        versionCode: build,
         allowBackup: false,
         adaptiveIcon: {
             foregroundImage: './assets/images/mark.png',

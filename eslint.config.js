@@ -21,6 +21,12 @@ const upwardImports = LAYERS.slice(1).map((layer, index) => ({
     message: `Imports point one way: ${LAYERS.join(' → ')}.`,
 }));
 
+const LUCIDE_INDEX = {
+    name: 'lucide-react-native',
+    message: 'The index adds over 2 MB. Import lucide-react-native/icons/<name>.',
+    allowTypeImports: true,
+};
+
 const NO_CLOCK = 'The domain never reads the clock: pass `now` in.';
 
 module.exports = defineConfig([
@@ -42,6 +48,7 @@ module.exports = defineConfig([
                 'error',
                 { allowExpressions: true },
             ],
+            '@typescript-eslint/no-restricted-imports': ['error', { paths: [LUCIDE_INDEX] }],
             'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
         },
     },

@@ -1,5 +1,6 @@
 // Exports the bundle of each platform named on the command line to dist/<platform>.
 import { mustSucceed } from './commands.mjs';
+import './install-packages.mjs';
 
 // The Hermes compiler has no build for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
