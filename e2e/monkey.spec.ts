@@ -70,6 +70,31 @@ const movesOf = (gym, random) => {
         tapOnceMore: tap,
         hold,
         holdAgain: hold,
+        doubleTouch: async () => {
+            const point = await onAControl();
+            await touch(point, 30);
+            await gym.wait(60 + Math.floor(random() * 290));
+            await touch(point, 30);
+        },
+        slide: async () => {
+            const [from, to] = [await onAControl(), anywhere()];
+            await gym.touch('touchStart', from);
+            for (const share of [0.02, 0.1, random()]) {
+                await gym.wait(30);
+                await gym.touch('touchMove', {
+                    x: from.x + (to.x - from.x) * share,
+                    y: from.y + (to.y - from.y) * share,
+                });
+            }
+            await gym.lift();
+        },
+        skipAndUndo: async () => {
+            for (const control of [gym.byId('run-skip'), gym.byId('run-undo')]) {
+                if (!(await control.isVisible())) return;
+                await touch(await gym.centre(control), 30);
+                await gym.wait(Math.floor(random() * 3000));
+            }
+        },
         brush: () => touch(anywhere(), 30),
         wait: () => gym.wait(Math.floor(random() * 15_000)),
         // Back from the first entry leaves the site, which is a reload by another name.
@@ -158,7 +183,7 @@ for (let seed = 1; seed <= SEEDS; seed++) {
         expect(logged.sort()).toEqual(kept.sort());
 
         await gym.wait(500);
-        await gym.tap(page.getByTestId(/^preset-(?!add)/).first());
+        await gym.tap(page.getByTestId(/^preset-(?!add|menu)/).first());
         await expect(gym.byId('run')).toBeVisible();
     });
 }

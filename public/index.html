@@ -22,7 +22,7 @@
              * A covered screen keeps its layout, as on a phone. With none, a list would measure
              * every row as 0 px tall and draw them all. Hiding it also keeps Tab out of it.
              */
-            #root div[aria-hidden='true'] {
+            #root div[aria-hidden='true']:has([role='main']) {
                 display: flex !important;
                 visibility: hidden;
             }

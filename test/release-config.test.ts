@@ -30,6 +30,13 @@ const PLAYBACK = [
 describe('the release build', () => {
     const config = generated();
 
+    test('has a build number that grows with the version', () => {
+        const { version, android } = expo('expo config');
+        const [major, minor, patch] = version.split('.').map(Number);
+        expect(android.versionCode).toBe(major * 10_000 + minor * 100 + patch);
+        expect(config.ios.infoPlist.CFBundleVersion).toBe(String(android.versionCode));
+    });
+
     test('asks Android only for playback', () => {
         expect(permissions(config, false)).toEqual(PLAYBACK);
         // media3 merges in the last two. Playback needs the wake lock, and no network.

@@ -81,6 +81,12 @@ export class Gym {
         await (typeof target === 'string' ? this.byId(target) : target).tap();
     }
 
+    /** A touch of the screen itself, which lands on whatever is there. */
+    async touchAt(point) {
+        await this.touch('touchStart', point);
+        await this.lift();
+    }
+
     async hold(target, ms) {
         await this.touch('touchStart', await this.centre(target));
         await this.wait(ms);
@@ -92,12 +98,18 @@ export class Gym {
         await expect(this.byId('run')).toBeVisible();
     }
 
-    end() {
-        return this.hold('run-end', 1000);
+    /** Also waits out the 400 ms in which the next screen ignores touches. */
+    async end() {
+        await this.hold('run-end', 1000);
+        await this.wait(400);
     }
 
     async openMenu(target) {
         await this.hold(target, 1000);
+        await this.menuOpens();
+    }
+
+    async menuOpens() {
         await expect(this.byId('menu')).toBeAttached();
         // The sheet measures itself on the real clock, and then slides on the app's.
         await expect(async () => {

@@ -1,0 +1,167 @@
+import { aPreset } from '../test/samples';
+import { reachableControls, SCENES } from './support/scenes';
+import { expect, gymFor, test } from './support/test';
+
+const STEPPER = /^(Increase|Decrease) /;
+const actsTwice = ({ role, name }) => role === 'switch' || STEPPER.test(name);
+
+/** Lets the page draw what a touch has caused, while the app's clock stands still. */
+const settle = (gym) => gym.page.waitForTimeout(60);
+
+const outcomeOf = async (gym) => ({
+    screen: await gym.page.locator('body').ariaSnapshot(),
+    isTyping: await gym.page.evaluate(() =>
+        document.activeElement.matches('textarea, [type=text]'),
+    ),
+    // New records get random ids.
+    stored: JSON.stringify(Object.entries(await gym.storedText()).sort()).replace(
+        /"[\w-]{21}\\"/g,
+        'id',
+    ),
+});
+
+/** Touches one spot in a fresh copy of the scene, and again `gapMs` later if `twice`. */
+const tryTouching = async ({ browser, origin }, scene, findSpot, gapMs, twice) => {
+    const page = await browser.newPage();
+    const gym = await gymFor(page, origin);
+    await SCENES[scene](gym);
+    const { x, y } = await findSpot(gym);
+    await gym.touchAt({ x, y });
+    await settle(gym);
+    await gym.wait(gapMs);
+    if (twice) await gym.touchAt({ x, y });
+    await settle(gym);
+    await gym.wait(1000);
+    const outcome = await outcomeOf(gym);
+    await page.close();
+    return outcome;
+};
+
+const expectTwiceAsOnce = async (fixtures, scene, what, findSpot, gapMs) => {
+    const [once, twice] = await Promise.all(
+        [false, true].map((isTwice) => tryTouching(fixtures, scene, findSpot, gapMs, isTwice)),
+    );
+    expect.soft(twice, `${what}, ${gapMs} ms apart`).toEqual(once);
+};
+
+for (const scene of Object.keys(SCENES)) {
+    test(`${scene}: each control touched twice acts as if touched once`, async ({
+        gym,
+        browser,
+        origin,
+    }) => {
+        await SCENES[scene](gym);
+        const controls = (await reachableControls(gym.page)).filter((found) => !actsTwice(found));
+        expect(controls.length).toBeGreaterThan(1);
+        // A dialog closes at once, so the quickest second touch falls through it too.
+        for (const gapMs of scene.endsWith('?') ? [60, 350] : [350]) {
+            for (const control of controls) {
+                await expectTwiceAsOnce(
+                    { browser, origin },
+                    scene,
+                    control.name,
+                    () => control,
+                    gapMs,
+                );
+            }
+        }
+    });
+}
+
+test('a Log row touched twice where the category appears changes nothing', async ({ gym }) => {
+    await SCENES['a session'](gym);
+    const spot = await gym.centre(gym.byId('session').getByRole('radio', { checked: false }));
+    await gym.tap('session-done');
+    await gym.wait(1000);
+    const before = await gym.stored('sessions');
+    // Scrolls a row under that spot.
+    await gym
+        .byId('log-row')
+        .nth(3)
+        .evaluate((row, y) => {
+            let list = row;
+            while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+            list.scrollTop += row.getBoundingClientRect().y + row.offsetHeight / 2 - y;
+        }, spot.y);
+    await gym.wait(500);
+
+    await gym.touchAt(spot);
+    await expect(gym.byId('session')).toBeVisible();
+    await gym.wait(200);
+    await gym.touchAt(spot);
+    await gym.wait(1000);
+    expect(await gym.stored('sessions')).toEqual(before);
+});
+
+test('a stepper and a switch pressed twice act twice', async ({ gym }) => {
+    await gym.open({ path: '/editor' });
+    const twice = async (target) => {
+        const spot = await gym.centre(target);
+        for (const _touch of [1, 2]) {
+            await gym.touchAt(spot);
+            await gym.wait(60);
+        }
+    };
+    await twice('editor-rounds-plus');
+    await expect(gym.byId('editor-rounds')).toHaveText('5');
+
+    await gym.page.goto(`${gym.origin}/settings`);
+    await gym.ready();
+    await twice('setting-keepAwake');
+    expect(await gym.stored('settings')).toMatchObject({ keepAwake: true });
+});
+
+test('a second touch that slips from a stepper onto its neighbour does nothing', async ({
+    gym,
+}) => {
+    await gym.open({ path: '/editor' });
+    const plus = await gym.byId('editor-workSec-minutes-plus').boundingBox();
+    const minus = await gym.byId('editor-workSec-seconds-minus').boundingBox();
+    const y = plus.y + plus.height / 2;
+    await gym.touchAt({ x: plus.x + plus.width - 6, y });
+    await gym.wait(100);
+    await gym.touchAt({ x: minus.x + 6, y });
+    await expect(gym.byId('editor-workSec-minutes')).toHaveText('4');
+    await expect(gym.byId('editor-workSec-seconds')).toHaveText('00');
+});
+
+test('a quick tap somewhere else, a key and a screen reader are not slowed', async ({
+    gym,
+    page,
+}) => {
+    await gym.open();
+    await gym.tap('tab-log');
+    await gym.tap('tab-timer');
+    await gym.tap('preset-add');
+    await gym.byId('editor-close').press('Enter');
+    await expect(gym.byId('editor')).toBeHidden();
+    await gym.byId('preset-add').evaluate((button) => button.click());
+    await expect(page).toHaveURL(/editor/);
+});
+
+test.describe('the Summary stays open', () => {
+    const expectSummaryToStay = async (gym, spot) => {
+        await expect(gym.byId('summary')).toBeVisible();
+        await gym.touchAt(spot);
+        await gym.wait(1000);
+        await expect(gym.byId('summary')).toBeVisible();
+    };
+
+    for (const heldMs of [1050, 2500]) {
+        test(`when End is held for ${heldMs} ms and then touched again`, async ({ gym }) => {
+            await SCENES.Run(gym);
+            const end = await gym.centre('run-end');
+            await gym.hold('run-end', heldMs);
+            await gym.wait(350);
+            await expectSummaryToStay(gym, end);
+        });
+    }
+
+    test('when Skip is touched just as the last round runs out', async ({ gym }) => {
+        await gym.open({ stored: { presets: [aPreset({ rounds: 1 })] } });
+        await gym.start('pads');
+        const skip = await gym.centre('run-skip');
+        await gym.wait(10_350);
+        await expectSummaryToStay(gym, skip);
+    });
+});
