@@ -4,10 +4,10 @@ import { expect, test } from './support/test';
 const clock = (seconds) => new Date(seconds * 1000).toISOString().slice(14, 19).replace(/^0/, '');
 
 for (const [id, total, work, counts] of [
-    ['boxing', '47:10', '36:00', [23, 12, 1]],
-    ['mma', '29:10', '25:00', [9, 5, 1]],
-    ['tabata', '4:00', '2:40', [15, 8, 1]],
-    ['hiit', '9:50', '6:40', [19, 10, 1]],
+    ['boxing', '47:10', '36:00', [12, 11, 12, 11, 36, 1]],
+    ['mma', '29:10', '25:00', [5, 4, 5, 4, 15, 1]],
+    ['tabata', '4:00', '2:40', [8, 7, 8, 0, 24, 1]],
+    ['hiit', '9:50', '6:40', [10, 9, 10, 0, 30, 1]],
 ]) {
     test(`${id} runs from the tap to the Summary with every phase, colour and sound right`, async ({
         gym,
@@ -32,18 +32,19 @@ for (const [id, total, work, counts] of [
             if (round < rounds) await expectFor(restSec, 'REST', restSec, round, 'green');
         }
 
-        for (const text of ['Session complete', `${rounds}/${rounds}`, work, 'completed']) {
+        for (const text of ['Session complete', `${rounds}/${rounds}`, work, 'Completed']) {
             await expect(gym.text(text)).toBeVisible();
         }
         const cues = await gym.cues();
         expect(cues.map(({ at, name }) => [at - tappedAt, name])).toEqual(cueSheet(BUILT_INS[id]));
         expect(
-            ['gong', 'beep', 'double-gong'].map(
+            ['gong', 'rest-gong', 'beep', 'clack', 'tick', 'double-gong'].map(
                 (cue) => cues.filter(({ name }) => name === cue).length,
             ),
         ).toEqual(counts);
         expect(await gym.probe('pulses')).toBe(rounds * 2);
 
+        await gym.wait(1000);
         const [session, ...others] = await gym.stored('sessions');
         expect([session.id.length, session.presetId, others]).toEqual([21, id, []]);
         expect(clock((Date.parse(session.endedAt) - tappedAt) / 1000)).toBe(total);

@@ -13,19 +13,27 @@ export { expect };
 export const gymFor = async (page, origin) =>
     new Gym(page, await page.context().newCDPSession(page), origin);
 
+/** Serves an exported build from a copy outside the checkout. */
+export const serve = async (build) => {
+    const folder = mkdtempSync(join(tmpdir(), 'round-timer-'));
+    cpSync(build, folder, { recursive: true });
+    const server = createServer(sirv(folder, { single: true, etag: true }));
+    await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+    const stop = () => {
+        server.close();
+        rmSync(folder, { recursive: true });
+    };
+    return { origin: `http://127.0.0.1:${server.address().port}`, stop };
+};
+
 export const test = base.extend({
-    // The exported build, served from a copy outside the checkout.
     origin: [
         // Playwright reads a fixture's needs from this pattern, so it has to be there.
         // eslint-disable-next-line no-empty-pattern
         async ({}, provide) => {
-            const folder = mkdtempSync(join(tmpdir(), 'round-timer-'));
-            cpSync('dist/web', folder, { recursive: true });
-            const server = createServer(sirv(folder, { single: true, etag: true }));
-            await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-            await provide(`http://127.0.0.1:${server.address().port}`);
-            server.close();
-            rmSync(folder, { recursive: true });
+            const { origin, stop } = await serve('dist/web');
+            await provide(origin);
+            stop();
         },
         { scope: 'worker' },
     ],
