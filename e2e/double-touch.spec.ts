@@ -1,6 +1,6 @@
 import { aPreset } from '../test/samples';
 import { reachableControls, SCENES } from './support/scenes';
-import { expect, gymFor, test } from './support/test';
+import { expect, test } from './support/test';
 
 const STEPPER = /^(Increase|Decrease) /;
 const actsTwice = ({ role, name }) => role === 'switch' || STEPPER.test(name);
@@ -20,50 +20,30 @@ const outcomeOf = async (gym) => ({
     ),
 });
 
-/** Touches one spot in a fresh copy of the scene, and again `gapMs` later if `twice`. */
-const tryTouching = async ({ browser, origin }, scene, findSpot, gapMs, twice) => {
-    const page = await browser.newPage();
-    const gym = await gymFor(page, origin);
+/** Touches one spot in a fresh copy of the scene, at each of these moments in the next 400 ms. */
+const outcomeOfTouches = async (gym, scene, { x, y }, moments) => {
     await SCENES[scene](gym);
-    const { x, y } = await findSpot(gym);
-    await gym.touchAt({ x, y });
-    await settle(gym);
-    await gym.wait(gapMs);
-    if (twice) await gym.touchAt({ x, y });
-    await settle(gym);
-    await gym.wait(1000);
-    const outcome = await outcomeOf(gym);
-    await page.close();
-    return outcome;
-};
-
-const expectTwiceAsOnce = async (fixtures, scene, what, findSpot, gapMs) => {
-    const [once, twice] = await Promise.all(
-        [false, true].map((isTwice) => tryTouching(fixtures, scene, findSpot, gapMs, isTwice)),
-    );
-    expect.soft(twice, `${what}, ${gapMs} ms apart`).toEqual(once);
+    let now = 0;
+    for (const moment of moments) {
+        await gym.wait(moment - now);
+        now = moment;
+        await gym.touchAt({ x, y });
+        await settle(gym);
+    }
+    await gym.wait(1400 - now);
+    return outcomeOf(gym);
 };
 
 for (const scene of Object.keys(SCENES)) {
-    test(`${scene}: each control touched twice acts as if touched once`, async ({
-        gym,
-        browser,
-        origin,
-    }) => {
+    test(`${scene}: each control touched again acts as if touched once`, async ({ gym }) => {
         await SCENES[scene](gym);
         const controls = (await reachableControls(gym.page)).filter((found) => !actsTwice(found));
         expect(controls.length).toBeGreaterThan(1);
-        // A dialog closes at once, so the quickest second touch falls through it too.
-        for (const gapMs of scene.endsWith('?') ? [60, 350] : [350]) {
-            for (const control of controls) {
-                await expectTwiceAsOnce(
-                    { browser, origin },
-                    scene,
-                    control.name,
-                    () => control,
-                    gapMs,
-                );
-            }
+        for (const control of controls) {
+            const once = await outcomeOfTouches(gym, scene, control, [0]);
+            // A dialog has gone by the earlier moment, and a sheet has arrived by the later one.
+            const again = await outcomeOfTouches(gym, scene, control, [0, 60, 350]);
+            expect.soft(again, control.name).toEqual(once);
         }
     });
 }

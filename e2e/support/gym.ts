@@ -12,19 +12,25 @@ export class Gym {
         Object.assign(this, { page, cdp, origin });
     }
 
-    /** Opens the app over `stored`. Unless the clock is real, it stands still until `wait`. */
+    /**
+     * Opens the app over `stored`. Unless the clock is real, it stands still until `wait`. Opening
+     * it again starts afresh, and is much quicker than a new page.
+     */
     async open({ path = '/', stored = {}, now = NOW, realClock = false, insets } = {}) {
+        const isAgain = this.realClock !== undefined;
         this.realClock = realClock;
-        if (!realClock) {
+        if (!isAgain && !realClock) {
             await this.page.clock.install({ time: now - 60_000 });
             await this.page.clock.pauseAt(now);
         }
+        if (!isAgain) await this.page.addInitScript(installProbes);
         if (insets) await this.cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        await this.page.addInitScript(installProbes);
-        if (Object.keys(stored).length > 0) {
+        if (isAgain || Object.keys(stored).length > 0) {
             await this.page.goto(`${this.origin}/metadata.json`);
+            await this.page.evaluate(() => localStorage.clear());
             await this.store(stored);
         }
+        if (isAgain && !realClock) await this.page.clock.setSystemTime(now);
         await this.page.goto(this.origin + path);
         await this.ready();
     }
