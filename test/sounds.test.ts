@@ -1,63 +1,39 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 
 import { describe, expect, test } from '@jest/globals';
 
-const load = (name) => {
-    const file = readFileSync(`assets/sounds/${name}.wav`);
-    const rate = file.readUInt32LE(24);
-    const samples = Float64Array.from({ length: file.readUInt32LE(40) / 2 }, (_, index) =>
-        file.readInt16LE(44 + index * 2),
-    ).map((sample) => sample / 32_768);
-    return { rate, samples, seconds: samples.length / rate };
-};
+import { CUES } from '@/domain/cues';
 
-const decibels = (level) => 20 * Math.log10(level);
-const peak = (samples) => samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
+import {
+    decibels,
+    load,
+    loudness,
+    partials,
+    peak,
+    pitch,
+    shareBetween,
+    speakerLevel,
+    spectrum,
+    strikes,
+} from './acoustics';
 
-const loudness = ({ rate, samples }, from, to) => {
-    const part = samples.subarray(Math.round(from * rate), Math.round(to * rate));
-    return decibels(Math.sqrt(part.reduce((sum, sample) => sum + sample ** 2, 0) / part.length));
-};
+const GONGS = ['gong', 'rest-gong', 'double-gong'];
 
-const fft = (re, im = re.map(() => 0)) => {
-    const half = re.length / 2;
-    if (half < 1) return [re, im];
-    const [[evenRe, evenIm], [oddRe, oddIm]] = [0, 1].map((parity) =>
-        fft(...[re, im].map((values) => values.filter((_, index) => index % 2 === parity))),
+const traits = Object.fromEntries(
+    CUES.map((name) => {
+        const sound = load(name);
+        return [name, { hz: pitch(sound), seconds: sound.seconds, strikes: strikes(sound) }];
+    }),
+);
+const ratio = (a, b) => Math.max(a / b, b / a);
+
+test('there is a file for each cue and for the loop, and no other', () => {
+    expect(readdirSync('assets/sounds').sort()).toEqual(
+        [...CUES, 'keep-alive'].map((name) => `${name}.wav`).sort(),
     );
-    const [outRe, outIm] = [[], []];
-    for (let k = 0; k < 2 * half; k++) {
-        const [cos, sin] = [Math.cos((-Math.PI * k) / half), Math.sin((-Math.PI * k) / half)];
-        outRe[k] = evenRe[k % half] + cos * oddRe[k % half] - sin * oddIm[k % half];
-        outIm[k] = evenIm[k % half] + cos * oddIm[k % half] + sin * oddRe[k % half];
-    }
-    return [outRe, outIm];
-};
+});
 
-/** The share of the energy in each band, over the first 1.5 s. */
-const spectrum = ({ rate, samples }) => {
-    const size = 65_536;
-    const [re, im] = fft(Array.from({ length: size }, (_, index) => samples[index] ?? 0));
-    const energy = re.slice(0, size / 2).map((value, bin) => value ** 2 + im[bin] ** 2);
-    const total = energy.reduce((sum, value) => sum + value);
-    return energy.map((value, bin) => ({ hz: (bin * rate) / size, share: value / total }));
-};
-
-const shareBetween = (bins, low, high) =>
-    bins.reduce((sum, { hz, share }) => sum + (hz >= low && hz <= high ? share : 0), 0);
-
-/** The strongest frequencies that lie at least 60 Hz apart, down to 1% of the strongest. */
-const partials = (bins) => {
-    const strongest = [...bins].sort((a, b) => b.share - a.share);
-    const found = [];
-    for (const { hz, share } of strongest) {
-        if (share < strongest[0].share / 100) break;
-        if (found.every((other) => Math.abs(other - hz) > 60)) found.push(hz);
-    }
-    return found.sort((a, b) => a - b);
-};
-
-describe.each(['gong', 'double-gong', 'beep'])('%s', (name) => {
+describe.each(CUES)('%s', (name) => {
     const sound = load(name);
 
     test('is at half its peak within 5 ms, and fades out with no click', () => {
@@ -67,41 +43,85 @@ describe.each(['gong', 'double-gong', 'beep'])('%s', (name) => {
         expect(peak(sound.samples.subarray(-10))).toBeLessThan(0.01);
     });
 
-    test('has most of its energy from 500 to 3,000 Hz', () => {
-        expect(shareBetween(spectrum(sound), 500, 3000)).toBeGreaterThan(0.85);
+    test('has most of its energy from 500 to 3,000 Hz, and none near the top, where aliases lie', () => {
+        const bins = spectrum(sound);
+        expect(shareBetween(bins, 500, 3000)).toBeGreaterThan(0.85);
+        expect(shareBetween(bins, 20_000, Infinity)).toBeLessThan(1e-7);
+    });
+
+    test('carries through a phone’s speaker, and no louder than the gong', () => {
+        expect(speakerLevel(sound)).toBeGreaterThan(-14);
+        expect(speakerLevel(sound)).toBeLessThan(speakerLevel(load('gong')) + 0.5);
     });
 });
 
-test.each(['gong', 'double-gong'])('%s peaks near -1 dBFS, unclipped', (name) => {
-    const { samples } = load(name);
-    const top = peak(samples);
-    expect(decibels(top)).toBeCloseTo(-1, 1);
-    expect(samples.filter((sample) => Math.abs(sample) >= top * 0.999).length).toBeLessThan(10);
+test.each(CUES.flatMap((a, index) => CUES.slice(index + 1).map((b) => [a, b])))(
+    '%s and %s differ by a fifth in pitch, twofold in length, or in their number of strikes',
+    (...names) => {
+        const [a, b] = names.map((name) => traits[name]);
+        expect([
+            ratio(a.hz, b.hz) >= 1.5,
+            ratio(a.seconds, b.seconds) >= 2,
+            a.strikes !== b.strikes,
+        ]).toContain(true);
+    },
+);
+
+describe.each(GONGS)('%s', (name) => {
+    const sound = load(name);
+
+    test('peaks at -1 dBFS, unclipped', () => {
+        const top = peak(sound.samples);
+        expect(decibels(top)).toBeCloseTo(-1, 1);
+        expect(
+            sound.samples.filter((sample) => Math.abs(sample) >= top * 0.999).length,
+        ).toBeLessThan(10);
+    });
+
+    test('reaches -8 dBFS and the beep’s level through a phone’s speaker', () => {
+        expect(speakerLevel(sound)).toBeGreaterThanOrEqual(-8);
+        expect(speakerLevel(sound)).toBeGreaterThanOrEqual(speakerLevel(load('beep')));
+    });
+
+    test('is a bell: inharmonic partials that die away', () => {
+        const [lowest, ...higher] = partials(spectrum(sound));
+        const offHarmonic = higher.map((hz) => Math.abs(hz / lowest - Math.round(hz / lowest)));
+        expect(offHarmonic.filter((off) => off > 0.1).length).toBeGreaterThanOrEqual(3);
+        expect(loudness(sound, 0, 0.2) - loudness(sound, 1.4, 1.6)).toBeGreaterThan(6);
+    });
 });
 
-test('the gong is a bell: inharmonic partials that die away over more than 2 s', () => {
-    const gong = load('gong');
-    const [lowest, ...higher] = partials(spectrum(gong));
-    expect(higher.length).toBeGreaterThanOrEqual(5);
-    const offHarmonic = higher.map((hz) => Math.abs(hz / lowest - Math.round(hz / lowest)));
-    expect(offHarmonic.filter((off) => off > 0.1).length).toBeGreaterThanOrEqual(4);
-
-    expect(loudness(gong, 0, 0.2) - loudness(gong, 1, 1.2)).toBeGreaterThan(5);
-    expect(loudness(gong, 2, 2.2)).toBeGreaterThan(-32);
+test('the gong rings for over 2 s', () => {
+    expect(loudness(load('gong'), 2, 2.2)).toBeGreaterThan(-32);
 });
 
-test('the double gong has a second strike, where the gong only fades', () => {
-    const rise = (sound) => loudness(sound, 0.45, 0.55) - loudness(sound, 0.33, 0.43);
-    expect(rise(load('double-gong'))).toBeGreaterThan(3);
-    expect(rise(load('gong'))).toBeLessThan(1);
+test('the rest gong is one strike too, clearly lower and shorter', () => {
+    const { gong, 'rest-gong': rest } = traits;
+    expect([gong.strikes, rest.strikes]).toEqual([1, 1]);
+    expect(gong.hz / rest.hz).toBeGreaterThan(1.5);
+    expect(gong.seconds / rest.seconds).toBeGreaterThan(1.5);
 });
 
-test('the beep is one short, steady note, at a pitch that the gong does not have', () => {
+test('the double gong’s second strike rises 10 dB over the first one’s ring', () => {
+    const sound = load('double-gong');
+    expect(traits['double-gong'].strikes).toBe(2);
+    expect(loudness(sound, 0.45, 0.55) - loudness(sound, 0.33, 0.43)).toBeGreaterThanOrEqual(10);
+});
+
+test('the beep is one short, steady note, at a pitch that the gongs do not have', () => {
     const beep = load('beep');
     expect(beep.seconds).toBeLessThan(0.5);
     expect(loudness(beep, 0.01, 0.1)).toBeCloseTo(loudness(beep, 0.3, 0.4), 0);
     expect(shareBetween(spectrum(beep), 1700, 1820)).toBeGreaterThan(0.9);
-    expect(shareBetween(spectrum(load('gong')), 1700, 1820)).toBeLessThan(0.01);
+    for (const name of GONGS)
+        expect(shareBetween(spectrum(load(name)), 1700, 1820)).toBeLessThan(0.01);
+});
+
+test('the pause falls', () => {
+    const { rate, samples } = load('pause');
+    const pitchFrom = (second) =>
+        pitch({ rate, samples: samples.subarray(second * rate, (second + 0.1) * rate) });
+    expect(pitchFrom(0) / pitchFrom(0.2)).toBeGreaterThan(1.4);
 });
 
 test('the keep-alive loop lasts 30 s, too faint to hear, and is never digital silence', () => {

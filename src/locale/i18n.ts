@@ -4,6 +4,7 @@ import common from './en/common.json';
 import editor from './en/editor.json';
 import format from './en/format.json';
 import log from './en/log.json';
+import mediaControl from './en/media-control.json';
 import presets from './en/presets.json';
 import run from './en/run.json';
 import session from './en/session.json';
@@ -15,6 +16,7 @@ const en = {
     ...editor,
     ...format,
     ...log,
+    ...mediaControl,
     ...presets,
     ...run,
     ...session,

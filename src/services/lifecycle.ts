@@ -8,7 +8,7 @@ import { useSettings } from '@/stores/settings';
 import { loadSounds } from './audio/run-audio';
 import { keepScreenOn } from './keep-awake';
 import { recoverSavedRun } from './recovery';
-import { checkpoint, pauseRunSilently, tick } from './run-driver';
+import { checkpoint, pauseRunSilently, resumeRun, tick } from './run-driver';
 
 /** A gong later than this was held up by the OS, and not by a busy moment. */
 const TOO_LATE_MS = 2000;
@@ -41,7 +41,7 @@ const warnOfLateGongs = (): void => {
 export const launch = (): void => {
     if (launched) return;
     launched = true;
-    loadSounds(tick);
+    loadSounds({ onHeartbeat: tick, onControlPause: pauseRunSilently, onControlPlay: resumeRun });
     recoverSavedRun();
     warnOfLateGongs();
     AppState.addEventListener('change', onAppState);

@@ -48,7 +48,7 @@ const actOnStep = (before: Run | null, next: UndoableRun & Step, byUser: boolean
     const hasMoved = before !== null && !samePosition(before, run);
     scheduleRefresh(next);
 
-    soundRun(isOver ? 'idle' : run.paused ? 'paused' : 'running', cue);
+    soundRun(run, cue);
     if (hasMoved) pulse();
     if (byUser || isOver) ignoreTouchesBriefly();
     if (isOver) return finish(run);
@@ -97,11 +97,12 @@ export const resumeInterruptedRun = (): void => {
 
 export const pauseRun = (): void => send({ type: 'pause' });
 
-/** For when leaving the app is what pauses the run. */
+/** For when leaving the app, or Android's media control, is what pauses the run. */
 export const pauseRunSilently = (): void => send({ type: 'pause', silent: true });
 
-export const togglePause = (): void =>
-    send({ type: useRun.getState().run?.paused ? 'resume' : 'pause' });
+export const resumeRun = (): void => send({ type: 'resume' });
+
+export const togglePause = (): void => (useRun.getState().run?.paused ? resumeRun() : pauseRun());
 
 export const skipPhase = (from: Position): void => send({ type: 'skip', from });
 

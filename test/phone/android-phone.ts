@@ -1,17 +1,25 @@
+import { AndroidPlayer } from './android-player';
 import { Phone } from './phone';
 
 const LIMIT_WITHOUT_SERVICE_MS = 180_000;
 
 export class AndroidPhone extends Phone {
     os = 'android';
-    hasFocus = false;
-    hasService = false;
+    Player = AndroidPlayer;
+    audioEnabled = true;
+    /** The app's request for audio focus: null, 'granted', or 'waiting' for a call to end. */
+    focus = null;
+    /** The lock screen's control, which comes with the foreground service. */
+    mediaControl = null;
+    titleChanges = 0;
+    /** These fail each time that they are prepared. */
+    unreadableSounds = new Set();
 
     /** Without the foreground service, background audio dies after about three minutes. */
     isSuspended() {
         return (
             this.inBackground &&
-            !this.hasService &&
+            !this.mediaControl &&
             this.now - this.lockedAt > LIMIT_WITHOUT_SERVICE_MS
         );
     }
@@ -22,56 +30,87 @@ export class AndroidPhone extends Phone {
     }
 
     get holdsAudio() {
-        return this.hasFocus || this.hasService;
+        return this.focus !== null || this.mediaControl !== null;
+    }
+
+    isAudible() {
+        return this.mode?.playsInSilentMode !== false;
+    }
+
+    get #registered() {
+        return this.players.filter(({ registered }) => registered);
+    }
+
+    #setFocus(focus) {
+        this.focus = focus;
+        const level = this.mode?.interruptionMode ? 'ducked' : 'stopped';
+        this.setMusic(focus === 'granted' ? level : 'full');
     }
 
     /** Focus is taken unless mixing, and switching back to mixing does not give it up. */
-    play(player) {
-        const mixing = this.mode?.interruptionMode;
-        if (!this.hasFocus && !this.inCall && mixing !== 'mixWithOthers') {
-            this.hasFocus = true;
-            this.setMusic(mixing === 'duckOthers' ? 'ducked' : 'stopped');
-        }
-        player.playWhenReady = true;
-        player.start();
+    requestFocus() {
+        if (this.focus === 'granted' || this.mode?.interruptionMode === 'mixWithOthers') return;
+        this.#setFocus(this.inCall ? 'waiting' : 'granted');
     }
 
-    pause(player) {
-        player.playWhenReady = false;
-        if (!player.playing) return;
-        player.stop();
-        this.onPlayerStopped();
-    }
-
-    replaysOnSeek(player) {
-        return player.playWhenReady;
+    /** The module counts a request that is waiting as refused, and does not withdraw it. */
+    releaseFocus() {
+        if (this.focus === 'granted') this.#setFocus(null);
     }
 
     onPlayerStopped() {
-        if (this.playing.some(({ registered }) => registered)) return;
-        this.hasFocus = false;
-        this.setMusic('full');
+        if (!this.#registered.some(({ playing }) => playing)) this.releaseFocus();
     }
 
-    setLockScreen(active) {
-        if (active && this.hasService) throw new Error('Session ID must be unique');
-        if (active && this.inBackground)
-            throw new Error('A service cannot start in the background');
-        this.hasService = active;
+    setAudioActive(enabled) {
+        this.audioEnabled = enabled;
+        if (enabled) return;
+        this.releaseFocus();
+        this.#registered.filter(({ playing }) => playing).forEach((player) => player.pause());
     }
 
-    /** The headset's button, or the one on the lock screen, reaches the loop. */
-    unplugHeadphones() {
-        this.playing.filter(({ loop }) => loop).forEach((player) => this.pause(player));
+    stopForBackground() {
+        this.releaseFocus();
+        this.#registered.forEach((player) => player.pause());
     }
+
+    /** 'pause', 'play' or 'stop', on the lock screen's control. Hiding the control is a stop. */
+    pressMediaButton(button, player = this.mediaControl.player) {
+        if (button === 'stop') player.goIdle();
+        else player.setPlayWhenReady(button === 'play');
+    }
+
+    /** Every player has a media session, so a headset's button can reach any of them. */
+    pressHeadsetButton(button, name) {
+        for (const player of this.playersOf(name)) this.pressMediaButton(button, player);
+    }
+
+    /** media3 pauses the loop, and the bound service keeps the process alive. */
+    swipeFromRecents() {
+        this.lock();
+        this.after(500, () => this.mediaControl.player.pause());
+    }
+
+    /** expo-audio does not ask ExoPlayer to pause for this. */
+    unplugHeadphones() {}
 
     startCall() {
         this.inCall = true;
-        if (!this.hasFocus) return;
-        this.playing.filter(({ registered }) => registered).forEach((player) => this.pause(player));
+        if (this.focus !== 'granted') return;
+        this.#setFocus('waiting');
+        for (const player of this.#registered.filter(({ playing }) => playing)) {
+            player.pausedByCall = true;
+            player.pause();
+        }
     }
 
     endCall() {
         this.inCall = false;
+        if (this.focus !== 'waiting') return;
+        this.#setFocus('granted');
+        for (const player of this.#registered.filter(({ pausedByCall }) => pausedByCall)) {
+            player.pausedByCall = false;
+            player.setPlayWhenReady(true);
+        }
     }
 }

@@ -46,6 +46,7 @@ export const boot = ({ phone = new IPhone(), store = storeWith(), replacing = {}
             'services/lifecycle',
             'services/run-driver',
             'services/recovery',
+            'services/touch-guard',
             'services/audio/run-audio',
             ...[
                 'run',

@@ -1,11 +1,69 @@
 import { Phone } from './phone';
+import { Player } from './player';
 
 const SUSPENDED_AFTER_MS = 3000;
 const SESSION_RELEASED_AFTER_MS = 100;
 
+/** expo-audio's AudioPlayer.swift, over an AVPlayer. */
+class IPhonePlayer extends Player {
+    state = 'readyToPlay';
+
+    play() {
+        const { phone } = this;
+        if (phone.brokenSounds.has(this.name)) throw new Error('The player failed');
+        phone.activateSession();
+        const mayPlay = !phone.inBackground || phone.mode?.shouldPlayInBackground;
+        const hasMore = this.loop || this.positionMs < this.lengthMs;
+        if (mayPlay && hasMore && this.state !== 'failed') this.start();
+    }
+
+    pause() {
+        const wasPlaying = this.playing;
+        this.halt();
+        if (wasPlaying) this.emit();
+        this.phone.onPlayerStopped();
+    }
+
+    seekTo(seconds) {
+        return this.phone.callAsync(() => {
+            const wasPlaying = this.playing;
+            this.moveTo(seconds * 1000);
+            if (wasPlaying) this.start();
+            else this.emit();
+        });
+    }
+
+    replace() {
+        this.moveTo(0);
+        this.state = 'readyToPlay';
+    }
+
+    remove() {
+        throw new Error('On iOS the session would be released under this player');
+    }
+
+    setActiveForLockScreen() {
+        throw new Error('On iOS this would take the lock screen from the music');
+    }
+
+    fail() {
+        this.halt();
+        this.state = 'failed';
+        this.emit({ error: 'The operation could not be completed' });
+        this.phone.quietSince = this.phone.now;
+    }
+
+    reachEnd() {
+        this.halt();
+        this.emit({ didJustFinish: true });
+        this.phone.onPlayerStopped();
+    }
+}
+
 /** The silent switch is on. */
 export class IPhone extends Phone {
     os = 'ios';
+    Player = IPhonePlayer;
     sessionActive = false;
     quietSince = 0;
 
@@ -23,18 +81,12 @@ export class IPhone extends Phone {
         return this.sessionActive;
     }
 
-    /** Activates the session, which is when its mode reaches the music. */
-    play(player) {
+    /** This is when the session's mode reaches the music. */
+    activateSession() {
         if (this.inCall) throw new Error('Session activation failed');
         this.sessionActive = true;
         const levels = { mixWithOthers: 'full', duckOthers: 'ducked' };
         this.setMusic(levels[this.mode?.interruptionMode] ?? 'stopped');
-        if (!this.inBackground || this.mode?.shouldPlayInBackground) player.start();
-    }
-
-    pause(player) {
-        player.stop();
-        this.onPlayerStopped();
     }
 
     onPlayerStopped() {
@@ -46,13 +98,17 @@ export class IPhone extends Phone {
         });
     }
 
-    setLockScreen() {
-        throw new Error('On iOS this would take the lock screen from the music');
+    setAudioActive() {
+        throw new Error('On iOS this would stop the loop');
+    }
+
+    stopForBackground() {
+        this.playing.forEach((player) => player.pause());
     }
 
     /** Every player pauses for good, and the app is told nothing. */
     unplugHeadphones() {
-        this.playing.forEach((player) => player.stop({ quietly: true }));
+        this.playing.forEach((player) => player.halt());
         this.quietSince = this.now;
     }
 

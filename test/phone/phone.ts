@@ -1,106 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { NOW, seededRandom } from '../samples';
 
 const nextTurn = () => new Promise(setImmediate);
-
-const lengthMsOf = (name) => {
-    const file = readFileSync(`assets/sounds/${name}.wav`);
-    return Math.round((file.readUInt32LE(40) / file.readUInt32LE(28)) * 1000);
-};
-
-/** What expo-audio gives the app for one sound. The phone decides what its calls do. */
-class Player {
-    playing = false;
-    ended = false;
-    registered = true;
-    loop = false;
-    volume = 1;
-    positionMs = 0;
-    listeners = [];
-    /** Counts starts and stops, so that events planned for an earlier stretch of playing lapse. */
-    stretch = 0;
-
-    constructor(phone, name, { updateInterval = 500 } = {}) {
-        Object.assign(this, { phone, name, lengthMs: lengthMsOf(name), updateInterval });
-    }
-
-    get paused() {
-        return !this.playing;
-    }
-
-    addListener(_event, listener) {
-        this.listeners.push(listener);
-    }
-
-    play() {
-        if (this.phone.brokenSounds.has(this.name)) throw new Error('The player failed');
-        this.phone.play(this);
-    }
-
-    pause() {
-        this.phone.pause(this);
-    }
-
-    seekTo(seconds) {
-        return this.phone.callAsync(() => {
-            const wasPlaying = this.playing;
-            this.stop({ quietly: true });
-            this.positionMs = seconds * 1000;
-            this.ended = false;
-            if (wasPlaying || this.phone.replaysOnSeek(this)) this.start();
-        });
-    }
-
-    remove() {
-        this.registered = false;
-    }
-
-    setActiveForLockScreen(active) {
-        this.phone.setLockScreen(active);
-    }
-
-    emit(status) {
-        const event = { playing: this.playing, didJustFinish: false, error: null, ...status };
-        this.phone.after(this.phone.latency(), () =>
-            this.phone.runJs(() => this.listeners.forEach((listener) => listener(event))),
-        );
-    }
-
-    start() {
-        if (this.playing || this.ended) return;
-        const { phone } = this;
-        const stretch = ++this.stretch;
-        const whileStillPlaying = (ms, act) =>
-            phone.after(ms, () => stretch === this.stretch && act());
-        this.playing = true;
-        this.startedAt = phone.now;
-        if (!this.loop && this.positionMs === 0 && phone.isAudible()) {
-            phone.heard.push({ name: this.name, at: phone.now, volume: this.volume });
-        }
-
-        const report = () => {
-            this.emit({});
-            whileStillPlaying(this.updateInterval + phone.latency(), report);
-        };
-        report();
-        if (this.loop) return;
-        whileStillPlaying(this.lengthMs - this.positionMs, () => {
-            this.stop({ quietly: true });
-            this.ended = true;
-            this.emit({ didJustFinish: true });
-            phone.onPlayerStopped(this);
-        });
-    }
-
-    stop({ quietly = false } = {}) {
-        if (!this.playing) return;
-        this.playing = false;
-        this.stretch++;
-        this.positionMs += this.phone.now - this.startedAt;
-        if (!quietly) this.emit({});
-    }
-}
 
 /**
  * A phone as the app meets it: a clock, JS timers, AppState and expo-audio, with the user's music
@@ -115,8 +15,12 @@ export class Phone {
     mode = null;
     modeChanges = 0;
     players = [];
+    /** Each cue that sounded: its name, when, how loud, and from and to where in its file. */
     heard = [];
+    /** `play()` throws for these. */
     brokenSounds = new Set();
+    refusesPlayers = false;
+    refusesModes = false;
     /** Each change to the user's music: 'full', 'ducked' or 'stopped'. */
     music = [{ level: 'full', at: NOW }];
     holdsScreen = false;
@@ -125,6 +29,12 @@ export class Phone {
     #events = [];
     #held = [];
     #appStateListeners = [];
+    #appState = {
+        currentState: 'active',
+        addEventListener: (_, listener) => this.#appStateListeners.push(listener),
+    };
+    #lastDeliveryAt = 0;
+    #hasWakeTag = false;
     #random = seededRandom(4);
 
     latency() {
@@ -143,13 +53,34 @@ export class Phone {
         else this.#held.push({ act, isAllowed });
     }
 
+    /** Events and the results of native calls reach JS late, but in the order of their making. */
+    deliver(act, lateMs = this.latency()) {
+        this.#lastDeliveryAt = Math.max(this.#lastDeliveryAt, this.now + lateMs);
+        this.after(this.#lastDeliveryAt - this.now, () => this.runJs(act));
+    }
+
     callAsync(act) {
-        return new Promise((resolve) =>
+        return new Promise((resolve, reject) =>
             this.after(4, () => {
-                act();
-                this.runJs(resolve);
+                try {
+                    act();
+                    this.deliver(resolve, 0);
+                } catch (error) {
+                    this.deliver(() => reject(error), 0);
+                }
             }),
         );
+    }
+
+    #createPlayer(name, options) {
+        if (this.refusesPlayers) throw new Error('The player could not be created');
+        const player = new this.Player(this, name, options);
+        this.players.push(player);
+        return player;
+    }
+
+    playersOf(name) {
+        return this.players.filter((player) => player.name === name);
     }
 
     async wait(ms) {
@@ -181,17 +112,10 @@ export class Phone {
         return this.mode?.playsInSilentMode === true;
     }
 
-    replaysOnSeek() {
-        return false;
-    }
-
     setAppState(state) {
+        this.#appState.currentState = state;
         this.inBackground = state === 'background';
-        if (this.inBackground && !this.mode?.shouldPlayInBackground) {
-            this.players
-                .filter(({ registered }) => registered)
-                .forEach((player) => this.pause(player));
-        }
+        if (this.inBackground && !this.mode?.shouldPlayInBackground) this.stopForBackground();
         this.#appStateListeners.forEach((listener) => listener(state));
         this.after(0, () => {});
     }
@@ -221,23 +145,28 @@ export class Phone {
             modules: {
                 'react-native': {
                     Platform: { OS: this.os },
-                    AppState: {
-                        addEventListener: (_, listener) => this.#appStateListeners.push(listener),
-                    },
+                    AppState: this.#appState,
                 },
                 'expo-audio': {
-                    createAudioPlayer: (source, options) =>
-                        this.players[this.players.push(new Player(this, source, options)) - 1],
+                    createAudioPlayer: (name, options) => this.#createPlayer(name, options),
+                    setIsAudioActiveAsync: (active) =>
+                        this.callAsync(() => this.setAudioActive(active)),
                     // A field that is left out is lost, since the whole mode is replaced.
                     setAudioModeAsync: (mode) =>
                         this.callAsync(() => {
+                            if (this.refusesModes) throw new Error('The mode was refused');
                             this.mode = mode;
                             this.modeChanges++;
                         }),
                 },
                 'expo-keep-awake': {
-                    activateKeepAwakeAsync: () => this.callAsync(() => (this.holdsScreen = true)),
-                    deactivateKeepAwake: () => this.callAsync(() => (this.holdsScreen = false)),
+                    // The module sets the window's flag only for a tag that it does not hold yet.
+                    activateKeepAwakeAsync: () =>
+                        this.callAsync(() => {
+                            if (!this.#hasWakeTag) this.holdsScreen = this.#hasWakeTag = true;
+                        }),
+                    deactivateKeepAwake: () =>
+                        this.callAsync(() => (this.holdsScreen = this.#hasWakeTag = false)),
                 },
                 'expo-haptics': {
                     AndroidHaptics: {},

@@ -2,7 +2,7 @@ import { setAudioModeAsync, type AudioMode } from 'expo-audio';
 
 import { useSettings } from '@/stores/settings';
 
-import { reportTrouble } from './trouble';
+import { reportRefusal } from './trouble';
 
 export type Mixing = 'mixWithOthers' | 'duckOthers';
 
@@ -20,14 +20,14 @@ const modeFor = (interruptionMode: Mixing): AudioMode => ({
 
 export const isInMode = (mixing: Mixing): boolean => applied === JSON.stringify(modeFor(mixing));
 
-/** Tells whether anything changed. Android re-routes the speaker on each call, so none is idle. */
+/** Tells whether the mode changed. Android re-routes the speaker on each call, so repeats are skipped. */
 export const switchMode = async (mixing: Mixing): Promise<boolean> => {
     if (isInMode(mixing)) return false;
     const mode = modeFor(mixing);
     try {
         await setAudioModeAsync(mode);
     } catch {
-        reportTrouble();
+        reportRefusal();
         return false;
     }
     applied = JSON.stringify(mode);

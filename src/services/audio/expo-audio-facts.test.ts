@@ -55,6 +55,61 @@ test.each([
         /this\.isActiveForLockScreen = true if \(serviceConnection\.bindingState == ServiceBindingState\.UNBOUND\) \{ serviceConnection\.bindWithService\(\)/,
     ],
     [
+        'Android: play() does not prepare an idle player',
+        `${KOTLIN}/AudioModule.kt`,
+        /runOnMain \{ if \(!focusAcquired\) \{ requestAudioFocus\(\) \} player\.ref\.play\(\) \}/,
+    ],
+    [
+        'Android: a new source does',
+        `${KOTLIN}/AudioPlayer.kt`,
+        /ref\.setMediaSource\(source\) ref\.prepare\(\)/,
+    ],
+    [
+        'Android: a status says when a player is idle',
+        `${KOTLIN}/AudioPlayer.kt`,
+        /STATE_IDLE -> "idle"/,
+    ],
+    [
+        'Android: the media control keeps its Stop',
+        `${KOTLIN}/service/AudioMediaSessionCallback.kt`,
+        /^(?!.*COMMAND_STOP).*DEFAULT_PLAYER_COMMANDS/,
+    ],
+    [
+        'Android: a swipe from Recents is left to media3',
+        `${KOTLIN}/service/AudioControlsService.kt`,
+        /^(?!.*onTaskRemoved).*: MediaSessionService\(\)/,
+    ],
+    [
+        'Android: every player has a media session',
+        `${KOTLIN}/AudioPlayer.kt`,
+        /var mediaSession: MediaSession = buildBasicMediaSession/,
+    ],
+    [
+        'Android: ExoPlayer pauses for neither a call nor unplugged headphones',
+        `${KOTLIN}/AudioPlayer.kt`,
+        /^(?!.*BecomingNoisy).*setAudioAttributes\(AudioAttributes\.DEFAULT, false\)/,
+    ],
+    [
+        'Android: focus that has to wait for a call is counted as refused',
+        `${KOTLIN}/AudioModule.kt`,
+        /setAcceptsDelayedFocusGain\(true\).*AUDIOFOCUS_REQUEST_GRANTED\) \{ focusAcquired = true \} else/,
+    ],
+    [
+        'Android: it counts as held once the call has ended',
+        `${KOTLIN}/AudioModule.kt`,
+        /AUDIOFOCUS_GAIN -> \{ focusAcquired = true/,
+    ],
+    [
+        'Android: switching audio off gives the focus up',
+        `${KOTLIN}/AudioModule.kt`,
+        /audioEnabled = enabled if \(!enabled\) \{ releaseAudioFocus\(\)/,
+    ],
+    [
+        'Android: play() is ignored while audio is off',
+        `${KOTLIN}/AudioModule.kt`,
+        /Function\("play"\) \{ player: AudioPlayer -> if \(!audioEnabled\)/,
+    ],
+    [
         'iOS: fields left out of a mode are reset',
         'ios/AudioRecords.swift',
         /playsInSilentMode: Bool = false .* shouldPlayInBackground: Bool = false/,

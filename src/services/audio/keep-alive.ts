@@ -1,63 +1,92 @@
-import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-import { t } from '@/locale/i18n';
-
-import { startPlayback } from './playback';
-import { soundFile } from './sound-files';
-import { reportTrouble } from './trouble';
+import { Track, type TrackChange } from './track';
 
 const HEARTBEAT_MS = 100;
+/** A loop that fails this often without playing for a second is not restarted at once again. */
+const MOST_FAILURES = 3;
 
-interface Listeners {
+export interface LoopListeners {
     /** Comes with every status event, which Android still sends when it has stopped JS timers. */
     onHeartbeat: () => void;
-    /** The OS, a headset or the lock screen has paused the loop or started it. */
-    onMeddling: () => void;
+    /** Android's media control, or a swipe from Recents, while the app is in the background. */
+    onControlPause: () => void;
+    onControlPlay: () => void;
+    /** The loop has started or stopped unasked, for whatever reason. */
+    onChange: () => void;
 }
+
+/** On screen, a speaker's button is meant for the music. iOS pauses players for its own reasons. */
+const obeysMediaControl = (): boolean =>
+    Platform.OS === 'android' && AppState.currentState === 'background';
 
 /** A near-silent loop. While it plays, neither OS suspends the app. */
 export class KeepAlive {
-    private readonly player: AudioPlayer;
-    private holdsLockScreen = false;
-    /** Whether the loop should be playing. `isPlaying` is whether it is. */
-    isOn = false;
+    private readonly track: Track;
+    private controlTitle: string | null = null;
+    private failures = 0;
 
-    constructor({ onHeartbeat, onMeddling }: Listeners) {
-        this.player = createAudioPlayer(soundFile('keep-alive'), { updateInterval: HEARTBEAT_MS });
-        this.player.loop = true;
-        // Android gives audio focus back only when no registered player is playing. `remove` just
-        // unregisters this one, so that the music comes back after each gong.
-        if (Platform.OS === 'android') this.player.remove();
-
-        this.player.addListener('playbackStatusUpdate', ({ error, playing }) => {
-            onHeartbeat();
-            if (error) reportTrouble();
-            else if (playing !== this.isOn) onMeddling();
+    constructor(private readonly listeners: LoopListeners) {
+        this.track = new Track('keep-alive', {
+            updateInterval: HEARTBEAT_MS,
+            setUp: (player) => {
+                player.loop = true;
+                // Android gives audio focus back only when no registered player is playing. `remove`
+                // just unregisters this one, so that the music comes back after each gong.
+                if (Platform.OS === 'android') player.remove();
+            },
+            onChange: (change) => this.follow(change),
+            onStatus: ({ playing, currentTime }) => {
+                if (playing && currentTime >= 1) this.failures = 0;
+                listeners.onHeartbeat();
+            },
         });
     }
 
-    get isPlaying(): boolean {
-        return !this.player.paused;
+    get isOn(): boolean {
+        return this.track.isOn;
+    }
+
+    /** iOS can pause the loop without a word. Android reports it, and the report must come first. */
+    get needsStarting(): boolean {
+        return !this.isOn || (Platform.OS !== 'android' && this.track.player?.paused === true);
+    }
+
+    /** Tells whether there is a player that can play. */
+    load(): boolean {
+        return this.track.load() !== null;
     }
 
     play(): void {
-        this.isOn = true;
-        // This starts the foreground service, without which Android allows about three minutes.
-        if (Platform.OS === 'android' && !this.holdsLockScreen) {
-            this.holdsLockScreen = true;
-            this.player.setActiveForLockScreen(true, { title: t('appName') });
-        }
-        startPlayback(this.player, 1);
+        this.track.play(1);
     }
 
     pause(): void {
-        if (this.isOn || this.isPlaying) this.player.pause();
-        this.isOn = false;
+        if (this.isOn) this.track.pause();
     }
 
-    leaveLockScreen(): void {
-        if (this.holdsLockScreen) this.player.setActiveForLockScreen(false);
-        this.holdsLockScreen = false;
+    /** The control comes with the foreground service, without which Android allows three minutes. */
+    showControl(title: string): void {
+        const { player } = this.track;
+        if (!player || title === this.controlTitle) return;
+        if (this.controlTitle === null) player.setActiveForLockScreen(true, { title });
+        else player.updateLockScreenMetadata({ title });
+        this.controlTitle = title;
+    }
+
+    hideControl(): void {
+        if (this.controlTitle !== null) this.track.player?.setActiveForLockScreen(false);
+        this.controlTitle = null;
+    }
+
+    private follow(change: TrackChange): void {
+        if (change === 'failed' && ++this.failures > MOST_FAILURES) return;
+        if (change === 'started' && obeysMediaControl()) this.listeners.onControlPlay();
+        if (change === 'stopped' && obeysMediaControl()) {
+            // After a Stop, the control's Play would find the player idle.
+            this.track.load();
+            this.listeners.onControlPause();
+        }
+        this.listeners.onChange();
     }
 }

@@ -1,6 +1,6 @@
 import type { AudioPlayer } from 'expo-audio';
 
-/** Phones let an app play at any time; a browser's players must first be started by a tap. */
+/** Phones let an app play at any time. Safari plays only players that a tap has once started. */
 export const NEEDS_PRIMING: boolean = false;
 
 /** Throws if the platform refuses. */

@@ -1,276 +1,309 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { boot, PHONES, storeWith } from '@test/phone/boot';
-import { aPreset, BUILT_INS, cueSheet, NOW, settingsWith } from '@test/samples';
+import { boot, PHONES } from '@test/phone/boot';
+import {
+    BOXING,
+    expectAllLetGo,
+    expectDipsAroundCues,
+    expectOnTime,
+    expectWholeLockedSession,
+    musicLevels,
+    namesHeard,
+    open,
+    pocket,
+    SHORT,
+    watch,
+} from '@test/phone/listening';
+import { aPreset, cueSheet, NOW } from '@test/samples';
 
+import { CUES } from '@/domain/cues';
 import { remainingMs } from '@/domain/run';
 
-const BOXING = aPreset(BUILT_INS.boxing);
-const TABATA = aPreset(BUILT_INS.tabata);
-const LOCKED_TOLERANCE_MS = 150;
-
-const NO_LOOP = {
-    '@/services/audio/keep-alive': {
-        KeepAlive: class {
-            play() {}
-            pause() {}
-            leaveLockScreen() {}
-        },
-    },
-};
-
 describe.each(['ios', 'android'])('on a double of %s', (os) => {
-    const open = (settings, replacing) =>
-        boot({
-            phone: new PHONES[os](),
-            store: storeWith({ settings: settingsWith(settings) }),
-            replacing,
-        });
-
-    /** Starts a session, locks the phone a second later, and lets `ms` pass. */
-    const pocket = async (preset, ms, settings, replacing) => {
-        const app = open(settings, replacing);
-        app.startRun(preset);
-        await app.phone.wait(1000);
-        app.phone.lock();
-        await app.phone.wait(ms - 1000);
-        return app;
-    };
-
-    const expectOnTime = (heard, sheet) => {
-        expect(heard.map(({ name }) => name)).toEqual(sheet.map(([, cue]) => cue));
-        const lateness = heard.map(({ at }, index) => at - NOW - sheet[index][0]);
-        expect(Math.min(...lateness)).toBeGreaterThanOrEqual(0);
-        expect(Math.max(...lateness)).toBeLessThanOrEqual(LOCKED_TOLERANCE_MS);
-    };
-
-    const expectAllLetGo = ({ phone }) => {
-        expect(phone.playing).toEqual([]);
-        expect(phone.holdsAudio).toBe(false);
-        expect(phone.holdsScreen).toBe(false);
-        expect(phone.music.at(-1).level).toBe('full');
-    };
-
-    const expectWholeLockedSession = (app) => {
-        const { heard, music } = app.phone;
-        expect(heard).toHaveLength(36);
-        expectOnTime(heard, cueSheet(BOXING));
-
-        // The music dips once for each cue, for as long as it rings, and never stops.
-        expect(music.map(({ level }) => level)).toEqual([
-            'full',
-            ...heard.flatMap(() => ['ducked', 'full']),
-        ]);
-        heard.forEach(({ name, at }, index) => {
-            const { lengthMs } = app.phone.players.find((player) => player.name === name);
-            expect(Math.abs(music[2 * index + 1].at - at)).toBeLessThan(50);
-            expect(Math.abs(music[2 * index + 2].at - at - lengthMs)).toBeLessThan(200);
-        });
-        expectAllLetGo(app);
-        expect(app.stored('sessions')).toMatchObject([{ status: 'completed', workSecDone: 2160 }]);
-        expect(app.stored('audioWarning')).toBe(null);
-    };
-
-    test('a locked Boxing session sounds all 36 cues on time, and ducks only around them', async () => {
-        const app = await pocket(BOXING, 2_840_000);
-        expectWholeLockedSession(app);
-        // Each change of mode re-routes Android's speaker, so there it is set once for a session.
-        if (os === 'android') expect(app.phone.modeChanges).toBe(2);
-    });
-
-    test('the same session fails that check without the keep-alive loop', async () => {
-        const app = await pocket(BOXING, 2_840_000, {}, NO_LOOP);
-        expect(() => expectWholeLockedSession(app)).toThrow('toHaveLength');
-        expect(app.phone.heard).toEqual([]);
-    });
-
-    test('a gong that the OS held up sounds once on return, and raises the banner', async () => {
-        const app = await pocket(BOXING, 500_000, {}, NO_LOOP);
-        app.phone.unlock();
-        await app.phone.wait(100);
-        expect(app.phone.heard.map(({ name }) => name)).toEqual(['gong']);
-        expect(app.run()).toMatchObject({ phase: 'work', round: 3 });
-        expect(boot({ store: app.store }).useAudioWarning.getState()).toBe(true);
-    });
-
-    test('launch plays nothing, takes no focus and sets no mode', async () => {
-        const app = open();
-        await app.phone.wait(5000);
-        expect(app.phone.players).toHaveLength(4);
-        expect(app.phone).toMatchObject({ mode: null, music: [{ level: 'full' }] });
-        expectAllLetGo(app);
-    });
-
-    test('with ducking off the music is untouched, and the volume and beep settings apply', async () => {
-        const settings = { duckOthers: false, gongVolume: 0.4, warningBeep: false };
-        const { phone } = await pocket(TABATA, 250_000, settings);
-        expectOnTime(phone.heard, cueSheet({ ...TABATA, warningSec: 0 }));
-        expect(new Set(phone.heard.map(({ volume }) => volume))).toEqual(new Set([0.4]));
-        expect(phone.music).toHaveLength(1);
-    });
-
-    test('a gong at the tap waits for the mode, so that it never stops the music', async () => {
-        const preset = aPreset({ prepSec: 0, restSec: 0, workSec: 5, warningSec: 1, rounds: 3 });
-        const app = await pocket(preset, 25_000);
-        expectOnTime(app.phone.heard, cueSheet(preset));
-        expect(app.phone.music.map(({ level }) => level)).not.toContain('stopped');
-        expectAllLetGo(app);
-    });
-
-    test('a gong that is still ringing is struck again', async () => {
-        const app = open();
-        app.startRun(BOXING);
-        for (let skips = 0; skips < 4; skips++) {
-            await app.phone.wait(500);
-            app.skipPhase(app.run());
-        }
-        await app.phone.wait(5000);
-        expectOnTime(
-            app.phone.heard,
-            [500, 1000, 1500, 2000].map((ms) => [ms, 'gong']),
-        );
-        const levelAt = (ms) => app.phone.music.findLast(({ at }) => at <= NOW + ms).level;
-        expect([600, 1100, 1600, 4900].map(levelAt)).toEqual(Array(4).fill('ducked'));
-        expect(levelAt(5200)).toBe('full');
-    });
-
-    test('acceptance 10: with background audio off, the background pauses with the same time left', async () => {
-        const app = open({ backgroundAudio: false });
-        app.startRun(BOXING);
-        await app.phone.wait(15_000);
-        expect(app.phone.playing).toEqual([]);
-        expect(app.phone.music.map(({ level }) => level)).toEqual(['full', 'ducked', 'full']);
-
-        app.phone.setAppState('inactive');
-        expect(app.run().paused).toBe(false);
-        app.phone.lock();
-        await app.phone.wait(20_000);
-        app.phone.unlock();
-        await app.phone.wait(3000);
-        expect(app.run()).toMatchObject({ paused: true, remainingMsWhenPaused: 175_000 });
-        expect(app.phone.holdsAudio).toBe(false);
-    });
-
-    test('acceptance 11: locked, the gong ends a 30 s round, and the phase is right on return', async () => {
-        const app = await pocket(aPreset({ workSec: 30, warningSec: 0 }), 34_000);
-        app.phone.unlock();
-        expectOnTime(app.phone.heard, [
-            [0, 'gong'],
-            [30_000, 'gong'],
-        ]);
-        expect([app.run().phase, remainingMs(app.run())]).toEqual(['rest', 6000]);
-    });
-
-    test('acceptance 12: the screen is held through a pause and a return, and let go at the end', async () => {
-        const app = await pocket(BOXING, 20_000);
-        app.phone.unlock();
-        app.togglePause();
-        await app.phone.wait(1000);
-        expect(app.phone.holdsScreen).toBe(true);
-        app.endRun();
-        await app.phone.wait(5000);
-        expect(app.phone.heard.at(-1).name).toBe('double-gong');
-        expectAllLetGo(app);
-    });
-
-    test('with keep-awake off the screen is never held', async () => {
-        const app = open({ keepAwake: false });
-        app.startRun(BOXING);
-        await app.phone.wait(1000);
-        expect(app.phone.holdsScreen).toBe(false);
-    });
-
-    test('a pause stops the loop and every timer, and resuming brings both back', async () => {
-        const app = open();
-        app.startRun(TABATA);
-        await app.phone.wait(5000);
-        app.togglePause();
-        await app.phone.wait(60_000);
-        expect([app.phone.playing, app.phone.waitingTimers]).toEqual([[], 0]);
-
-        app.togglePause();
-        await app.phone.wait(500);
-        app.phone.lock();
-        await app.phone.wait(245_000);
-        expectOnTime(app.phone.heard, cueSheet({ ...TABATA, prepSec: 70 }));
-        expectAllLetGo(app);
-    });
-
-    test.each([15_000, 31_000])('headphones unplugged at %i ms lose no later cue', async (ms) => {
-        const app = await pocket(TABATA, ms);
-        app.phone.unplugHeadphones();
-        await app.phone.wait(250_000 - ms);
-        expectOnTime(app.phone.heard, cueSheet(TABATA));
-        expectAllLetGo(app);
-    });
-
-    test.each([15_000, 31_000])(
-        'a call at %i ms stops neither the timer nor later gongs',
-        async (ms) => {
-            const app = await pocket(TABATA, ms);
-            app.phone.startCall();
-            await app.phone.wait(75_000 - ms);
-            app.phone.endCall();
-            await app.phone.wait(175_000);
-            expectOnTime(
-                app.phone.heard.filter(({ at }) => at > NOW + 80_000),
-                cueSheet(TABATA).filter(([at]) => at > 80_000),
+    describe('launch', () => {
+        test('makes one player at once and the rest soon after, and plays nothing', async () => {
+            const app = open(os);
+            expect(app.phone.players).toHaveLength(1);
+            await app.phone.wait(2000);
+            expect(new Set(app.phone.players.map(({ name }) => name))).toEqual(
+                new Set([...CUES, 'keep-alive']),
             );
-            expect(app.stored('sessions')).toMatchObject([
-                { roundsCompleted: 8, workSecDone: 160 },
-            ]);
+            expect(app.phone).toMatchObject({ mode: null, heard: [], waitingTimers: 0 });
             expectAllLetGo(app);
-        },
-    );
+        });
 
-    test('after a call that resumes nothing, opening the app brings the gongs back', async () => {
-        const app = await pocket(TABATA, 15_000);
-        app.phone.startCall();
-        await app.phone.wait(30_000);
-        app.phone.endCall({ resumes: false });
-        app.phone.unlock();
-        await app.phone.wait(2000);
-        app.phone.lock();
-        await app.phone.wait(203_000);
-        expectOnTime(
-            app.phone.heard.filter(({ at }) => at > NOW + 50_000),
-            cueSheet(TABATA).filter(([at]) => at > 50_000),
+        test('with no player to be had, still recovers the run and keeps time', async () => {
+            const { store } = await watch(open(os), SHORT, 10_000);
+            const phone = Object.assign(new PHONES[os](), { refusesPlayers: true });
+            const app = boot({ phone, store });
+            expect(app.stored('audioWarning')).toBe(true);
+            app.resumeInterruptedRun();
+            await phone.wait(21_500);
+            expect(app.run().paused).toBe(false);
+            expect(phone.modeChanges).toBeLessThan(15);
+
+            phone.refusesPlayers = false;
+            await phone.wait(1200);
+            phone.lock();
+            await phone.wait(30_000);
+            expect(namesHeard(app).slice(-3)).toEqual(['gong', 'beep', 'double-gong']);
+            expect(app.stored('sessions')).toMatchObject([{ status: 'completed' }]);
+        });
+    });
+
+    describe('cues', () => {
+        test('signals, clacks and ticks sound while locked, and the music dips around them', () =>
+            expectWholeLockedSession(open(os), { ...SHORT, restSec: 30, signalSec: 5 }));
+
+        test.each([true, false])(
+            'each is played in its own tick (background audio %s)',
+            async (backgroundAudio) => {
+                const app = await watch(open(os, { backgroundAudio }), SHORT, 1000);
+                for (const [ms, cue] of cueSheet(SHORT)) {
+                    await app.phone.wait(NOW + ms - app.phone.now);
+                    app.tick();
+                    expect(app.phone.heard.at(-1)).toMatchObject({ name: cue, at: NOW + ms });
+                }
+                await app.phone.wait(5000);
+                expectDipsAroundCues(app);
+            },
         );
+
+        test('the volume, beep and countdown settings apply', async () => {
+            const settings = { gongVolume: 0.4, warningBeep: false, countdown: false };
+            const app = await pocket(open(os, settings), SHORT, 50_000);
+            expectOnTime(app, cueSheet(SHORT, settings));
+            expect(new Set(app.phone.heard.map(({ volume }) => volume))).toEqual(new Set([0.4]));
+        });
+
+        test('a short cue never cuts off a ringing gong, nor lets the music up under it', async () => {
+            const app = await watch(open(os), SHORT, 5500);
+            app.togglePause();
+            await app.phone.wait(1000);
+            app.togglePause();
+            await app.phone.wait(3000);
+            expect(namesHeard(app).slice(3)).toEqual(['gong', 'pause', 'tick']);
+            expect(app.phone.heard[3].toMs).toBe(3000);
+            expect(musicLevels(app)).toEqual(['full', 'ducked', 'full']);
+        });
+
+        test('a gong that is still ringing is struck again from its start', async () => {
+            const app = await watch(open(os), { ...BOXING, restSec: 0 }, 500);
+            for (let skips = 0; skips < 4; skips++) {
+                app.skipPhase(app.run());
+                await app.phone.wait(500);
+            }
+            await app.phone.wait(5000);
+            expectOnTime(
+                app,
+                [500, 1000, 1500, 2000].map((ms) => [ms, 'gong']),
+            );
+            const levelAt = (ms) => app.phone.music.findLast(({ at }) => at <= NOW + ms).level;
+            expect([600, 1100, 1600, 4900].map(levelAt)).toEqual(Array(4).fill('ducked'));
+            expect(levelAt(5200)).toBe('full');
+        });
+
+        test('a gong struck just as its last ring ends rings whole, with the music down', async () => {
+            const app = await watch(open(os), { ...BOXING, prepSec: 0, restSec: 0 }, 4000);
+            for (let afterEndMs = -9; afterEndMs <= 21; afterEndMs += 3) {
+                app.playCue('gong');
+                await app.phone.wait(3000 + afterEndMs);
+                app.playCue('gong');
+                await app.phone.wait(1500);
+                if (os === 'ios') expect(app.phone.music.at(-1).level).toBe('ducked');
+                await app.phone.wait(2000);
+                expect(app.phone.heard.at(-1)).toMatchObject({ fromMs: 0, toMs: 3000 });
+            }
+            expect(app.phone.heard).toHaveLength(23);
+        });
     });
 
-    test('a failed play raises the banner, and the timer and the next gong go on', async () => {
-        const app = await pocket(TABATA, 5000);
-        app.phone.brokenSounds.add('gong');
-        await app.phone.wait(10_000);
-        app.phone.brokenSounds.clear();
-        await app.phone.wait(235_000);
-        expectOnTime(app.phone.heard, cueSheet(TABATA).slice(1));
-        expect(app.stored('audioWarning')).toBe(true);
+    describe('the music', () => {
+        test.each([{ duckOthers: false }, { gongVolume: 0 }])(
+            'is untouched with %j',
+            async (settings) => {
+                const app = await pocket(open(os, settings), SHORT, 50_000);
+                app.phone.unlock();
+                app.playCue('gong');
+                await app.phone.wait(4000);
+                expect(musicLevels(app)).toEqual(['full']);
+                expect(app.stored('sessions')).toHaveLength(1);
+            },
+        );
+
+        test('is never stopped by a gong at the tap, which waits for the mode', () =>
+            expectWholeLockedSession(open(os), { ...SHORT, prepSec: 0, restSec: 0 }));
+
+        test('dips for the volume slider’s gong, and comes back', async () => {
+            const app = open(os, { gongVolume: 0.25 });
+            app.playCue('gong');
+            await app.phone.wait(4000);
+            expect(app.phone.heard).toMatchObject([{ name: 'gong', volume: 0.25 }]);
+            expectDipsAroundCues(app);
+            expectAllLetGo(app);
+        });
+
+        test('comes back on a pause in the countdown, and dips once from the resume', async () => {
+            const app = await watch(open(os), SHORT, 2400);
+            app.togglePause();
+            await app.phone.wait(600);
+            expect(musicLevels(app)).toEqual(['full', 'ducked', 'full']);
+            app.togglePause();
+            await app.phone.wait(7000);
+            expect(namesHeard(app)).toEqual(['tick', 'pause', 'tick', 'tick', 'tick', 'gong']);
+            expectDipsAroundCues(app);
+        });
+
+        test.each([
+            ['early in a rest', 22_500, {}],
+            ['late in a round', 18_000, {}],
+            ['with the countdown off', 27_000, { countdown: false }],
+        ])('dips only briefly for a pause and a resume %s', async (_when, ms, settings) => {
+            const app = await watch(open(os, settings), SHORT, ms);
+            for (const cue of ['pause', 'tick']) {
+                app.togglePause();
+                await app.phone.wait(80);
+                expect([namesHeard(app).at(-1), musicLevels(app).at(-1)]).toEqual([cue, 'ducked']);
+                await app.phone.wait(500);
+                expect(musicLevels(app).at(-1)).toBe('full');
+            }
+        });
+    });
+
+    describe('the background', () => {
+        test('acceptance 10: with background audio off, it pauses with the same time left', async () => {
+            const app = await watch(open(os, { backgroundAudio: false }), BOXING, 15_000);
+            expect(app.phone.playing).toHaveLength(0);
+
+            app.phone.setAppState('inactive');
+            expect(app.run().paused).toBe(false);
+            app.phone.lock();
+            await app.phone.wait(20_000);
+            app.phone.unlock();
+            await app.phone.wait(3000);
+            expect(app.run()).toMatchObject({ paused: true, remainingMsWhenPaused: 175_000 });
+            expect(namesHeard(app).at(-1)).toBe('gong');
+            expect(app.phone.holdsAudio).toBe(false);
+        });
+
+        test('acceptance 11: the gong ends a 30 s round, and the phase is right on return', async () => {
+            const preset = aPreset({ workSec: 30, warningSec: 0 });
+            const app = await pocket(open(os), preset, 34_000);
+            app.phone.unlock();
+            expectOnTime(app, cueSheet(preset).slice(0, 2));
+            expect([app.run().phase, remainingMs(app.run())]).toEqual(['rest', 6000]);
+        });
+
+        test('a pause stops the loop, and resuming brings it back', async () => {
+            const app = await watch(open(os, { duckOthers: false }), SHORT, 1000);
+            app.togglePause();
+            await app.phone.wait(60_000);
+            expect([app.phone.playing.length, app.phone.waitingTimers]).toEqual([0, 0]);
+
+            app.togglePause();
+            await app.phone.wait(500);
+            app.phone.lock();
+            await app.phone.wait(50_000);
+            expectOnTime(app, cueSheet(SHORT), { startedAt: NOW + 60_000, fromMs: 2000 });
+            expectAllLetGo(app);
+        });
+
+        test.each([6000, 10_000])('headphones unplugged at %i ms lose no later cue', async (ms) => {
+            const app = await pocket(open(os), SHORT, ms);
+            app.phone.unplugHeadphones();
+            await app.phone.wait(50_000 - ms);
+            expectOnTime(app, cueSheet(SHORT));
+            expectAllLetGo(app);
+        });
+    });
+
+    describe('a call', () => {
+        test.each([6000, 10_000])('at %i ms stops neither the timer nor later cues', async (ms) => {
+            const app = await pocket(open(os), SHORT, ms);
+            app.phone.startCall();
+            await app.phone.wait(22_000 - ms);
+            app.phone.endCall();
+            await app.phone.wait(28_000);
+            expectOnTime(app, cueSheet(SHORT), { fromMs: 25_000 });
+            expect(app.stored('sessions')).toMatchObject([{ roundsCompleted: 2, workSecDone: 30 }]);
+            expectAllLetGo(app);
+        });
+
+        test('that resumes nothing costs no cue once the app has been opened', async () => {
+            const app = await pocket(open(os), SHORT, 10_000);
+            app.phone.startCall();
+            await app.phone.wait(12_000);
+            app.phone.endCall({ resumes: false });
+            app.phone.unlock();
+            await app.phone.wait(2000);
+            app.phone.lock();
+            await app.phone.wait(26_000);
+            expectOnTime(app, cueSheet(SHORT), { fromMs: 25_000 });
+        });
+
+        test('in the foreground raises no banner, and later cues sound', async () => {
+            const app = await watch(open(os), SHORT, 1500);
+            app.phone.startCall();
+            await app.phone.wait(22_000);
+            app.phone.endCall({ resumes: false });
+            await app.phone.wait(1500);
+            app.phone.lock();
+            await app.phone.wait(25_000);
+            expect(app.stored('audioWarning')).toBe(null);
+            expectOnTime(app, cueSheet(SHORT), { fromMs: 25_000 });
+        });
+    });
+
+    describe('the banner is raised, and later cues sound,', () => {
+        test('when a play throws', async () => {
+            const app = await pocket(open(os), SHORT, 1500);
+            app.phone.brokenSounds.add('gong');
+            await app.phone.wait(4000);
+            expect(musicLevels(app).at(-1)).toBe('full');
+            app.phone.brokenSounds.clear();
+            await app.phone.wait(45_000);
+            expectOnTime(app, cueSheet(SHORT), { fromMs: 6000 });
+            expect(app.stored('audioWarning')).toBe(true);
+            expectAllLetGo(app);
+        });
+
+        test('when a ringing player reports an error', async () => {
+            const app = await pocket(open(os), SHORT, 6000);
+            app.phone.playersOf('gong')[0].fail();
+            await app.phone.wait(200);
+            expect(musicLevels(app).at(-1)).toBe('full');
+            await app.phone.wait(44_000);
+            expect(namesHeard(app)).toEqual(cueSheet(SHORT).map(([, cue]) => cue));
+            expect(app.stored('audioWarning')).toBe(true);
+        });
+
+        test('when a change of mode is refused', async () => {
+            const app = await pocket(open(os), SHORT, 1500);
+            app.phone.refusesModes = true;
+            app.pauseRunSilently();
+            await app.phone.wait(100);
+            app.togglePause();
+            await app.phone.wait(900);
+            app.phone.refusesModes = false;
+            await app.phone.wait(48_000);
+            expectOnTime(app, cueSheet(SHORT), { startedAt: NOW + 100, fromMs: 5000 });
+            expect(app.stored('audioWarning')).toBe(true);
+        });
+    });
+});
+
+describe('on iOS', () => {
+    test('the system’s own pause of the loop never pauses the run', async () => {
+        const app = await pocket(open('ios'), SHORT, 10_000);
+        app.phone.playersOf('keep-alive')[0].pause();
+        await app.phone.wait(40_000);
+        expectOnTime(app, cueSheet(SHORT));
+    });
+
+    test('the loop stops even if the double gong is cut off without a word', async () => {
+        const app = await pocket(open('ios'), SHORT, 46_000);
+        app.phone.playersOf('double-gong')[0].halt();
+        await app.phone.wait(6000);
         expectAllLetGo(app);
-    });
-
-    test('a player that reports an error raises the banner', async () => {
-        const app = open();
-        app.phone.players[0].emit({ error: 'The file could not be read' });
-        await app.phone.wait(100);
-        expect(app.stored('audioWarning')).toBe(true);
-    });
-
-    test('the gong from the volume slider ducks the music and lets it go', async () => {
-        const app = open({ gongVolume: 0.25 });
-        app.playCue('gong');
-        await app.phone.wait(4000);
-        expect(app.phone.heard).toMatchObject([{ name: 'gong', volume: 0.25 }]);
-        expect(app.phone.music.map(({ level }) => level)).toEqual(['full', 'ducked', 'full']);
-        expectAllLetGo(app);
-    });
-
-    test('each change of phase, and the end hold, gives one pulse', async () => {
-        const app = open();
-        app.startRun(TABATA);
-        await app.phone.wait(45_000);
-        expect(app.phone.pulses).toBe(3);
-        app.endRun();
-        expect(app.phone.pulses).toBe(4);
     });
 });

@@ -1,58 +1,75 @@
 import { Platform } from 'react-native';
 
 import { CUES, type Cue } from '@/domain/cues';
+import type { Run } from '@/domain/run';
+import { samePosition, type LivePhase } from '@/domain/schedule';
+import { t } from '@/locale/i18n';
 import { useSettings } from '@/stores/settings';
 
 import { createCallQueue } from '../call-queue';
-import { CuePlayer } from './cue-player';
-import { KeepAlive } from './keep-alive';
-import { NEEDS_PRIMING } from './playback';
 import { isInMode, switchMode, type Mixing } from './audio-mode';
-import { soundFile } from './sound-files';
+import { CountdownDip } from './countdown-dip';
+import { CuePlayer } from './cue-player';
+import { KeepAlive, type LoopListeners } from './keep-alive';
+import { LateFocus } from './late-focus';
+import { NEEDS_PRIMING } from './playback';
 import { reportTrouble } from './trouble';
-
-export type Activity = 'idle' | 'running' | 'paused';
 
 /** iOS can pause the loop without a word, so it is also looked at this often. */
 const INSPECT_EVERY_MS = 1000;
+/** Time for a screen to open. Safari counts a timer as part of the tap for up to a second. */
+const AFTER_OPENING_MS = 500;
 
+const IS_ANDROID = Platform.OS === 'android';
 const enqueue = createCallQueue(reportTrouble);
 
-let cues: Record<Cue, CuePlayer>;
-let loop: KeepAlive;
-let activity: Activity = 'idle';
-let inspectedAt = -Infinity;
-let primed = !NEEDS_PRIMING;
+type LiveRun = Run & { phase: LivePhase };
 
-const isRinging = (): boolean => Object.values(cues).some((cue) => cue.isRinging);
+let loop: KeepAlive;
+/** The live run, paused or not. */
+let run: LiveRun | null = null;
+let inspectedAt = -Infinity;
+
+const isRunning = (): boolean => run !== null && !run.paused;
+const isRinging = (): boolean => cuePlayers.some((cue) => cue.isRinging);
+const isSounding = (): boolean => isRinging() || countdownDip.isDue;
+
+const ducks = (): boolean => {
+    const { duckOthers, gongVolume } = useSettings.getState();
+    return duckOthers && gongVolume > 0;
+};
 
 const wantsLoop = (): boolean =>
-    useSettings.getState().backgroundAudio &&
-    (activity === 'running' || (activity === 'idle' && loop.isOn && isRinging()));
+    useSettings.getState().backgroundAudio && (isRunning() || (loop.isOn && isRinging()));
 
 /**
  * Android ducks while a cue holds the focus. iOS ducks while the session is active, which the
  * loop makes all the time, so there the mode has to follow the cues.
  */
 const wantedMixing = (): Mixing => {
-    const { duckOthers, backgroundAudio } = useSettings.getState();
-    const followsCues = Platform.OS !== 'android' && backgroundAudio;
-    return duckOthers && (!followsCues || isRinging()) ? 'duckOthers' : 'mixWithOthers';
+    const followsCues = !IS_ANDROID && useSettings.getState().backgroundAudio;
+    return ducks() && (!followsCues || isSounding()) ? 'duckOthers' : 'mixWithOthers';
 };
 
-/** Brings the loop and the mode to what is wanted now, from whatever state they are in. */
+const titleOf = ({ preset: { name, rounds }, phase, round }: LiveRun): string =>
+    t('mediaControl.title', { name, phase: t(`mediaControl.${phase}`), round, rounds });
+
+/** Brings the loop, the mode and the dip to what is wanted now, from whatever state they are in. */
 const reconcile = async (): Promise<void> => {
     if (!wantsLoop()) {
         loop.pause();
-        if (activity === 'idle') loop.leaveLockScreen();
-    } else if (!loop.isOn || !loop.isPlaying) {
+        if (!run) loop.hideControl();
+    } else if (loop.needsStarting && loop.load()) {
         // Started in any other mode, the loop would hold the music down for the whole session.
         await switchMode('mixWithOthers');
         loop.play();
     }
+    if (IS_ANDROID && run && useSettings.getState().backgroundAudio) loop.showControl(titleOf(run));
+
     const switched = await switchMode(wantedMixing());
     // iOS applies a mode when the session is activated, which `play` does.
     if (switched && loop.isOn && Platform.OS === 'ios') loop.play();
+    countdownDip.hold(countdownDip.isDue && ducks());
 };
 
 const settle = (): void => {
@@ -61,44 +78,73 @@ const settle = (): void => {
 };
 
 const inspect = (): void => {
-    if (loop.isOn && performance.now() - inspectedAt >= INSPECT_EVERY_MS) settle();
+    if (performance.now() - inspectedAt >= INSPECT_EVERY_MS) settle();
 };
 
-/** Creates the players. It plays nothing and takes no audio focus. */
-export const loadSounds = (onHeartbeat: () => void): void => {
-    cues = Object.fromEntries(
-        CUES.map((cue) => [cue, new CuePlayer(soundFile(cue), settle)]),
-    ) as typeof cues;
-    loop = new KeepAlive({
-        onHeartbeat: () => {
-            onHeartbeat();
-            inspect();
-        },
-        onMeddling: settle,
-    });
+const cues = Object.fromEntries(CUES.map((cue) => [cue, new CuePlayer(cue, settle)])) as Record<
+    Cue,
+    CuePlayer
+>;
+const cuePlayers = Object.values(cues);
+const countdownDip = new CountdownDip(settle);
+const lateFocus = new LateFocus(() =>
+    enqueue(() => (isSounding() ? undefined : lateFocus.sweep())),
+);
+
+const takesFocus = (): boolean => IS_ANDROID && ducks();
+
+/** Each player blocks the screen while it is made, so they take turns. */
+const loadInTurn = ([next, ...rest]: { load: () => unknown }[], afterMs: number): void => {
+    if (!next) return;
+    setTimeout(() => {
+        next.load();
+        loadInTurn(rest, 0);
+    }, afterMs);
+};
+
+/** Mends any cue that has died since the last run, and in a browser, primes them all. */
+const readyCues = (): void =>
+    cuePlayers.forEach((cue) => (NEEDS_PRIMING ? cue.prime() : cue.load()));
+
+/**
+ * Makes the players: at once the gong, which a run may open with, and the rest when the first
+ * screen is up. It plays nothing and takes no audio focus.
+ */
+export const loadSounds = (listeners: Omit<LoopListeners, 'onChange'>): void => {
+    const onHeartbeat = (): void => {
+        listeners.onHeartbeat();
+        inspect();
+    };
+    loop = new KeepAlive({ ...listeners, onHeartbeat, onChange: settle });
+    cues.gong.load();
+    loadInTurn([loop, ...cuePlayers, countdownDip], AFTER_OPENING_MS);
 };
 
 export const playCue = (cue: Cue): void => {
-    const { gongVolume } = useSettings.getState();
-
-    const strike = (): void => void cues[cue].strike(gongVolume);
+    const strike = (): void => void cues[cue].strike(useSettings.getState().gongVolume);
     cues[cue].expectStrike();
-    // Mid-run the session is already set up, and the gong does not wait for the music to dip.
-    const isSetUp = loop.isOn || isInMode(wantedMixing());
-    settle();
+    // Mid-run on iOS the session is already set up, and the gong does not wait for the music to dip.
+    const isSetUp = IS_ANDROID
+        ? isInMode(wantedMixing()) && !lateFocus.isSweeping
+        : isInMode(wantedMixing()) || loop.isOn;
     if (isSetUp) strike();
-    else enqueue(strike);
+    settle();
+    if (!isSetUp) enqueue(strike);
+    if (takesFocus() && !isRunning()) lateFocus.paceByTimer();
 };
 
-/** Called at every step of a run, with what the run is doing and the sound that is due. */
-export const soundRun = (next: Activity, cue: Cue | null): void => {
-    const changed = next !== activity;
-    activity = next;
-    if (!primed) {
-        primed = true;
-        for (const player of Object.values(cues)) void player.strike(0);
-    }
+/** Called at every step of a run, with the run as it now is and the sound that is due. */
+export const soundRun = (next: Run, cue: Cue | null): void => {
+    const before = run;
+    run = next.phase === 'done' ? null : (next as LiveRun);
+    countdownDip.follow(next, cue);
+
     if (cue) playCue(cue);
-    if (changed) settle();
-    else inspect();
+    else if (before?.paused === next.paused && samePosition(before, next)) inspect();
+    else settle();
+
+    if (!before) setTimeout(readyCues, AFTER_OPENING_MS);
+    if (!takesFocus()) return;
+    if (isRunning()) lateFocus.paceBy(next);
+    else lateFocus.paceByTimer();
 };

@@ -1,0 +1,99 @@
+import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+
+import { startPlayback } from './playback';
+import { soundFile, type SoundName } from './sound-files';
+import { reportRefusal, reportTrouble } from './trouble';
+
+/** What a player did without the app asking: by reaching its end, or for the OS or a headset. */
+export type TrackChange = 'started' | 'stopped' | 'failed';
+
+interface TrackOptions {
+    /** Runs whenever the player has been given its source. */
+    setUp: (player: AudioPlayer) => void;
+    onChange: (change: TrackChange) => void;
+    onStatus?: (status: AudioStatus) => void;
+    updateInterval?: number;
+}
+
+/** One file's native player. It is made when first needed, and mended when it has died. */
+export class Track {
+    /** Missing until `load` has worked. */
+    player?: AudioPlayer;
+    /** Whether the player is playing, as far as the app has asked or been told. */
+    isOn = false;
+    private wasPlaying = false;
+    private isIdle = false;
+    private hasFailed = false;
+
+    constructor(
+        private readonly name: SoundName,
+        private readonly options: TrackOptions,
+    ) {}
+
+    /** After an error, or a media Stop on Android, `play()` does nothing until the source is set. */
+    load(): AudioPlayer | null {
+        if (this.player && !this.isIdle && !this.hasFailed) return this.player;
+        try {
+            // A player that died while playing would start again as soon as it had a source.
+            this.pause();
+            this.player?.replace(soundFile(this.name));
+            this.player ??= this.createPlayer();
+            this.isIdle = this.hasFailed = false;
+            this.options.setUp(this.player);
+            return this.player;
+        } catch {
+            reportTrouble();
+            return null;
+        }
+    }
+
+    /** Afterwards, `isOn` tells whether it worked. */
+    play(volume: number): void {
+        const player = this.load();
+        if (!player) return;
+        try {
+            startPlayback(player, volume);
+            this.isOn = true;
+        } catch {
+            reportRefusal();
+        }
+    }
+
+    pause(): void {
+        this.isOn = false;
+        this.player?.pause();
+    }
+
+    private createPlayer(): AudioPlayer {
+        const { updateInterval, onStatus } = this.options;
+        const player = createAudioPlayer(soundFile(this.name), { updateInterval });
+        player.addListener('playbackStatusUpdate', (status) => {
+            const change = this.changeIn(status, player);
+            this.wasPlaying = status.playing;
+            this.isIdle = status.playbackState === 'idle';
+            if (change) this.follow(change);
+            onStatus?.(status);
+        });
+        return player;
+    }
+
+    private changeIn(status: AudioStatus, player: AudioPlayer): TrackChange | null {
+        const { error, didJustFinish, playing } = status;
+        if (error) return 'failed';
+        if (didJustFinish) return this.isOn ? 'stopped' : null;
+        // Events come late, so one that the player itself contradicts is about an earlier call.
+        const isNews =
+            playing !== this.wasPlaying && playing !== this.isOn && playing !== player.paused;
+        if (!isNews) return null;
+        return playing ? 'started' : 'stopped';
+    }
+
+    private follow(change: TrackChange): void {
+        this.isOn = change === 'started';
+        if (change === 'failed') {
+            this.hasFailed = true;
+            reportTrouble();
+        }
+        this.options.onChange(change);
+    }
+}
