@@ -73,7 +73,7 @@ const zeroLines = (valueAt: (point: Point) => number, width: number, height: num
     const lines: Point[][] = [];
     for (const [start] of links) {
         const line: Point[] = [];
-        for (let side = start; links.has(side); ) {
+        for (let side = start; links.has(side);) {
             const { at, next } = links.get(side)!;
             links.delete(side);
             line.push(at);

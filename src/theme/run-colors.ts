@@ -1,28 +1,47 @@
 import type { LivePhase } from '@/domain/schedule';
 
-export interface RunLook {
-    /** From the top of the screen to the bottom. */
-    backdrop: readonly [string, string];
+/** From the top of the screen to the bottom. */
+export type Gradient = readonly [string, string];
+
+interface Inks {
     ink: string;
+    digits: string;
     statusBar: 'light' | 'dark';
 }
 
+interface PhaseLook extends Inks {
+    backdrop: Gradient;
+    /** The backdrop while paused. */
+    dimmed: Gradient;
+}
+
+export interface ButtonColors {
+    fill: string;
+    ink: string;
+}
+
+const WHITE_INKS: Inks = { ink: '#ffffff', digits: '#ffffff', statusBar: 'light' };
+const BLACK_INKS: Inks = { ink: '#000000', digits: '#000000', statusBar: 'dark' };
+
 /** The same in both themes. Work and rest differ 4:1 in brightness, for the colour-blind. */
-export const PHASE_LOOKS: Record<LivePhase, RunLook> = {
-    prep: { backdrop: ['#404040', '#383838'], ink: '#ffffff', statusBar: 'light' },
-    work: { backdrop: ['#c8102e', '#bc0f2b'], ink: '#ffffff', statusBar: 'light' },
-    rest: { backdrop: ['#3df58a', '#39ec84'], ink: '#000000', statusBar: 'dark' },
+export const PHASE_LOOKS: Record<LivePhase, PhaseLook> = {
+    prep: { ...WHITE_INKS, backdrop: ['#404040', '#383838'], dimmed: ['#0d0d0d', '#151515'] },
+    work: { ...WHITE_INKS, backdrop: ['#c8102e', '#bc0f2b'], dimmed: ['#280309', '#470610'] },
+    rest: { ...BLACK_INKS, backdrop: ['#3df58a', '#39ec84'], dimmed: ['#0c311c', '#165a32'] },
 };
+
+export const PAUSED_LOOK: Inks = { ...WHITE_INKS, digits: '#d4d4d4' };
 
 export const RUN_COLORS = {
     flash: ['#000000', '#000000'],
     outlineCore: '#000000',
-    dimming: ['rgba(0, 0, 0, 0.8)', 'rgba(0, 0, 0, 0.62)'],
-    pausedInk: '#ffffff',
+    pausedPlate: '#ffffff',
+    lastRoundPlate: '#ffd60a',
     onPlate: '#000000',
-    pausedDigits: '#d4d4d4',
-    control: 'rgba(0, 0, 0, 0.72)',
+    control: { fill: 'rgba(0, 0, 0, 0.72)', ink: '#ffffff' },
+    /** Undo and Retry, which come and go. */
+    offer: { fill: '#ffffff', ink: '#000000' },
+    pressed: { fill: '#737373', ink: '#ffffff' },
     controlEdge: 'rgba(255, 255, 255, 0.4)',
-    controlFill: '#737373',
-    controlInk: '#ffffff',
+    toast: { fill: '#262626', ink: '#ffffff' },
 } as const;

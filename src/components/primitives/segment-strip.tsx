@@ -1,8 +1,14 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 export interface Segment {
     weight: number;
+    color: string;
+}
+
+export interface Bar {
+    x: number;
+    width: number;
     color: string;
 }
 
@@ -22,8 +28,7 @@ const roundedBar = (x: number, width: number, height: number): string => {
     );
 };
 
-/** One path for each colour, so that 99 rounds cost no more views than one. */
-const pathsByColor = ({ segments, width, height }: SegmentStripProps): Map<string, string> => {
+export const barsOf = ({ segments, width, height }: SegmentStripProps): Bar[] => {
     const share = width / segments.length;
     const gap = Math.min(height * 0.4, share * 0.22);
     // Five seconds of work beside half an hour of rest still has to show.
@@ -31,21 +36,31 @@ const pathsByColor = ({ segments, width, height }: SegmentStripProps): Map<strin
     const spare = width - gap * (segments.length - 1) - least * segments.length;
     const totalWeight = segments.reduce((sum, { weight }) => sum + weight, 0);
 
-    const paths = new Map<string, string>();
-    let x = 0;
-    for (const { weight, color } of segments) {
-        const barWidth = least + (spare * weight) / totalWeight;
-        paths.set(color, (paths.get(color) ?? '') + roundedBar(x, barWidth, height));
-        x += barWidth + gap;
-    }
-    return paths;
+    let next = 0;
+    return segments.map(({ weight, color }) => {
+        const bar = { x: next, width: least + (spare * weight) / totalWeight, color };
+        next += bar.width + gap;
+        return bar;
+    });
 };
 
-/** A row of rounded bars, each as long as its weight. */
-export const SegmentStrip: FC<SegmentStripProps> = (props) => (
-    <Svg aria-hidden width={props.width} height={props.height}>
-        {[...pathsByColor(props)].map(([color, path]) => (
-            <Path key={color} d={path} fill={color} />
-        ))}
-    </Svg>
-);
+/** One path for each colour, so that 99 rounds cost no more views than one. */
+const pathsByColor = (strip: SegmentStripProps): [string, string][] => {
+    const paths = new Map<string, string>();
+    for (const { x, width, color } of barsOf(strip)) {
+        if (color === 'transparent') continue;
+        paths.set(color, (paths.get(color) ?? '') + roundedBar(x, width, strip.height));
+    }
+    return [...paths];
+};
+
+/** A row of rounded bars, each as long as its weight. A 'transparent' segment is a gap. */
+export const SegmentStrip = memo<SegmentStripProps>(function SegmentStrip(strip) {
+    return (
+        <Svg aria-hidden width={strip.width} height={strip.height}>
+            {pathsByColor(strip).map(([color, path], index) => (
+                <Path key={index} d={path} fill={color} />
+            ))}
+        </Svg>
+    );
+});

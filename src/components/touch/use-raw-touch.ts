@@ -1,5 +1,13 @@
 import { useEffect, useMemo } from 'react';
-import { Gesture, type PanGesture, type TouchData } from 'react-native-gesture-handler';
+import {
+    Gesture,
+    PointerType,
+    type GestureTouchEvent,
+    type PanGesture,
+    type TouchData,
+} from 'react-native-gesture-handler';
+
+import { isStray, pressedControl } from '@/services/touch-guard';
 
 /** Long enough that a slow tap from a wrapped hand is still a tap. */
 export const HOLD_MS = 1000;
@@ -39,13 +47,16 @@ export const slidFurtherThan =
 const followTouches = (handlersFor: HandlersFor): { gesture: PanGesture; cancel: () => void } => {
     const fingers = new Map<number, { now: Finger; landing: Finger }>();
     let open: TouchHandlers | undefined;
+    let isKey = false;
     let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
     const close = (outcome?: 'onLift' | 'onHold'): void => {
         const handlers = open;
         open = undefined;
         clearTimeout(holdTimer);
-        if (outcome) handlers?.[outcome]?.();
+        // On a phone the guard cannot keep a stray touch from this library, so it is asked here. It
+        // may hear of a landing after this does, but it has its verdict long before the outcome.
+        if (outcome && (isKey || pressedControl() !== null)) handlers?.[outcome]?.();
         handlers?.onOver?.();
     };
 
@@ -54,12 +65,17 @@ const followTouches = (handlersFor: HandlersFor): { gesture: PanGesture; cancel:
         close();
     };
 
-    const land = (finger: Finger): void => {
-        // A held key lands again at each repeat.
-        const isFirst = fingers.size === 0;
-        fingers.set(finger.id, { now: finger, landing: finger });
-        if (!isFirst) return;
-        open = handlersFor(finger);
+    const land = ({ changedTouches, pointerType }: GestureTouchEvent): void => {
+        // Later fingers join the touch, and so do the repeats of a held key.
+        const first = fingers.size === 0 ? changedTouches[0] : undefined;
+        for (const finger of changedTouches)
+            fingers.set(finger.id, { now: finger, landing: finger });
+        if (!first) return;
+
+        isKey = pointerType === PointerType.KEY;
+        const touch = { x: first.absoluteX, y: first.absoluteY, control: pressedControl() };
+        if (!isKey && isStray(touch)) return;
+        open = handlersFor(first);
         open.onDown?.();
         if (open.onHold) holdTimer = setTimeout(() => close('onHold'), HOLD_MS);
     };
@@ -89,7 +105,7 @@ const followTouches = (handlersFor: HandlersFor): { gesture: PanGesture; cancel:
     const gesture = Gesture.Pan()
         .runOnJS(true)
         .minDistance(LONGER_THAN_ANY_SCREEN)
-        .onTouchesDown(({ changedTouches }) => changedTouches.forEach(land))
+        .onTouchesDown((event) => land(event))
         .onTouchesMove(({ changedTouches }) => move(changedTouches))
         .onTouchesUp(({ changedTouches }) => lift(changedTouches))
         .onTouchesCancelled(() => cancel())

@@ -1,20 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import type { FC } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { GoHome } from '@/components/navigation/go-home';
 import { useBackGuard } from '@/components/navigation/use-back-guard';
-import { inWarning, type Run } from '@/domain/run';
 import { pauseRun } from '@/services/run-driver';
 import { useRun } from '@/stores/run';
 
-import { LiveRun, type LiveRunProps } from './components/live-run';
-
-const slowFacts = (run: Run | null): LiveRunProps | null => {
-    if (!run || run.phase === 'done') return null;
-    const { preset, phase, round, paused } = run;
-    return { preset, phase, round, paused, warning: inWarning(run) };
-};
+import { LiveRun } from './components/live-run';
 
 const openSummary = (): void => router.replace('/summary');
 
@@ -25,10 +17,10 @@ const GoToSummary: FC = () => {
 };
 
 export const RunScreen: FC = () => {
-    const facts = useRun(useShallow(({ run }) => slowFacts(run)));
+    const isLive = useRun(({ run }) => run !== null);
     const hasSummary = useRun(({ summaryId }) => summaryId !== null);
-    useBackGuard(facts !== null, pauseRun);
+    useBackGuard(isLive, pauseRun);
 
-    if (facts) return <LiveRun {...facts} />;
+    if (isLive) return <LiveRun />;
     return hasSummary ? <GoToSummary /> : <GoHome />;
 };

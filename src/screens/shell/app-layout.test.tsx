@@ -41,7 +41,7 @@ test(`${Platform.OS}: Tabata runs from the tap to the Summary, and into the Log`
     expect(played).toEqual(expect.arrayContaining(['gong', 'beep']));
 
     // Android reads the header as a live region. iOS has none, and is told.
-    expect(screen.getByTestId('run-header')).toHaveProp('aria-live', 'polite');
+    expect(screen.getByTestId('run-status')).toHaveProp('aria-live', 'polite');
     const spoken = [
         'GET READY, round 1 of 8',
         'WORK, round 1 of 8',

@@ -1,43 +1,48 @@
-import type { FC } from 'react';
-import { View } from 'react-native';
+import { memo, useMemo } from 'react';
 
 import { secondsShown } from '@/domain/clock-face';
 import { formatClock } from '@/domain/durations';
-import { t } from '@/locale/i18n';
 import { useRun } from '@/stores/run';
 
-import type { ClockLayout } from '../clock-layout';
-import { placedAt } from '../run-layout';
-import { ClockDigit } from './clock-digit';
+import { around, placedAt } from '../layout/rect';
+import type { Face } from '../layout/run-layout';
+import { timeTemplate } from '../time-template';
+import { ClockCharacter } from './clock-character';
+import { View } from './plain';
 
 interface BigClockProps {
-    layout: ClockLayout;
+    face: Face;
     ink: string;
     outlined: boolean;
 }
 
-/** A screen reader reads the time when it is asked to. It is no live region. */
-export const BigClock: FC<BigClockProps> = ({ layout, ink, outlined }) => {
+const spokenTime = timeTemplate('run.spokenTime');
+
+/** It is no live region: a screen reader reads the time only when it is asked to. */
+export const BigClock = memo<BigClockProps>(function BigClock({ face, ink, outlined }) {
     const time = formatClock(useRun(({ run }) => (run ? secondsShown(run) : 0)));
-    const characters = time.padStart(layout.cells.length);
+    const { cells, smallCells } = face;
+    const frame = useMemo(() => around(cells), [cells]);
 
     return (
         <View
             accessible
             role="timer"
-            aria-label={t('run.spokenTime', { time })}
+            aria-label={spokenTime(time)}
             testID="run-clock"
-            style={placedAt(layout.frame)}
+            style={placedAt(frame)}
         >
-            {layout.cells.map((cell, index) => (
-                <ClockDigit
-                    key={index}
-                    character={characters.charAt(index)}
+            {cells.map((cell, index) => (
+                <ClockCharacter
+                    // Counted from the right, so that the same views draw every face.
+                    key={cells.length - index}
+                    character={time.charAt(index)}
                     cell={cell}
+                    frame={frame}
                     ink={ink}
-                    outlined={outlined}
+                    outlined={outlined && index >= smallCells}
                 />
             ))}
         </View>
     );
-};
+});

@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+
+import type { Run } from '@/domain/run';
+import { formatOf } from '@/locale/preset-format';
+
+import { placedAt, type Rect } from '../layout/rect';
+import { Text, View } from './plain';
+
+interface PresetCaptionProps {
+    frame: Rect;
+    side: 'left' | 'right';
+    preset: Run['preset'];
+    ink: string;
+}
+
+/** Shown in get-ready, so that a wrong card is noticed in time. */
+export const PresetCaption = memo<PresetCaptionProps>(function PresetCaption({
+    frame,
+    side,
+    preset,
+    ink,
+}) {
+    const line = (text: string, share: number): ReactElement => (
+        <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={{
+                color: ink,
+                textAlign: side,
+                fontWeight: '700',
+                fontSize: frame.height * share * 0.8,
+                lineHeight: frame.height * share,
+            }}
+        >
+            {text}
+        </Text>
+    );
+    return (
+        <View accessible testID="run-preset" style={placedAt(frame)}>
+            {line(preset.name, 0.56)}
+            {line(formatOf(preset), 0.44)}
+        </View>
+    );
+});
