@@ -19,6 +19,13 @@ export const colorName = ([r, g, b]) => {
     return Math.max(r, g, b) < 110 ? 'dimmed' : `rgb(${r}, ${g}, ${b})`;
 };
 
+const include = (box, x, y) => {
+    box.left = Math.min(box.left, x);
+    box.right = Math.max(box.right, x + 1);
+    box.top = Math.min(box.top, y);
+    box.bottom = Math.max(box.bottom, y + 1);
+};
+
 /** A screenshot to measure. */
 export class Picture {
     constructor(png) {
@@ -35,8 +42,26 @@ export class Picture {
         return this.at(0, y);
     }
 
-    /** The box around all that stands out from the backdrop within `area`, and its main colours. */
-    ink(area) {
+    /** The box around every pixel that differs from the same one in `other`. */
+    changesFrom(other) {
+        const box = { left: Infinity, right: -1, top: Infinity, bottom: -1 };
+        for (let y = 0; y < this.height; y++) {
+            for (let x = 0; x < this.width; x++) {
+                const offset = (y * this.width + x) * 4;
+                if (this.data.readUInt32LE(offset) !== other.data.readUInt32LE(offset))
+                    include(box, x, y);
+            }
+        }
+        return {
+            x: box.left,
+            y: box.top,
+            width: box.right - box.left,
+            height: box.bottom - box.top,
+        };
+    }
+
+    /** The box around all in `area` that stands out from the backdrop or `plate`, and its colours. */
+    ink(area, plate) {
         const box = { left: Infinity, right: -1, top: Infinity, bottom: -1 };
         const counts = new Map();
         for (
@@ -44,7 +69,7 @@ export class Picture {
             y < Math.min(this.height, area.y + area.height);
             y++
         ) {
-            const backdrop = this.backdropAt(y);
+            const backdrop = plate ?? this.backdropAt(y);
             for (
                 let x = Math.max(0, Math.ceil(area.x));
                 x < Math.min(this.width, area.x + area.width);
@@ -53,16 +78,13 @@ export class Picture {
                 const color = this.at(x, y);
                 if (color.every((value, channel) => Math.abs(value - backdrop[channel]) < 100))
                     continue;
-                box.left = Math.min(box.left, x);
-                box.right = Math.max(box.right, x + 1);
-                box.top = Math.min(box.top, y);
-                box.bottom = Math.max(box.bottom, y + 1);
+                include(box, x, y);
                 counts.set(color.join(), (counts.get(color.join()) ?? 0) + 1);
             }
         }
         const colors = [...counts]
             .sort((a, b) => b[1] - a[1])
             .map(([color, pixels]) => ({ color: color.split(',').map(Number), pixels }));
-        return { ...box, height: box.bottom - box.top, colors };
+        return { ...box, width: box.right - box.left, height: box.bottom - box.top, colors };
     }
 }
