@@ -71,6 +71,14 @@ test('Pause holds at whatever moment it is pressed, while a gong rings too', asy
     }
 });
 
+test('with background audio off there is no control, and a headset’s Play resumes nothing', async () => {
+    const app = await pocket(android({ backgroundAudio: false }), SHORT, 2000);
+    app.phone.pressHeadsetButton('play', 'keep-alive');
+    await app.phone.wait(200);
+    expect(app.run().paused).toBe(true);
+    expect([app.phone.mediaControl, app.phone.playing.length]).toEqual([null, 0]);
+});
+
 describe('with the app on screen', () => {
     test.each(['pause', 'stop'])('a speaker’s %s only restarts the loop', async (button) => {
         const app = await watch(android(), SHORT, 10_000);

@@ -16,10 +16,6 @@ export interface LoopListeners {
     onChange: () => void;
 }
 
-/** On screen, a speaker's button is meant for the music. iOS pauses players for its own reasons. */
-const obeysMediaControl = (): boolean =>
-    Platform.OS === 'android' && AppState.currentState === 'background';
-
 /** A near-silent loop. While it plays, neither OS suspends the app. */
 export class KeepAlive {
     private readonly track: Track;
@@ -81,8 +77,10 @@ export class KeepAlive {
 
     private follow(change: TrackChange): void {
         if (change === 'failed' && ++this.failures > MOST_FAILURES) return;
-        if (change === 'started' && obeysMediaControl()) this.listeners.onControlPlay();
-        if (change === 'stopped' && obeysMediaControl()) {
+        // On screen, a speaker's button is meant for the music. Only Android has a control.
+        const obeysControl = this.controlTitle !== null && AppState.currentState === 'background';
+        if (change === 'started' && obeysControl) this.listeners.onControlPlay();
+        if (change === 'stopped' && obeysControl) {
             // After a Stop, the control's Play would find the player idle.
             this.track.load();
             this.listeners.onControlPause();
