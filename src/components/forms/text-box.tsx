@@ -2,9 +2,13 @@ import { useEffect, useState, type FC } from 'react';
 import { TextInput, type TextInputChangeEvent, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { sizeLimit } from '@/domain/characters';
+
 interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'> {
     label: string;
     value: string;
+    /** The most characters that the field takes. `onEdit` holds the text to it. */
+    limit: number;
     /** Is offered the edited text, and returns the text to keep. */
     onEdit: (text: string) => string;
 }
@@ -29,7 +33,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** A text input whose cursor stays where it was when an edit is refused. */
-export const TextBox: FC<TextBoxProps> = ({ label, value, onEdit, style, ...props }) => {
+export const TextBox: FC<TextBoxProps> = ({ label, value, limit, onEdit, style, ...props }) => {
     const { theme } = useUnistyles();
     const [putBack, setPutBack] = useState<TextInputProps['selection']>();
     // The selection is set for one render only. After that, the cursor is the user's again.
@@ -48,6 +52,8 @@ export const TextBox: FC<TextBoxProps> = ({ label, value, onEdit, style, ...prop
             aria-label={label}
             {...props}
             value={value}
+            // Cuts a huge paste before the system draws it, but leaves enough for it to be refused.
+            maxLength={2 * Math.max(sizeLimit(limit), value.length)}
             selection={putBack}
             onChange={change}
             // In landscape, Android would cover the whole form with its own text editor.

@@ -72,6 +72,7 @@ export const NoteField: FC<{ session: Session; testID: string }> = ({ session, t
                 scrollEnabled={false}
                 maxFontSizeMultiplier={2}
                 value={note}
+                limit={NOTE_LIMIT}
                 onEdit={edit}
                 onBlur={save}
                 style={styles.box}

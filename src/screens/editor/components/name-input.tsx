@@ -44,6 +44,7 @@ export const NameInput: FC<DraftField<'name'>> = ({ value, onChange, problem, an
                 returnKeyType="done"
                 maxFontSizeMultiplier={1.5}
                 value={value}
+                limit={NAME_LIMIT}
                 onEdit={edit}
                 style={styles.box(shownProblem !== null)}
             />
