@@ -1,0 +1,119 @@
+// Runs twice: under Jest's iOS preset, and under its Android preset.
+import { open, press, store, wait } from '@test/screens/app';
+
+import { expect, jest, test } from '@jest/globals';
+import { router } from 'expo-router';
+import { act, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
+
+import { logSession } from '@/stores/log';
+import { aSession } from '@test/samples';
+
+// The presets' stand-ins pass every prop through. The real two drop some, as on a phone.
+jest.unmock('react-native/Libraries/Text/Text');
+jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
+
+const hosts = (testId, matches) =>
+    screen
+        .getByTestId(testId)
+        .findAll(({ type, props }) => typeof type === 'string' && matches(props));
+const liveRegions = (testId) =>
+    hosts(testId, ({ accessibilityLiveRegion }) => accessibilityLiveRegion === 'polite');
+const wordsIn = (regions) => regions.map(({ children }) => children.join(''));
+const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+let eventCount = 0;
+/** Sends what a native input does after an edit: the change, and then the cursor's new place. */
+const type = async (testId, text, cursor = text.length) => {
+    const selection = { start: cursor, end: cursor };
+    const send = (handler, nativeEvent) =>
+        act(async () => screen.getByTestId(testId).props[handler]({ nativeEvent }));
+    await send('onChange', { text, selection, eventCount: ++eventCount });
+    await send('onSelectionChange', { selection });
+};
+
+test(`${Platform.OS}: a problem reaches a live region that was already there`, async () => {
+    await open('/editor');
+    const regions = liveRegions('editor');
+    expect(wordsIn(regions)).toEqual(['', '', '']);
+    expect(regions.map(({ props }) => props.accessible)).toEqual([false, false, false]);
+
+    await press('editor-signalSec-30');
+    await press('editor-workSec-20');
+    await press('editor-save');
+    expect(wordsIn(regions)).toEqual(['Enter a name', '', 'Signal must be shorter than work']);
+    // iOS has no live regions, and is told.
+    expect(announced()).toEqual(
+        Platform.OS === 'ios' ? ['Signal must be shorter than work', 'Enter a name'] : [],
+    );
+});
+
+test(`${Platform.OS}: every control of the Editor has a role and a name of its own`, async () => {
+    await open('/editor');
+    const controls = hosts(
+        'editor',
+        ({ accessible, role }) => accessible && /button|radio/.test(role),
+    );
+    const names = controls.map(
+        (control) => control.props.accessibilityLabel ?? within(control).getByText(/./).children[0],
+    );
+    // 14 steps, 17 chips, 2 categories, Cancel, Start and Save.
+    expect(new Set(names).size).toBe(36);
+    const chosen = names.filter((_name, at) => controls[at].props.accessibilityState.checked);
+    expect(chosen).toEqual(['Sparring', 'Work 3:00', 'Rest 1:00', 'Signal every Off']);
+
+    expect(screen.getByTestId('editor-name')).toHaveProp('accessibilityLabel', 'Name');
+    await press('editor-workSec-minutes-plus');
+    expect(screen.getByTestId('editor-workSec-minutes-plus').props).toMatchObject({
+        accessibilityLabel: 'Increase Work minutes',
+        accessibilityValue: { text: '4' },
+    });
+});
+
+test(`${Platform.OS}: with the keyboard up, a tap acts, and a field clears the footer`, async () => {
+    await open('/editor');
+    // The library's mock makes its scroll view a plain one.
+    const { props } = within(screen.getByTestId('editor')).UNSAFE_getByType(ScrollView);
+    expect(props.keyboardShouldPersistTaps).toBe('handled');
+    const [footer] = hosts('editor', ({ style }) => style?.borderTopWidth === 1);
+    expect(props.bottomOffset).toBeGreaterThan(footer.props.style.height);
+});
+
+test(`${Platform.OS}: Start leaves no Editor under Run, and asks nothing`, async () => {
+    await open();
+    await press('preset-add');
+    await press('editor-workSec-120');
+    await press('editor-start');
+    expect(screen).toHavePathname('/run');
+    expect(screen.queryByTestId('editor', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+
+    await wait(8 * 60_000 + 10_000);
+    expect(screen).toHavePathname('/summary');
+    expect(screen.getByText('3 × 2:00')).toBeTruthy();
+    await act(async () => router.back());
+    await wait(500);
+    expect(screen).toHavePathname('/');
+    expect(router.canGoBack()).toBe(false);
+    expect(store.getString('presets')).toBeUndefined();
+});
+
+test(`${Platform.OS}: a letter refused in a full note puts the native cursor back`, async () => {
+    const { Commands } = jest.requireActual(
+        Platform.OS === 'ios'
+            ? 'react-native/Libraries/Components/TextInput/RCTMultilineTextInputNativeComponent'
+            : 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent',
+    );
+    const sent = jest.spyOn(Commands, 'setTextAndSelection').mockImplementation(() => {});
+    const note = 'a'.repeat(200);
+    logSession(aSession({ note }));
+    await open('/session/session');
+
+    await type('session-note', `${note}a`, 51);
+    await type('session-note', `${note}a`, 51);
+    expect(sent.mock.calls.map((call) => call.slice(2))).toEqual([
+        [note, 50, 50],
+        [note, 50, 50],
+    ]);
+    expect(wordsIn(liveRegions('session'))).toEqual(['A note holds up to 200 characters']);
+});
