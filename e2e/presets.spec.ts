@@ -76,6 +76,15 @@ test.describe('a card is started by', () => {
         });
     }
 
+    test('a held Enter, which opens no menu over Run', async ({ gym, page }) => {
+        await gym.open();
+        await gym.byId('preset-mma').focus();
+        await page.keyboard.down('Enter');
+        await gym.wait(2000);
+        await gym.expectRun('GET READY', '0:08');
+        await expect(gym.byId('menu')).not.toBeAttached();
+    });
+
     test('a double touch, once, and the second touch does not pause', async ({ gym, page }) => {
         await gym.open();
         const { x, y } = await gym.centre('preset-boxing');
@@ -251,10 +260,20 @@ test('turning the phone keeps the place in a long list', async ({ gym, page }) =
         [844, 390],
     ]) {
         await page.setViewportSize({ width, height });
-        await expect.poll(async () => (await card.boundingBox()).width > 380).toBe(width > height);
+        await expect(card).toHaveCSS('width', width > height ? '402px' : '358px');
         await gym.wait(500);
         await expect(card).toBeInViewport({ ratio: 0.9 });
     }
+
+    // The phone is also turned while Run covers the list.
+    await gym.tap(card);
+    await page.setViewportSize({ width: 390, height: 844 });
+    await expect(card).toHaveCSS('width', '358px');
+    await gym.wait(500);
+    await gym.end();
+    await gym.wait(500);
+    await gym.tap('summary-done');
+    await expect(card).toBeInViewport({ ratio: 0.9 });
 });
 
 test('at 320 px, a name with no spaces leaves room for its badge and for the X', async ({
@@ -283,7 +302,7 @@ test('a stored name of 50,000 accents is cut wherever it is drawn, and stays sto
     };
     const expectCut = async () => {
         const piles = (await page.content()).match(/\u0301+/g);
-        expect(Math.max(...piles.map(({ length }) => length))).toBe(499);
+        expect(Math.max(...piles.map(({ length }) => length))).toBe(599);
     };
     await gym.open({ stored });
     await openOptions(gym, 'pads');

@@ -8,6 +8,6 @@ test('a name of thirty family emoji is drawn whole', () => {
 });
 
 test('a pile of accents is cut, and an emoji is never cut between its halves', () => {
-    expect(drawnText(`a${'\u0301'.repeat(50_000)}`)).toBe(`a${'\u0301'.repeat(499)}…`);
-    expect(drawnText(`a${'🥊'.repeat(300)}`)).toBe(`a${'🥊'.repeat(249)}…`);
+    expect(drawnText(`a${'\u0301'.repeat(50_000)}`)).toBe(`a${'\u0301'.repeat(599)}…`);
+    expect(drawnText(`a${'🥊'.repeat(400)}`)).toBe(`a${'🥊'.repeat(299)}…`);
 });

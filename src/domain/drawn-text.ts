@@ -1,5 +1,8 @@
-/** In UTF-16 units. A name of 30 family emoji is 330, and a row has room for far less of a note. */
-const LONGEST_DRAWN = 500;
+import { sizeLimit } from './characters';
+import { NAME_LIMIT } from './preset';
+
+/** Any name that the Editor accepts is drawn whole. A row has room for far less of a note. */
+const LONGEST_DRAWN = sizeLimit(NAME_LIMIT);
 
 /**
  * Stored text, cut to what is worth drawing. One character can carry any number of accents, and

@@ -48,9 +48,3 @@ export const fullerAccount = (logged: Session, again: Session): Session =>
     durationSec(again) > durationSec(logged)
         ? { ...again, note: logged.note, category: logged.category }
         : logged;
-
-export const newestFirst = (sessions: readonly Session[]): Session[] =>
-    sessions
-        .map((session) => ({ session, startedAt: Date.parse(session.startedAt) }))
-        .sort((a, b) => b.startedAt - a.startedAt)
-        .map(({ session }) => session);

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type FC } from 'react';
 
-import type { MenuChoice } from '@/components/overlays/menu-sheet';
+import { MenuSheet, type MenuChoice } from '@/components/overlays/menu-sheet';
 import { Confirmation } from '@/components/overlays/question';
 import { TopLayer } from '@/components/overlays/top-layer';
 import { drawnText } from '@/domain/drawn-text';
@@ -18,13 +18,7 @@ interface PresetMenuProps {
     onClose: () => void;
 }
 
-/** The sheet's library is large, so it is first evaluated when a menu opens, and not at launch. */
-const loadSheet = (): typeof import('@/components/overlays/menu-sheet') =>
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    require('@/components/overlays/menu-sheet');
-
 export const PresetMenu: FC<PresetMenuProps> = ({ preset, onClose }) => {
-    const { MenuSheet } = loadSheet();
     const name = drawnText(preset.name);
     const [deleting, setDeleting] = useState(false);
 

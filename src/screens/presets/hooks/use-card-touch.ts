@@ -5,6 +5,7 @@ import { slidFurtherThan, useRawTouch, type TouchHandlers } from '@/components/t
 import type { Preset } from '@/domain/preset';
 import { startRun } from '@/services/run-driver';
 import { ignoreTouchesBriefly } from '@/services/touch-guard';
+import { useRun } from '@/stores/run';
 
 import type { HandScroll } from './use-hand-scroll';
 
@@ -25,7 +26,8 @@ export const useCardTouch = (
                     if (!wasForList()) startRun(preset);
                 },
                 onHold: () => {
-                    if (wasForList()) return;
+                    // Another finger, or the key that is being held, may have started a run.
+                    if (wasForList() || useRun.getState().run) return;
                     ignoreTouchesBriefly();
                     onMenu(preset);
                 },
