@@ -308,3 +308,31 @@ describe('a saved run that cannot be read at launch', () => {
         expect(app.useRun.getState().interrupted).toBe(null);
     });
 });
+
+test('of two runs that could be resumed, the newer is offered and the older logged', async () => {
+    const newer = JSON.parse((await killedMidRound()).getString('runState'));
+    const runState = { ...newer, earlierRuns: [{ ...newer, sessionId: 'older' }] };
+    const app = relaunch(storeWith({ runState }), 80_000);
+    expect(app.useRun.getState().interrupted).toEqual(newer);
+    expect(app.stored('sessions')).toMatchObject([{ id: 'older' }]);
+});
+
+test('a declined run is not offered again, even if the log could not be written', async () => {
+    const first = relaunch(
+        Object.assign(await killedMidRound(), { failing: ['sessions'] }),
+        80_000,
+    );
+    first.declineInterruptedRun();
+    const app = relaunch(Object.assign(first.store, { failing: false }), 90_000);
+    expect(app.useRun.getState().interrupted).toBe(null);
+    expect(app.stored('sessions')).toMatchObject([{ status: 'ended_early' }]);
+});
+
+test('with no offer open, no timer is left running', async () => {
+    const app = boot();
+    await app.phone.wait(1000);
+    const timers = jest.spyOn(globalThis, 'setTimeout');
+    await app.phone.wait(5000);
+    expect(timers).not.toHaveBeenCalled();
+    timers.mockRestore();
+});

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 
 import { boot, storeWith } from '@test/phone/boot';
 import { aPreset, aSession, settingsWith } from '@test/samples';
@@ -86,4 +86,21 @@ test('an erase waits until the keys can be listed, and the old data never shows'
     app.vault.flush();
     expect(app.store.getAllKeys()).toEqual([]);
     expect(shown(app)).toMatchObject({ presets: [], sessions: [], audioWarning: false });
+});
+
+test('a run ends as usual when only the log cannot be read, and is kept for it', async () => {
+    const app = bootLocked(['sessions']);
+    app.startRun(aPreset());
+    await app.phone.wait(31_000);
+    expect(app.useRun.getState()).toMatchObject({ run: null, summaryId: expect.any(String) });
+    expect(app.stored('runState')).toMatchObject({ phase: 'done' });
+    expect(app.stored('sessions')).toEqual(STORED.sessions);
+});
+
+test('a key is tried every 2 s, however many saves have happened meanwhile', async () => {
+    const app = bootLocked(['presets']);
+    for (const id of ['a', 'b', 'c']) app.deleteSession(id);
+    const read = jest.spyOn(app.store, 'getString');
+    await app.phone.wait(5000);
+    expect(read.mock.calls).toEqual([['presets'], ['presets']]);
 });

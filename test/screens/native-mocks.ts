@@ -1,16 +1,9 @@
 // Stand-ins for the native modules that the screens reach.
 import { jest } from '@jest/globals';
-import { readdirSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
 
 const mockPlayed = [];
 /** The cues that have been played in this test, by file name. */
 export const played = mockPlayed;
-
-// Jest's presets import every asset as the number 1. Here a sound is its name.
-for (const file of readdirSync('assets/sounds')) {
-    jest.doMock(resolve('assets/sounds', file), () => basename(file, '.wav'));
-}
 
 jest.mock('expo-audio', () => ({
     setAudioModeAsync: async () => {},

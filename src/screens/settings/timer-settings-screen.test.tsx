@@ -40,6 +40,19 @@ test(`${Platform.OS}: each native switch is named and centred, and a reader can 
     expect(useSettings.getState().warningBeep).toBe(true);
 });
 
+test(`${Platform.OS}: a view lies over each native switch, so touches go to its row`, async () => {
+    await open('/settings');
+    const covers = screen
+        .getByTestId('settings')
+        .findAll(({ type, props }) => type === 'View' && props.style?.inset === 0);
+    expect(covers.map(({ props }) => props.collapsable)).toEqual(Array(5).fill(false));
+    let row = screen.getByTestId('setting-backgroundAudio');
+    while (!row.props.onResponderGrant || row.type !== 'View') row = row.parent;
+    expect(row).toHaveProp('pointerEvents', 'auto');
+    await press(covers[0]);
+    expect(useSettings.getState().backgroundAudio).toBe(false);
+});
+
 test(`${Platform.OS}: the slider is 48 pt high, and a screen reader can read and move it`, async () => {
     await open('/settings');
     expect(slider()).toHaveStyle({ height: 48 });

@@ -3,14 +3,15 @@ import { activate, open, played, press, store, wait } from '@test/screens/app';
 
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { aPreset, BUILT_INS } from '@test/samples';
+import { aPreset, aSession, BUILT_INS } from '@test/samples';
 
 import { advance, firstStep } from '@/domain/step';
 import { recoverSavedRun } from '@/services/recovery';
 import { endRun } from '@/services/run-driver';
+import { useLog } from '@/stores/log';
 import { themes } from '@/theme/themes';
 
 let mockCrashesAt = null;
@@ -69,15 +70,16 @@ test(`${Platform.OS}: Back pauses Run, and a screen reader can work every contro
     await act(async () => router.back());
     expect(screen).toHavePathname('/run');
     expect(screen.getByText('PAUSED')).toBeTruthy();
-    for (const id of ['run-phase', 'run-round']) {
-        expect(screen.getByTestId(id)).toHaveProp('allowFontScaling', false);
+    const round = within(screen.getByTestId('run-round')).getAllByText(/./);
+    for (const text of [screen.getByTestId('run-phase'), ...round]) {
+        expect(text).toHaveProp('allowFontScaling', false);
     }
 
     await activate('run-pause');
     await activate('run-skip');
     await wait(2000);
     await activate('run-end');
-    expect(screen.getByText('Ended early')).toBeTruthy();
+    expect(screen.getByRole('heading', { name: 'Ended early' })).toBeTruthy();
     await act(async () => router.back());
     await wait(500);
     expect(screen).toHavePathname('/');
@@ -87,7 +89,8 @@ test(`${Platform.OS}: a screen reader reaches the menu, and a duplicate can be s
     await open();
     await activate('preset-hiit', 'options');
     await press(screen.getByText('Duplicate'));
-    fireEvent.changeText(screen.getByTestId('editor-name'), ' Sprints ');
+    const nativeEvent = { text: ' Sprints ', selection: { start: 9, end: 9 }, eventCount: 1 };
+    fireEvent(screen.getByTestId('editor-name'), 'change', { nativeEvent });
     await press('editor-rounds-plus');
     await press('editor-save');
     expect(screen).toHavePathname('/');
@@ -118,6 +121,22 @@ test(`${Platform.OS}: a run that ends with no screen mounted gets its Summary`, 
     expect(screen.getByText('Session complete')).toBeTruthy();
     await press('summary-done');
     expect(screen).toHavePathname('/');
+});
+
+test(`${Platform.OS}: the Summary does not load the log, and a link to an old session does`, async () => {
+    store.set('sessions', JSON.stringify([aSession({ id: 'old' })]));
+    useLog.setState({ sessions: null });
+    await open();
+    await press('preset-tabata');
+    await wait(12_000);
+    await act(async () => endRun());
+    await wait(500);
+    expect(screen.getByRole('heading', { name: 'Ended early' })).toBeTruthy();
+    expect(useLog.getState().sessions).toBe(null);
+
+    screen.unmount();
+    await open('/session/old');
+    expect(screen.getByText('12/12')).toBeTruthy();
 });
 
 test(`${Platform.OS}: the native stack has the app's background, and Run no swipe back`, async () => {

@@ -28,7 +28,14 @@ export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
 
     // The row is the target for a finger. Keyboards and screen readers use the switch itself.
     return (
-        <Touchable role="none" accessible={false} tabIndex={-1} onPress={toggle}>
+        <Touchable
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            // TalkBack could not find the switch by touch inside a `box-only` view.
+            pointerEvents="auto"
+            onPress={toggle}
+        >
             <IconRow icon={icon} label={label} hint={t(`settings.${setting}Hint`)}>
                 <Switch
                     testID={`setting-${setting}`}
