@@ -37,8 +37,11 @@ const outcomeOfTouches = async (gym, scene, { x, y }, moments) => {
 for (const scene of Object.keys(SCENES)) {
     test(`${scene}: each control touched again acts as if touched once`, async ({ gym }) => {
         await SCENES[scene](gym);
-        const controls = (await reachableControls(gym.page)).filter((found) => !actsTwice(found));
-        expect(controls.length).toBeGreaterThan(1);
+        const found = await reachableControls(gym.page);
+        // The screen around a banner or a toast has a scene of its own.
+        const inAlert = found.filter(({ isInAlert }) => isInAlert);
+        const controls = inAlert.length > 0 ? inAlert : found.filter((one) => !actsTwice(one));
+        expect(controls).not.toEqual([]);
         for (const control of controls) {
             const once = await outcomeOfTouches(gym, scene, control, [0]);
             // A dialog has gone by the earlier moment, and a sheet has arrived by the later one.

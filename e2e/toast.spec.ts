@@ -53,7 +53,7 @@ for (const [width, height] of [
         await visitAll(false);
         const before = await visitAll(false);
         await gym.setProbe('failWrites', true);
-        await gym.tap('setting-keepAwake');
+        await gym.tap('setting-backgroundAudio');
         await gym.wait(1000);
         expect(await visitAll(true)).toEqual(before);
     });

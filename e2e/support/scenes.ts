@@ -46,26 +46,31 @@ export const SCENES = {
     'Could not save': scene('/settings', FAILING),
 };
 
-/** Every control that a finger can reach in the top screen or dialog. */
+/** Every control that a finger can reach without scrolling, with a point on it. */
 export const reachableControls = (page) =>
     page.evaluate(() => {
         const roles = ['button', 'tab', 'radio', 'switch', 'slider', 'link', 'checkbox'];
-        const selector = ['button', 'input', 'textarea', ...roles.map((role) => `[role=${role}]`)];
-        const controls = [...document.querySelectorAll(selector.join())];
-        return controls.flatMap((control) => {
+        // A sheet's backdrop is hidden from screen readers, so it has no role but a tab index.
+        const selector = `button, input, textarea, [role=none][tabindex], [role=presentation][tabindex], ${roles.map((role) => `[role=${role}]`)}`;
+        return [...document.querySelectorAll(selector)].flatMap((control) => {
             const { x, y, width, height } = control.getBoundingClientRect();
-            const isAt = ([px, py]) => {
-                const hit = document.elementFromPoint(px, py);
+            const isOnControl = (point) => {
+                const hit = document.elementFromPoint(point.x, point.y);
                 return (
                     hit && (control.contains(hit) || hit.closest('[tabindex]')?.contains(control))
                 );
             };
-            // A backdrop's middle may lie under its sheet.
-            const [px, py] =
-                [0.5, 0.2].map((down) => [x + width / 2, y + height * down]).find(isAt) ?? [];
-            const name = control.ariaLabel ?? control.textContent;
-            return px === undefined
-                ? []
-                : [{ name, role: control.role, x: px, y: py, box: { x, y, width, height } }];
+            // The middle of a backdrop may lie under its sheet.
+            const point = [0.5, 0.2]
+                .map((down) => ({ x: x + width / 2, y: y + height * down }))
+                .find(isOnControl);
+            if (!point) return [];
+            return {
+                ...point,
+                name: control.ariaLabel ?? control.textContent,
+                role: control.querySelector('[role=switch]') ? 'switch' : control.role,
+                isInAlert: control.closest('[role=alert]') !== null,
+                box: { x, y, width, height },
+            };
         });
     });

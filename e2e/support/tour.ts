@@ -19,7 +19,9 @@ export const tour = async (gym, visit, options = {}) => {
     await stop('get-ready', 'run');
     await gym.page.clock.fastForward(503_000);
     await stop('work', 'run');
-    await gym.page.clock.fastForward(159_000);
+    await gym.page.clock.fastForward(132_000);
+    await stop('seconds', 'run');
+    await gym.page.clock.fastForward(27_000);
     await stop('warning-black', 'run');
     await gym.wait(500);
     await stop('warning-red', 'run');
@@ -27,8 +29,10 @@ export const tour = async (gym, visit, options = {}) => {
     await stop('rest', 'run');
     await go('run-clock');
     await stop('paused', 'run');
+    await go('run-skip');
+    await stop('undo', 'run-undo');
 
-    await gym.store({ presets: [aPreset()], audioWarning: true });
+    await gym.store({ presets: [aPreset({ workSec: 120, signalSec: 30 })], audioWarning: true });
     await gym.reload();
     await stop('resume', 'resume-yes');
     await go('resume-yes');
@@ -43,7 +47,7 @@ export const tour = async (gym, visit, options = {}) => {
     await gym.openMenu('preset-pads');
     await stop('menu', 'menu');
     await go(gym.button('Edit'));
-    await fillEditor(gym, { warningSec: 10 });
+    await fillEditor(gym, { workSec: 20, warningSec: 20 });
     await stop('editor', 'editor');
     await go('editor-close');
     await go('confirm-yes');
