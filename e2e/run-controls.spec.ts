@@ -187,7 +187,7 @@ test.describe('Skip', () => {
         await gym.wait(200);
         await touchAt(gym, skip);
         await gym.wait(500);
-        await expect(gym.text('Ended early')).toBeVisible();
+        await expect(gym.page.getByRole('heading', { name: 'Ended early' })).toBeVisible();
     });
 
     test('ends nothing if the last round begins under the finger', async ({ gym }) => {
@@ -385,7 +385,7 @@ test('a screen reader, which only clicks, works every control with no wait', asy
     await click('Retry');
     await expect(gym.byId('toast')).toBeHidden();
     await click('Hold to end');
-    await expect(gym.text('Ended early')).toBeVisible();
+    await expect(gym.page.getByRole('heading', { name: 'Ended early' })).toBeVisible();
 });
 
 test.describe('"Could not save"', () => {
