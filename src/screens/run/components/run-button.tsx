@@ -40,6 +40,8 @@ export const RunButton = memo<RunButtonProps>(function RunButton({
             testID={testID}
             style={{
                 ...placedAt(frame),
+                // On a phone the touch guard knows a control by the view that a touch lands on.
+                pointerEvents: 'box-only',
                 justifyContent: 'center',
                 paddingHorizontal: (shortSide - 48) / 3,
                 overflow: 'hidden',
