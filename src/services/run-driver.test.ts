@@ -72,6 +72,9 @@ test('one timer drives a run, and none is left after it', async () => {
     const app = await running(aPreset(), 5000);
     expect(app.phone.waitingTimers).toBe(1);
     app.endRun();
+    // The one that is left watches the double gong.
+    expect(app.phone.waitingTimers).toBe(1);
+    await app.phone.wait(4000);
     expect(app.phone.waitingTimers).toBe(0);
 });
 
@@ -87,6 +90,16 @@ test('a paused run is left alone, except to withdraw Undo', async () => {
     const paused = app.run();
     app.tick();
     expect(app.run()).toBe(paused);
+});
+
+test('a pulse that the device refuses is not left as an unhandled rejection', async () => {
+    const refusal = Promise.reject(new Error('No vibration'));
+    const handled = jest.spyOn(refusal, 'catch');
+    const haptics = { ImpactFeedbackStyle: {}, impactAsync: () => refusal };
+    const app = boot({ replacing: { 'expo-haptics': haptics } });
+    app.startRun(BOXING);
+    app.skipPhase(app.run());
+    await expect(handled.mock.results[0].value).resolves.toBe(undefined);
 });
 
 test('a clock set back neither adds time nor locks the controls', async () => {

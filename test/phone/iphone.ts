@@ -85,6 +85,10 @@ export class IPhone extends Phone {
     activateSession() {
         if (this.inCall) throw new Error('Session activation failed');
         this.sessionActive = true;
+        this.#applyMode();
+    }
+
+    #applyMode() {
         const levels = { mixWithOthers: 'full', duckOthers: 'ducked' };
         this.setMusic(levels[this.mode?.interruptionMode] ?? 'stopped');
     }
@@ -115,11 +119,19 @@ export class IPhone extends Phone {
     startCall() {
         this.inCall = true;
         this.interrupted = this.playing;
+        this.wasActive = this.sessionActive;
+        this.sessionActive = false;
         this.unplugHeadphones();
     }
 
     endCall({ resumes = true } = {}) {
         this.inCall = false;
-        if (resumes) this.interrupted.forEach((player) => player.start());
+        // The module activates an interrupted session again, even if it has nothing to play.
+        if (this.wasActive) this.#applyMode();
+        if (!resumes) return;
+        for (const player of this.interrupted) {
+            this.sessionActive = true;
+            player.start();
+        }
     }
 }

@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 
 import {
     expectAllLetGo,
@@ -11,7 +11,7 @@ import {
     SHORT,
     watch,
 } from '@test/phone/listening';
-import { cueSheet } from '@test/samples';
+import { cueSheet, NOW } from '@test/samples';
 
 import { remainingMs } from '@/domain/run';
 
@@ -71,6 +71,14 @@ test('Pause holds at whatever moment it is pressed, while a gong rings too', asy
     }
 });
 
+test('Pause holds when the loop is looked at before its report has come', async () => {
+    const app = await pocket(android({ duckOthers: false }), SHORT, 10_000);
+    app.phone.pressMediaButton('pause');
+    app.playCue('beep');
+    await app.phone.wait(1000);
+    expect(app.run().paused).toBe(true);
+});
+
 test('with background audio off there is no control, and a headset’s Play resumes nothing', async () => {
     const app = await pocket(android({ backgroundAudio: false }), SHORT, 2000);
     app.phone.pressHeadsetButton('play', 'keep-alive');
@@ -124,6 +132,16 @@ describe('a player error', () => {
         await app.phone.wait(25_000);
         expectOnTime(app, cueSheet(SHORT));
         await endAndRunAnother(app);
+    });
+
+    test('that comes as soon as the loop plays is not retried without end', async () => {
+        const app = await pocket(android(), SHORT, 10_000);
+        let errors = 0;
+        for (let ms = 0; ms < 5000; ms += 200) {
+            if (loopOf(app).playing && ++errors) loopOf(app).fail();
+            await app.phone.wait(200);
+        }
+        expect(errors).toBeLessThan(6);
     });
 
     test('that will not go away is not retried without end, and the run goes on', async () => {
@@ -207,6 +225,23 @@ describe('after a call with a cue in it, the music is back within about a second
         await expectMusicBack(app);
     });
 
+    test('after the volume slider’s gong', async () => {
+        const app = android();
+        app.phone.startCall();
+        app.playCue('gong');
+        await app.phone.wait(10_000);
+        await expectMusicBack(app);
+    });
+
+    test('when leaving the app paused the run', async () => {
+        const app = await watch(android({ backgroundAudio: false }), SHORT, 1500);
+        app.phone.startCall();
+        await app.phone.wait(9000);
+        app.phone.lock();
+        app.phone.unlock();
+        await expectMusicBack(app);
+    });
+
     test('of opening the app, if the session ended during the call', async () => {
         const app = await pocket(android(), SHORT, 10_000);
         app.phone.startCall();
@@ -218,6 +253,22 @@ describe('after a call with a cue in it, the music is back within about a second
         await app.phone.wait(700_000);
         expect(app.phone.waitingTimers).toBe(0);
     });
+});
+
+test('a running run gives the focus back once a second, midway between cues', async () => {
+    const app = await watch(android(), SHORT, 1000);
+    for (const toggle of [app.togglePause, app.togglePause]) {
+        toggle();
+        await app.phone.wait(4000);
+        expect(app.phone.waitingTimers).toBe(1);
+    }
+    await app.phone.wait(4000);
+    const moments = [];
+    jest.spyOn(app.phone, 'releaseFocus').mockImplementation(() =>
+        moments.push(app.phone.now - NOW),
+    );
+    await app.phone.wait(3000);
+    expect(moments.map((ms) => Math.abs((ms % 1000) - 500) < 200)).toEqual([true, true, true]);
 });
 
 test('a skip sounds its gong even while the focus is being given back', async () => {
@@ -243,4 +294,13 @@ test('the media control names the preset, the phase and the round', async () => 
         'Pads · Work · Round 2/2',
     ]);
     expect(app.phone.titleChanges).toBe(3);
+});
+
+test('the title follows an Undo, which has no sound', async () => {
+    const app = await watch(android(), SHORT, 10_000);
+    app.skipPhase(app.run());
+    await app.phone.wait(500);
+    app.undoSkip();
+    await app.phone.wait(20);
+    expect(app.phone.mediaControl.title).toBe('Pads · Work · Round 1/2');
 });

@@ -35,10 +35,10 @@ export class CountdownDip {
         if (Platform.OS !== 'web') this.track.load();
     }
 
-    hold(wanted: boolean): void {
+    reconcile(): void {
         // A browser ducks nothing.
-        if (wanted === this.track.isOn || Platform.OS === 'web') return;
-        if (wanted) this.track.play(1);
+        if (this.isDue === this.track.isOn || Platform.OS === 'web') return;
+        if (this.isDue) this.track.play(1);
         else this.track.pause();
     }
 }

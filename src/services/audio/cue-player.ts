@@ -5,7 +5,7 @@ import type { Cue } from '@/domain/cues';
 import { Track } from './track';
 import { reportTrouble } from './trouble';
 
-/** Longer than any cue. On iOS, one that a call cuts off never reports its end. */
+/** Longer than any cue. On iOS, one that is cut off by a call or by unplugging reports nothing. */
 const LONGEST_RING_MS = 5000;
 
 /** On Android a headset's Play can reach any player, so a cue has a volume only while it rings. */
@@ -18,24 +18,17 @@ export class CuePlayer {
     private readonly track: Track;
     private atStart = true;
     private isDue = false;
-    private struckAt = -Infinity;
+    private ringTimer?: ReturnType<typeof setTimeout>;
 
     constructor(
         cue: Cue,
         private readonly onOver: () => void,
     ) {
-        // Whether it ended, failed, or was started or stopped from outside, it goes back to rest.
-        const onChange = (): void => {
-            this.rewind().catch(reportTrouble);
-            onOver();
-        };
-        this.track = new Track(cue, { setUp: mute, onChange });
+        this.track = new Track(cue, { setUp: mute, onChange: () => this.comeToRest() });
     }
 
     get isRinging(): boolean {
-        return (
-            this.isDue || (this.track.isOn && performance.now() - this.struckAt < LONGEST_RING_MS)
-        );
+        return this.isDue || this.track.isOn;
     }
 
     load(): void {
@@ -58,12 +51,19 @@ export class CuePlayer {
         if (!this.atStart) await this.rewind().catch(reportTrouble);
         this.track.play(volume);
         this.isDue = false;
-        this.struckAt = performance.now();
         this.atStart = false;
-        if (!this.track.isOn) this.onOver();
+        if (this.track.isOn) this.ringTimer = setTimeout(() => this.comeToRest(), LONGEST_RING_MS);
+        else this.comeToRest();
+    }
+
+    /** For a cue that has ended or failed, or that was started or stopped from outside. */
+    private comeToRest(): void {
+        this.rewind().catch(reportTrouble);
+        this.onOver();
     }
 
     private async rewind(): Promise<void> {
+        clearTimeout(this.ringTimer);
         // Android would replay an ended player as soon as it is moved back.
         this.track.pause();
         const { player } = this.track;

@@ -135,6 +135,11 @@ test.each([
         /options\.contains\(\.shouldResume\) \{ resumeInterruptedPlayers\(\)/,
     ],
     [
+        'iOS: the session is activated again after a call',
+        'ios/AudioModule.swift',
+        /func handleInterruptionEnded\([^)]*\) \{ do \{ try AVAudioSession\.sharedInstance\(\)\.setActive\(true\)/,
+    ],
+    [
         'iOS: `paused` is the real rate',
         'ios/AudioPlayer.swift',
         /var isPaused: Bool \{ ref\.rate == 0\.0 \}/,

@@ -1,6 +1,15 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { BOXING, expectWholeLockedSession, namesHeard, open, pocket } from '@test/phone/listening';
+import {
+    BOXING,
+    expectAllLetGo,
+    SHORT,
+    expectWholeLockedSession,
+    namesHeard,
+    open,
+    pocket,
+} from '@test/phone/listening';
+import { seededRandom } from '@test/samples';
 
 const NO_LOOP = {
     '@/services/audio/keep-alive': {
@@ -57,4 +66,45 @@ test('on Android, a locked Boxing session is whole after every kind of trouble i
     const heardBefore = phone.heard.length;
     await expectWholeLockedSession(app, BOXING);
     expect(phone.heard.length - heardBefore).toBe(83);
+});
+
+describe.each(['ios', 'android'])('on %s, after a random string of mishaps', (os) => {
+    test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+        'all is let go, and the next session is whole (seed %i)',
+        async (seed) => {
+            const app = open(os);
+            const { phone } = app;
+            const random = seededRandom(seed);
+            const pick = (items) => items[Math.floor(random() * items.length)];
+            const onScreen = (act) => () => phone.inBackground || act();
+            const mishaps = [
+                onScreen(() => app.startRun(SHORT)),
+                onScreen(app.togglePause),
+                onScreen(() => app.run() && app.skipPhase(app.run())),
+                onScreen(app.undoSkip),
+                onScreen(() => phone.lock()),
+                () => phone.unlock(),
+                () => (phone.inCall ? phone.endCall() : phone.startCall()),
+                () => pick(phone.players).fail(),
+                os === 'ios'
+                    ? () => phone.unplugHeadphones()
+                    : () =>
+                          phone.pressHeadsetButton(
+                              pick(['play', 'pause', 'stop']),
+                              pick(phone.players).name,
+                          ),
+            ];
+            app.startRun(SHORT);
+            for (let count = 0; count < 80; count++) {
+                await phone.wait(pick([15, 60, 450, 2000]));
+                pick(mishaps)();
+            }
+            if (phone.inCall) phone.endCall();
+            phone.unlock();
+            app.endRun();
+            await phone.wait(8000);
+            expectAllLetGo(app);
+            await expectWholeLockedSession(app, SHORT);
+        },
+    );
 });

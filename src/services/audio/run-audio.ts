@@ -69,7 +69,7 @@ const reconcile = async (): Promise<void> => {
     const switched = await switchMode(wantedMixing());
     // iOS applies a mode when the session is activated, which `play` does.
     if (switched && loop.isOn && Platform.OS === 'ios') loop.play();
-    countdownDip.hold(countdownDip.isDue && ducks());
+    countdownDip.reconcile();
 };
 
 const settle = (): void => {
@@ -111,11 +111,7 @@ const readyCues = (): void =>
  * screen is up. It plays nothing and takes no audio focus.
  */
 export const loadSounds = (listeners: Omit<LoopListeners, 'onChange'>): void => {
-    const onHeartbeat = (): void => {
-        listeners.onHeartbeat();
-        inspect();
-    };
-    loop = new KeepAlive({ ...listeners, onHeartbeat, onChange: settle });
+    loop = new KeepAlive({ ...listeners, onChange: settle });
     cues.gong.load();
     loadInTurn([loop, ...cuePlayers, countdownDip], AFTER_OPENING_MS);
 };

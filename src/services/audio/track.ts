@@ -47,7 +47,6 @@ export class Track {
         }
     }
 
-    /** Afterwards, `isOn` tells whether it worked. */
     play(volume: number): void {
         const player = this.load();
         if (!player) return;
@@ -82,10 +81,10 @@ export class Track {
         if (error) return 'failed';
         if (didJustFinish) return this.isOn ? 'stopped' : null;
         // Events come late, so one that the player itself contradicts is about an earlier call.
-        const isNews =
-            playing !== this.wasPlaying && playing !== this.isOn && playing !== player.paused;
-        if (!isNews) return null;
-        return playing ? 'started' : 'stopped';
+        if (playing === this.isOn || playing === player.paused) return null;
+        if (playing) return 'started';
+        // A player that is still getting ready has not been stopped.
+        return this.wasPlaying ? 'stopped' : null;
     }
 
     private follow(change: TrackChange): void {
