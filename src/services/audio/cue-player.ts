@@ -3,7 +3,6 @@ import type { AudioPlayer } from 'expo-audio';
 import type { Cue } from '@/domain/cues';
 
 import { Track } from './track';
-import { reportTrouble } from './trouble';
 
 /** Longer than any cue. On iOS, one that is cut off by a call or by unplugging reports nothing. */
 const LONGEST_RING_MS = 5000;
@@ -48,7 +47,7 @@ export class CuePlayer {
     }
 
     async strike(volume: number): Promise<void> {
-        if (!this.atStart) await this.rewind().catch(reportTrouble);
+        if (!this.atStart) await this.rewind();
         this.track.play(volume);
         this.isDue = false;
         this.atStart = false;
@@ -58,7 +57,7 @@ export class CuePlayer {
 
     /** For a cue that has ended or failed, or that was started or stopped from outside. */
     private comeToRest(): void {
-        this.rewind().catch(reportTrouble);
+        void this.rewind();
         this.onOver();
     }
 
@@ -66,9 +65,8 @@ export class CuePlayer {
         clearTimeout(this.ringTimer);
         // Android would replay an ended player as soon as it is moved back.
         this.track.pause();
-        const { player } = this.track;
-        if (player) mute(player);
-        await player?.seekTo(0);
+        if (this.track.player) mute(this.track.player);
+        await this.track.seekToStart();
         this.atStart = true;
     }
 }

@@ -63,6 +63,16 @@ export class Track {
         this.player?.pause();
     }
 
+    /** A player that cannot be moved counts as failed, so a new source brings it to its start. */
+    async seekToStart(): Promise<void> {
+        await this.player?.seekTo(0).catch(() => this.fail());
+    }
+
+    private fail(): void {
+        this.hasFailed = true;
+        reportTrouble();
+    }
+
     private createPlayer(): AudioPlayer {
         const { updateInterval, onStatus } = this.options;
         const player = createAudioPlayer(soundFile(this.name), { updateInterval });
@@ -89,10 +99,7 @@ export class Track {
 
     private follow(change: TrackChange): void {
         this.isOn = change === 'started';
-        if (change === 'failed') {
-            this.hasFailed = true;
-            reportTrouble();
-        }
+        if (change === 'failed') this.fail();
         this.options.onChange(change);
     }
 }
