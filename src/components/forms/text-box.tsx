@@ -1,5 +1,11 @@
-import { useEffect, useState, type FC } from 'react';
-import { TextInput, type TextInputChangeEvent, type TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type FC } from 'react';
+import {
+    Platform,
+    Pressable,
+    TextInput,
+    type TextInputChangeEvent,
+    type TextInputProps,
+} from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { sizeLimit } from '@/domain/characters';
@@ -25,6 +31,7 @@ const cursorAfter = (event: TextInputChangeEvent): number => {
 };
 
 const styles = StyleSheet.create((theme) => ({
+    cover: { position: 'absolute', inset: 0 },
     box: {
         backgroundColor: theme.colors.surface,
         color: theme.colors.text,
@@ -33,8 +40,18 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** A text input whose cursor stays where it was when an edit is refused. */
-export const TextBox: FC<TextBoxProps> = ({ label, value, limit, onEdit, style, ...props }) => {
+export const TextBox: FC<TextBoxProps> = ({
+    label,
+    value,
+    limit,
+    onEdit,
+    onBlur,
+    style,
+    ...props
+}) => {
     const { theme } = useUnistyles();
+    const input = useRef<TextInput>(null);
+    const [isFocused, setFocused] = useState(false);
     const [putBack, setPutBack] = useState<TextInputProps['selection']>();
     // The selection is set for one render only. After that, the cursor is the user's again.
     // eslint-disable-next-line react-hooks/set-state-in-effect
@@ -48,18 +65,37 @@ export const TextBox: FC<TextBoxProps> = ({ label, value, limit, onEdit, style, 
     };
 
     return (
-        <TextInput
-            aria-label={label}
-            {...props}
-            value={value}
-            // Cuts a huge paste before the system draws it, but leaves enough for it to be refused.
-            maxLength={2 * Math.max(sizeLimit(limit), value.length)}
-            selection={putBack}
-            onChange={change}
-            // In landscape, Android would cover the whole form with its own text editor.
-            disableFullscreenUI
-            placeholderTextColor={theme.colors.muted}
-            style={[styles.box, style]}
-        />
+        <>
+            <TextInput
+                ref={input}
+                aria-label={label}
+                {...props}
+                value={value}
+                // Cuts a huge paste before the system draws it, but leaves enough for it to be refused.
+                maxLength={2 * Math.max(sizeLimit(limit), value.length)}
+                selection={putBack}
+                onChange={change}
+                onFocus={() => setFocused(true)}
+                onBlur={(event) => {
+                    setFocused(false);
+                    onBlur?.(event);
+                }}
+                // In landscape, Android would cover the whole form with its own text editor.
+                disableFullscreenUI
+                placeholderTextColor={theme.colors.muted}
+                style={[styles.box, style]}
+            />
+            {/* A native input would take the focus from any touch, even one that the app ignores. */}
+            {Platform.OS !== 'web' && !isFocused && (
+                <Pressable
+                    testID={`${props.testID}-cover`}
+                    accessible={false}
+                    focusable={false}
+                    importantForAccessibility="no"
+                    onPress={() => input.current?.focus()}
+                    style={styles.cover}
+                />
+            )}
+        </>
     );
 };
