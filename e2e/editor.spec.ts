@@ -344,7 +344,7 @@ test('names in any script, with emoji, markup or stray spaces, stay text and fit
     const names = [
         '  Pads  ',
         '<img src=x onerror=alert(1)>',
-        '{{total}} $t(appName) &amp;',
+        '{{total}} $t(tabs.log) &amp;',
         '👨‍👩‍👧‍👦'.repeat(30),
         'W'.repeat(30),
         'ملاكمة مع المدرب',

@@ -2,6 +2,7 @@ import type { FC } from 'react';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { drawnText } from '@/domain/drawn-text';
 import { formatTotal } from '@/domain/durations';
 import type { Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
@@ -83,7 +84,7 @@ export const SessionCard: FC<SessionCardProps> = ({ session, look, subtitle, mor
     return (
         <View testID="session-card" style={styles.card(look, isWide)}>
             <AppText kind="name" tone={ink} numberOfLines={3}>
-                {session.presetName}
+                {drawnText(session.presetName)}
             </AppText>
             {subtitle !== undefined && <AppText {...captionLook}>{subtitle}</AppText>}
             <Text

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { CUES, type Cue } from '@/domain/cues';
+import { drawnText } from '@/domain/drawn-text';
 import type { Run } from '@/domain/run';
 import { samePosition, type LivePhase } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
@@ -52,7 +53,12 @@ const wantedMixing = (): Mixing => {
 };
 
 const titleOf = ({ preset: { name, rounds }, phase, round }: LiveRun): string =>
-    t('mediaControl.title', { name, phase: t(`mediaControl.${phase}`), round, rounds });
+    t('mediaControl.title', {
+        name: drawnText(name),
+        phase: t(`mediaControl.${phase}`),
+        round,
+        rounds,
+    });
 
 /** Brings the loop, the mode and the dip to what is wanted now, from whatever state they are in. */
 const reconcile = async (): Promise<void> => {

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { drawnText } from '@/domain/drawn-text';
 import type { Run } from '@/domain/run';
 import { formatOf } from '@/locale/preset-format';
 
@@ -37,7 +38,7 @@ export const PresetCaption = memo<PresetCaptionProps>(function PresetCaption({
     );
     return (
         <View accessible testID="run-preset" style={placedAt(frame)}>
-            {line(preset.name, 0.56)}
+            {line(drawnText(preset.name), 0.56)}
             {line(formatOf(preset), 0.44)}
         </View>
     );
