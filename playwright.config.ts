@@ -5,7 +5,7 @@ import { findBrowser } from './scripts/find-browser';
 export default defineConfig({
     fullyParallel: true,
     forbidOnly: true,
-    workers: '75%',
+    workers: '100%',
     timeout: 180_000,
     expect: { timeout: 10_000 },
     reporter: 'list',

@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 
+import { aSession } from '../test/samples';
 import { expect, test } from './support/test';
 import { tour } from './support/tour';
 
@@ -44,7 +45,7 @@ for (const [colorScheme, width, height] of [
 }
 
 test('Enter works the tabs and the filter', async ({ gym, page }) => {
-    await gym.open();
+    await gym.open({ stored: { sessions: [aSession()] } });
     await gym.byId('tab-log').press('Enter');
     await page.getByRole('radio', { name: 'Sparring' }).press('Enter');
     await expect(page.getByRole('radio', { name: 'Sparring' })).toBeChecked();

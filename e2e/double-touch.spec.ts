@@ -80,7 +80,7 @@ test('a stepper and a switch pressed twice act twice', async ({ gym }) => {
     await gym.open({ path: '/editor' });
     const twice = async (target) => {
         const spot = await gym.centre(target);
-        for (const _touch of [1, 2]) {
+        for (let touches = 0; touches < 2; touches++) {
             await gym.touchAt(spot);
             await gym.wait(60);
         }

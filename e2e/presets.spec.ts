@@ -144,8 +144,11 @@ test.describe('a card is not started by', () => {
 
         await page.waitForTimeout(300);
         await gym.wait(500);
-        await gym.touch('touchStart', { x: 100, y: 400 }, { x: 100, y: 420 });
-        await gym.lift();
+        // Wherever the list has stopped, one of these two points is on a card and not in a gap.
+        const y = await page.evaluate(() =>
+            [400, 430].find((down) => document.elementFromPoint(100, down).closest('button')),
+        );
+        await gym.touchAt({ x: 100, y });
         await expect(gym.byId('run')).toBeVisible();
     });
 

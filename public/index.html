@@ -24,7 +24,7 @@
              */
             #root div[aria-hidden='true']:has([role='main']) {
                 display: flex !important;
-                visibility: hidden;
+                content-visibility: hidden;
             }
         </style>
     </head>

@@ -1,5 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
+export const OFFLINE_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 /**
  * Runs a command line with Expo kept offline, and tells whether it succeeded.
  * @param {string} command
@@ -10,7 +12,7 @@ export const succeeds = (command, env = {}) =>
     spawnSync(command, {
         shell: true,
         stdio: 'inherit',
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+        env: { ...OFFLINE_ENV, ...env },
     }).status === 0;
 
 /**

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
+import { appendStyleRules } from './append-style-rules';
 import { themes, type Theme } from './themes';
 
 declare module 'react-native-unistyles' {
@@ -10,3 +11,4 @@ declare module 'react-native-unistyles' {
 }
 
 StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });
+appendStyleRules();

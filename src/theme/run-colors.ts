@@ -5,7 +5,6 @@ export type Gradient = readonly [string, string];
 
 interface Inks {
     ink: string;
-    digits: string;
     statusBar: 'light' | 'dark';
 }
 
@@ -20,8 +19,8 @@ export interface ButtonColors {
     ink: string;
 }
 
-const WHITE_INKS: Inks = { ink: '#ffffff', digits: '#ffffff', statusBar: 'light' };
-const BLACK_INKS: Inks = { ink: '#000000', digits: '#000000', statusBar: 'dark' };
+const WHITE_INKS: Inks = { ink: '#ffffff', statusBar: 'light' };
+const BLACK_INKS: Inks = { ink: '#000000', statusBar: 'dark' };
 
 /** The same in both themes. Work and rest differ 4:1 in brightness, for the colour-blind. */
 export const PHASE_LOOKS: Record<LivePhase, PhaseLook> = {
@@ -30,7 +29,7 @@ export const PHASE_LOOKS: Record<LivePhase, PhaseLook> = {
     rest: { ...BLACK_INKS, backdrop: ['#3df58a', '#39ec84'], dimmed: ['#0c311c', '#165a32'] },
 };
 
-export const PAUSED_LOOK: Inks = { ...WHITE_INKS, digits: '#d4d4d4' };
+export const PAUSED_LOOK: Inks = WHITE_INKS;
 
 export const RUN_COLORS = {
     flash: ['#000000', '#000000'],

@@ -1,11 +1,11 @@
 import { createContext, use, useCallback, useRef, type FC, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
-import {
-    KeyboardAwareScrollView,
-    KeyboardController,
-    type KeyboardAwareScrollViewProps,
-    type KeyboardAwareScrollViewRef,
+import type {
+    KeyboardAwareScrollViewProps,
+    KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+
+import { KeyboardAwareScrollView, KeyboardController } from './keyboard';
 
 interface FormScrollProps extends Pick<
     KeyboardAwareScrollViewProps,
@@ -55,6 +55,7 @@ export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
         <KeyboardAwareScrollView
             ref={scroller}
             {...keyboardRoom}
+            scrollEventThrottle={16}
             keyboardShouldPersistTaps="handled"
             // Otherwise the form would scroll back under a finger when the keyboard goes.
             disableScrollOnKeyboardHide

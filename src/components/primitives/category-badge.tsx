@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { memo, type FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -23,12 +23,14 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-export const CategoryBadge: FC<{ category: Category }> = ({ category }) => (
-    <View style={[styles.row, styles.pill]}>
-        <View style={styles.dot(category)} />
-        <AppText kind="tag">{t(`category.${category}`)}</AppText>
-    </View>
-);
+export const CategoryBadge = memo<{ category: Category }>(function CategoryBadge({ category }) {
+    return (
+        <View style={[styles.row, styles.pill]}>
+            <View style={styles.dot(category)} />
+            <AppText kind="tag">{t(`category.${category}`)}</AppText>
+        </View>
+    );
+});
 
 /** The badge without its pill, for a legend, which must not look like something to press. */
 export const CategoryKey: FC<{ category: Category; label: string }> = ({ category, label }) => (

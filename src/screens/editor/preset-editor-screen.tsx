@@ -4,7 +4,6 @@ import { nanoid } from 'nanoid';
 import { useCallback, useEffect, useState, type FC } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 
-import { GoHome } from '@/components/navigation/go-home';
 import { useBackGuard } from '@/components/navigation/use-back-guard';
 import { ConfirmDialog } from '@/components/overlays/question';
 import { isBlank } from '@/domain/characters';
@@ -48,15 +47,16 @@ export const PresetEditorScreen: FC = () => {
         mode: 'onChange',
     });
     const { isDirty } = form.formState;
-    useBackGuard(isDirty && (stage === 'editing' || stage === 'asking'), () => setStage('asking'));
+    const isOpen = stage === 'editing' || stage === 'asking';
+    useBackGuard(isDirty && isOpen, () => setStage('asking'));
 
     // This waits for the render that lifts the guard above. The Editor closes before the shell opens
     // Run, so that nothing leads back to it afterwards.
     useEffect(() => {
-        if (stage !== 'starting') return;
-        router.dismissTo('/');
-        startDraft(draftSchema.parse(namedForRun(form.getValues())));
-    }, [stage, form]);
+        if (isOpen) return;
+        router.dismissAll();
+        if (stage === 'starting') startDraft(draftSchema.parse(namedForRun(form.getValues())));
+    }, [isOpen, stage, form]);
 
     const cancel = useCallback(() => setStage(isDirty ? 'asking' : 'leaving'), [isDirty]);
     const start = useCallback(() => setStage('starting'), []);
@@ -87,7 +87,6 @@ export const PresetEditorScreen: FC = () => {
                     onCancel={() => setStage('editing')}
                 />
             )}
-            {stage === 'leaving' && <GoHome />}
         </>
     );
 };

@@ -112,13 +112,7 @@ export const PresetsScreen: FC = () => {
                     notePlace();
                 }}
             />
-            {menuFor && (
-                <PresetMenu
-                    preset={menuFor}
-
-                    onClose={() => setMenuFor(null)}
-                />
-            )}
+            {menuFor && <PresetMenu preset={menuFor} onClose={() => setMenuFor(null)} />}
         </Page>
     );
 };

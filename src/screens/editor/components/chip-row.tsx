@@ -15,6 +15,8 @@ interface ChipRowProps {
 }
 
 interface ChipProps extends Pick<ChipRowProps, 'name' | 'onChange'> {
+    /** Of the row. */
+    label: string;
     seconds: number;
     chosen: boolean;
     /** How many chips share the row. */
@@ -40,14 +42,14 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-const Chip = memo<ChipProps>(function Chip({ name, seconds, chosen, count, onChange }) {
+const Chip = memo<ChipProps>(function Chip({ name, label, seconds, chosen, count, onChange }) {
     const shown = name === 'signalSec' && seconds === 0 ? t('editor.off') : formatClock(seconds);
     return (
         <Touchable
             role="radio"
             aria-checked={chosen}
             // VoiceOver does not read a group's name, so each chip says which field it sets.
-            aria-label={`${t(`editor.${name}`)} ${shown}`}
+            aria-label={`${label} ${shown}`}
             testID={`editor-${name}-${seconds}`}
             onPress={() => onChange(seconds)}
             style={styles.chip(chosen, count)}
@@ -60,17 +62,21 @@ const Chip = memo<ChipProps>(function Chip({ name, seconds, chosen, count, onCha
 });
 
 /** Common lengths, one tap each. */
-export const ChipRow: FC<ChipRowProps> = ({ name, choices, value, onChange }) => (
-    <View role="radiogroup" aria-label={t(`editor.${name}`)} style={styles.row}>
-        {choices.map((seconds) => (
-            <Chip
-                key={seconds}
-                name={name}
-                seconds={seconds}
-                chosen={seconds === value}
-                count={choices.length}
-                onChange={onChange}
-            />
-        ))}
-    </View>
-);
+export const ChipRow: FC<ChipRowProps> = ({ name, choices, value, onChange }) => {
+    const label = t(`editor.${name}`);
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.row}>
+            {choices.map((seconds) => (
+                <Chip
+                    key={seconds}
+                    name={name}
+                    label={label}
+                    seconds={seconds}
+                    chosen={seconds === value}
+                    count={choices.length}
+                    onChange={onChange}
+                />
+            ))}
+        </View>
+    );
+};

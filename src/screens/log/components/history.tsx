@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type FC } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -25,6 +25,8 @@ const FILTERS: Option<Filter>[] = [{ value: 'all', label: t('log.all') }, ...CAT
 
 /** About one row beyond the window is drawn. */
 const DRAW_DISTANCE = 80;
+/** The items that fit under the chart on a phone. */
+const SCREENFUL = 4;
 const UNANCHORED = { disabled: true };
 
 const styles = StyleSheet.create((theme) => ({
@@ -51,7 +53,7 @@ const itemsOf = (weeks: Week[], filter: Filter): Item[] => {
 };
 
 /** The chart, the filter and the list. A wide window has the chart beside the other two. */
-export const History: FC<{ sessions: Session[] }> = ({ sessions }) => {
+export const History = memo<{ sessions: Session[] }>(function History({ sessions }) {
     const today = useToday();
     const [filter, setFilter] = useState<Filter>('all');
     // Grouped afresh when `today` changes, since a change of zone moves the weeks' edges.
@@ -59,7 +61,10 @@ export const History: FC<{ sessions: Session[] }> = ({ sessions }) => {
         const all = groupByWeek(sessions);
         return { weeks: all, recent: recentWeeks(all, today.getTime()) };
     }, [sessions, today]);
-    const items = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
+    const allItems = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
+    // FlashList places every item before it draws one, so the first frame gets only a screenful.
+    const isFirstFrame = useDeferredValue(false, true);
+    const items = isFirstFrame ? allItems.slice(0, SCREENFUL) : allItems;
 
     const { contentWidth, sideMargin, isWide } = usePageWidth();
     const columns = isWide ? 2 : 1;
@@ -122,4 +127,4 @@ export const History: FC<{ sessions: Session[] }> = ({ sessions }) => {
             />
         </View>
     );
-};
+});

@@ -90,6 +90,22 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
+// The list reuses a card for another preset as it scrolls, and these two then stay as they are.
+const PlaySign = memo(function PlaySign() {
+    return (
+        <View testID="play-sign" style={styles.play}>
+            <ThemedIcon icon={Play} tone="onBright" size={20} filled />
+        </View>
+    );
+});
+const Dots = memo(function Dots() {
+    return (
+        <AppText kind="heading" tone="muted" allowFontScaling={false}>
+            •••
+        </AppText>
+    );
+});
+
 /** A finger's press has touches on a phone, and a count of clicks in a browser. */
 const isFromFinger = ({ nativeEvent }: GestureResponderEvent): boolean =>
     'changedTouches' in nativeEvent || Boolean((nativeEvent as UIEvent).detail);
@@ -139,9 +155,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                         phases={phases}
                         width={cellWidth - CARD_GAP - PADDING.left - PADDING.right}
                     />
-                    <View testID="play-sign" style={styles.play}>
-                        <ThemedIcon icon={Play} tone="onBright" size={20} filled />
-                    </View>
+                    <PlaySign />
                 </Touchable>
             </GestureDetector>
             <Touchable
@@ -150,9 +164,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                 onPress={() => onMenu(preset)}
                 style={styles.menuButton}
             >
-                <AppText kind="heading" tone="muted" allowFontScaling={false}>
-                    •••
-                </AppText>
+                <Dots />
             </Touchable>
         </View>
     );

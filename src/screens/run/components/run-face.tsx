@@ -78,7 +78,7 @@ export const RunFace: FC<{ layout: RunLayout; isOnItsSide: boolean }> = ({
     const { preset, phase, round, paused, warning, isLastRound } = facts;
     const face = faces[facts.faceName];
     const header = paused ? face.pausedHeader : face.header;
-    const { ink, digits, statusBar } = paused ? PAUSED_LOOK : PHASE_LOOKS[phase];
+    const { ink, statusBar } = paused ? PAUSED_LOOK : PHASE_LOOKS[phase];
     const position = { round, rounds: preset.rounds };
     const pressOn = (name: ControlName): Press | null => (press?.name === name ? press : null);
 
@@ -103,7 +103,7 @@ export const RunFace: FC<{ layout: RunLayout; isOnItsSide: boolean }> = ({
                 ink={ink}
                 hidden={paused && !face.keepsStripWhilePaused}
             />
-            <BigClock face={face} ink={digits} outlined={warning} />
+            <BigClock face={face} ink={ink} outlined={warning} />
             {phase === 'prep' && face.preset && (
                 <PresetCaption
                     frame={face.preset}

@@ -1,0 +1,6 @@
+export {
+    KeyboardAwareScrollView,
+    KeyboardController,
+    KeyboardProvider,
+    KeyboardStickyView,
+} from 'react-native-keyboard-controller';
