@@ -6,8 +6,6 @@ import { useBackGuard } from '@/components/navigation/use-back-guard';
 import { pauseRun } from '@/services/run-driver';
 import { useRun } from '@/stores/run';
 
-import { LiveRun } from './components/live-run';
-
 const openSummary = (): void => router.replace('/summary');
 
 // The router's Redirect fires at every render, and a second one would close the Summary.
@@ -16,11 +14,12 @@ const GoToSummary: FC = () => {
     return null;
 };
 
+/** The route under `RunLayer`. It answers Back, and leads on when the run is over. */
 export const RunScreen: FC = () => {
     const isLive = useRun(({ run }) => run !== null);
     const hasSummary = useRun(({ summaryId }) => summaryId !== null);
     useBackGuard(isLive, pauseRun);
 
-    if (isLive) return <LiveRun />;
+    if (isLive) return null;
     return hasSummary ? <GoToSummary /> : <GoHome />;
 };

@@ -11,6 +11,7 @@ import { launch } from '@/services/lifecycle';
 import { useRun } from '@/stores/run';
 import { RUN_FONTS } from '@/theme/run-font';
 
+import { RunLayer } from '../run/run-layer';
 import { ResumePrompt } from './components/resume-prompt';
 import { useNavigationTheme } from './use-navigation-theme';
 
@@ -21,15 +22,9 @@ const RUN_OPTIONS = {
     fullScreenGestureEnabled: false,
 } as const;
 
-const showEveryRun = (): (() => void) => {
-    // A run lives on while there are no screens: after a crash, or when Android has dropped them.
-    const { run: live, summaryId } = useRun.getState();
-    if (live) router.navigate('/run');
-    else if (summaryId) router.navigate('/summary');
-
-    return useRun.subscribe(({ run }, before) => {
-        if (run && !before.run) router.push('/run');
-    });
+/** A run lives on while there are no screens: after a crash, or when Android has dropped them. */
+const showMissedSummary = (): void => {
+    if (useRun.getState().summaryId) router.navigate('/summary');
 };
 
 export const AppLayout: FC = () => {
@@ -37,7 +32,7 @@ export const AppLayout: FC = () => {
     // Nothing waits for the font: it is on the device, and ready long before the first tap.
     useFonts(RUN_FONTS);
     useEffect(launch, []);
-    useEffect(showEveryRun, []);
+    useEffect(showMissedSummary, []);
 
     return (
         <TouchRoot>
@@ -57,6 +52,7 @@ export const AppLayout: FC = () => {
                     </Stack>
                 </ThemeProvider>
             </KeyboardProvider>
+            <RunLayer />
             <ResumePrompt />
         </TouchRoot>
     );

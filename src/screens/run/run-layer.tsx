@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { memo, useDeferredValue, useEffect, useMemo, type FC } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRun } from '@/stores/run';
+
+import { FILL, View } from './components/plain';
+import { RunFace } from './components/run-face';
+import { useRunTouch } from './hooks/use-run-touch';
+import { useSpaceToPause } from './hooks/use-space-to-pause';
+import { layOutRun, type RunLayout } from './layout/run-layout';
+
+const SCREEN = { ...FILL, overflow: 'hidden' } as const;
+
+const LiveRun = memo<{ layout: RunLayout; isOnItsSide: boolean }>(function LiveRun(props) {
+    useSpaceToPause();
+    return (
+        <GestureDetector gesture={useRunTouch(props.layout)}>
+            <View role="main" testID="run" collapsable={false} style={SCREEN}>
+                <RunFace {...props} />
+            </View>
+        </GestureDetector>
+    );
+});
+
+/**
+ * Draws a live run over the whole app. To answer a tap soon, it keeps its layout ready, and opens
+ * Run's route underneath only after the first frame.
+ */
+export const RunLayer: FC = () => {
+    const { width, height } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const layout = useMemo(() => layOutRun({ width, height, insets }), [width, height, insets]);
+
+    const isLive = useRun(({ run }) => run !== null);
+    const isDrawn = useDeferredValue(isLive);
+    useEffect(() => {
+        if (isDrawn) router.navigate('/run');
+    }, [isDrawn]);
+
+    return isLive && <LiveRun layout={layout} isOnItsSide={width > height} />;
+};
