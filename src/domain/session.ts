@@ -43,7 +43,7 @@ export const sessionOf = (run: Run): Session => ({
 
 export const durationSec = (session: Session): number => session.workSecDone + session.restSecDone;
 
-/** When one session is logged twice, the fuller account stands, with the user's edits kept. */
+/** When one session is logged twice, the longer entry is kept, with the user's edits. */
 export const fullerAccount = (logged: Session, again: Session): Session =>
     durationSec(again) > durationSec(logged)
         ? { ...again, note: logged.note, category: logged.category }

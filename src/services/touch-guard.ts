@@ -1,8 +1,8 @@
 /** A wrapped hand lands twice: the second touch comes this soon after the first, and this near. */
-export const BOUNCE = { ms: 400, reach: 48 };
+const BOUNCE = { ms: 400, reach: 48 };
 
 /** `at` is on the clock of `performance.now()`. */
-export type Touch = { x: number; y: number; control: unknown; at?: number };
+type Touch = { x: number; y: number; control: unknown; at?: number };
 
 let last = { x: 0, y: 0, control: null as unknown, at: -Infinity };
 let ignoreAllUntil = -Infinity;
@@ -26,6 +26,6 @@ export const noteDown = (touch: Touch): void => {
     pressed = isStray(touch) ? null : touch.control;
 };
 
-export const noteLift = ({ x, y, at = performance.now() }: Touch): void => {
+export const noteLift = ({ x, y, at = performance.now() }: Omit<Touch, 'control'>): void => {
     if (pressed) last = { x, y, at, control: pressed };
 };

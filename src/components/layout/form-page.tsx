@@ -21,7 +21,7 @@ interface FormPageProps {
     ruled?: boolean;
 }
 
-/** On an upright phone it covers the place of Run's End, so nothing that scrolls can be there. */
+/** Tall enough to cover where Run's End was, so that Discard can never scroll under that finger. */
 const FOOTER_HEIGHT = 88;
 const WIDE_FOOTER_HEIGHT = 72;
 const FOOTER_RISES_FROM = 500;

@@ -23,7 +23,7 @@ const RevealContext = createContext<Reveal>(async () => {});
 /** Puts the keyboard away, and scrolls just enough to show a part of the form. */
 export const useReveal = (): Reveal => use(RevealContext);
 
-/** The room kept around a revealed view. Content ends in as much, so less than this is not "more". */
+/** The room kept around a revealed view, and the padding at the end of the form. */
 export const SCROLL_MARGIN = 8;
 
 export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 let guard: { pathname: string; onBack: () => void } | null = null;
 
 // The router answers a browser's Back by resetting its whole state, which a nested screen cannot
-// prevent. So the step is hidden from the router and undone, by a listener that is older than its.
+// prevent. So the step is hidden from the router and undone, by a listener that is added before the router's.
 window.addEventListener('popstate', (event) => {
     if (!guard) return;
     event.stopImmediatePropagation();

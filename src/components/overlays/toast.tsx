@@ -14,7 +14,11 @@ import { useAnnouncement } from '../primitives/use-announcement';
 const styles = StyleSheet.create((theme) => ({
     toast: {
         position: 'absolute',
-        inset: 0,
+        top: 0,
+        right: 0,
+        bottom: 0,
+        // Further left than the title, whose first letter would show past the rounded end.
+        left: -theme.units(1.5),
         flexDirection: 'row',
         alignItems: 'center',
         borderRadius: theme.radius.pill,

@@ -1,27 +1,20 @@
 import type { FC, PropsWithChildren } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView as Root } from 'react-native-gesture-handler';
 
-import { noteDown, noteLift, pressedControl, type Touch } from '@/services/touch-guard';
+import { noteDown, noteLift, pressedControl } from '@/services/touch-guard';
 
-const touchOf = ({ nativeEvent }: GestureResponderEvent): Touch => ({
-    x: nativeEvent.pageX,
-    y: nativeEvent.pageY,
-    control: nativeEvent.target,
-});
-
-const takeIfStray = (event: GestureResponderEvent): boolean => {
-    const { touches, changedTouches } = event.nativeEvent;
-    if (touches.length === changedTouches.length) noteDown(touchOf(event));
+const takeIfStray = ({ nativeEvent }: GestureResponderEvent): boolean => {
+    const { pageX: x, pageY: y, target: control, touches, changedTouches } = nativeEvent;
+    // Fingers that land later join the first one's touch.
+    if (touches.length === changedTouches.length) noteDown({ x, y, control });
     return pressedControl() === null;
 };
 
+const lift = ({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): void =>
+    noteLift({ x, y });
+
 /** The root of the app and of each dialog. It takes a stray touch before any control gets it. */
-export const TouchRoot: FC<PropsWithChildren> = ({ children }) => (
-    <GestureHandlerRootView
-        onStartShouldSetResponderCapture={takeIfStray}
-        onTouchEnd={(event) => noteLift(touchOf(event))}
-    >
-        {children}
-    </GestureHandlerRootView>
+export const TouchRoot: FC<PropsWithChildren> = (props) => (
+    <Root {...props} onStartShouldSetResponderCapture={takeIfStray} onTouchEnd={lift} />
 );

@@ -50,8 +50,8 @@ export const PresetEditorScreen: FC = () => {
     const isOpen = stage === 'editing' || stage === 'asking';
     useBackGuard(isDirty && isOpen, () => setStage('asking'));
 
-    // This waits for the render that lifts the guard above. The Editor closes before the shell opens
-    // Run, so that nothing leads back to it afterwards.
+    // This waits for the render that lifts the guard above. The Editor closes before Run opens,
+    // so that nothing leads back to it afterwards.
     useEffect(() => {
         if (isOpen) return;
         router.dismissAll();
