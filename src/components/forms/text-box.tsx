@@ -54,8 +54,9 @@ export const TextBox: FC<TextBoxProps> = ({
     const [isFocused, setFocused] = useState(false);
     const [putBack, setPutBack] = useState<TextInputProps['selection']>();
     // The selection is set for one render only. After that, the cursor is the user's again.
+    // This can run after the next key, so it leaves a newer selection alone.
     // eslint-disable-next-line react-hooks/set-state-in-effect
-    useEffect(() => setPutBack(undefined), [putBack]);
+    useEffect(() => setPutBack((now) => (now === putBack ? undefined : now)), [putBack]);
 
     const change = (event: TextInputChangeEvent): void => {
         const { text } = event.nativeEvent;

@@ -14,6 +14,8 @@ const keepFocus = (event: MouseEvent): void => event.preventDefault();
 export const useSpaceToPause = (): void => {
     useEffect(() => {
         if (Platform.OS !== 'web') return;
+        // The card that started the run would otherwise get the next key.
+        (document.activeElement as HTMLElement | null)?.blur();
         document.addEventListener('keydown', onKeyDown);
         document.addEventListener('mousedown', keepFocus);
         return () => {
