@@ -114,3 +114,18 @@ test('after a blocked play the timer goes on, and the next open shows the banner
     await expect(gym.byId('preset-boxing')).toBeVisible();
     await expect(gym.byId('audio-banner')).toBeHidden();
 });
+
+test('a run that is over before its route has opened still gets its Summary', async ({
+    gym,
+    page,
+}) => {
+    await gym.open();
+    await gym.byId('preset-tabata').evaluate((card) => {
+        card.click();
+        const later = Date.now() + 300_000;
+        Date.now = () => later;
+        document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await expect(gym.text('Session complete')).toBeVisible();
+    await expect(page).toHaveURL(/summary$/);
+});

@@ -25,6 +25,12 @@ const LiveRun = memo<{ layout: RunLayout; isOnItsSide: boolean }>(function LiveR
     );
 });
 
+/** The run may be over by now: it goes on behind a crash, or when Android drops the screens. */
+const openRoute = (): void => {
+    const { run, summaryId } = useRun.getState();
+    if (run || summaryId) router.navigate(run ? '/run' : '/summary');
+};
+
 /**
  * Draws a live run over the whole app. To answer a tap soon, it keeps its layout ready, and opens
  * Run's route underneath only after the first frame.
@@ -35,10 +41,9 @@ export const RunLayer: FC = () => {
     const layout = useMemo(() => layOutRun({ width, height, insets }), [width, height, insets]);
 
     const isLive = useRun(({ run }) => run !== null);
-    const isDrawn = useDeferredValue(isLive);
-    useEffect(() => {
-        if (isDrawn) router.navigate('/run');
-    }, [isDrawn]);
+    const sessionId = useRun(({ run, summaryId }) => run?.sessionId ?? summaryId);
+    const drawnSessionId = useDeferredValue(sessionId);
+    useEffect(openRoute, [drawnSessionId]);
 
     return isLive && <LiveRun layout={layout} isOnItsSide={width > height} />;
 };

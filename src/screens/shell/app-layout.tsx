@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { router, Stack, ThemeProvider } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type FC } from 'react';
 
@@ -8,7 +8,6 @@ import { KeyboardProvider } from '@/components/layout/keyboard';
 import '@/components/navigation/use-back-guard';
 import { TouchRoot } from '@/components/touch/touch-root';
 import { launch } from '@/services/lifecycle';
-import { useRun } from '@/stores/run';
 import { RUN_FONTS } from '@/theme/run-font';
 
 import { RunLayer } from '../run/run-layer';
@@ -22,17 +21,11 @@ const RUN_OPTIONS = {
     fullScreenGestureEnabled: false,
 } as const;
 
-/** A run lives on while there are no screens: after a crash, or when Android has dropped them. */
-const showMissedSummary = (): void => {
-    if (useRun.getState().summaryId) router.navigate('/summary');
-};
-
 export const AppLayout: FC = () => {
     const navigationTheme = useNavigationTheme();
     // Nothing waits for the font: it is on the device, and ready long before the first tap.
     useFonts(RUN_FONTS);
     useEffect(launch, []);
-    useEffect(showMissedSummary, []);
 
     return (
         <TouchRoot>
