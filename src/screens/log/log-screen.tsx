@@ -5,15 +5,15 @@ import { Page } from '@/components/layout/page';
 import { t } from '@/locale/i18n';
 import { useSessions } from '@/stores/log';
 
-import { History } from './components/history';
+import { LoggedWeeks } from './components/logged-weeks';
 
 export const LogScreen: FC = () => {
     const sessions = useSessions();
-    // The filter lives in History, so erasing the log also resets it.
+    // The filter lives in LoggedWeeks, so erasing the log also resets it.
     return (
         <Page testID="log" title={t('tabs.log')}>
             {sessions.length > 0 ? (
-                <History sessions={sessions} />
+                <LoggedWeeks sessions={sessions} />
             ) : (
                 <EmptyLine>{t('log.empty')}</EmptyLine>
             )}

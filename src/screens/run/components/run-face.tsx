@@ -13,9 +13,9 @@ import { PAUSED_LOOK, PHASE_LOOKS, RUN_COLORS } from '@/theme/run-colors';
 
 import { usePress, type ControlName, type Press } from '../hooks/use-run-touch';
 import { faceAt, type FaceName, type RunLayout } from '../layout/run-layout';
-import { Backdrop } from './backdrop';
 import { BigClock } from './big-clock';
 import { PauseButton } from './pause-button';
+import { PhaseColor } from './phase-color';
 import { PresetCaption } from './preset-caption';
 import { RoundStrip } from './round-strip';
 import { RunButton } from './run-button';
@@ -86,7 +86,7 @@ export const RunFace: FC<{ layout: RunLayout; isOnItsSide: boolean }> = ({
         <>
             {/* On its side, a phone's digits are limited by the height that the bar would take. */}
             <StatusBar style={statusBar} hidden={isOnItsSide} />
-            <Backdrop colors={PHASE_LOOKS[phase][paused ? 'dimmed' : 'backdrop']} />
+            <PhaseColor colors={PHASE_LOOKS[phase][paused ? 'dimmed' : 'backdrop']} />
             <PauseButton paused={paused} />
             <RunStatus {...position} phase={phase} paused={paused} warning={warning} />
             <RunHeader

@@ -8,7 +8,7 @@ import { RUN_COLORS, type Gradient } from '@/theme/run-colors';
 import { FILL } from './plain';
 
 /** The phase's colour, and the warning's flash. */
-export const Backdrop = memo<{ colors: Gradient }>(function Backdrop({ colors }) {
+export const PhaseColor = memo<{ colors: Gradient }>(function PhaseColor({ colors }) {
     const isDark = useRun(({ run }) => run !== null && isFlashDark(run));
     return (
         <LinearGradient

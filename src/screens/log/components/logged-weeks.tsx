@@ -53,7 +53,7 @@ const itemsOf = (weeks: Week[], filter: Filter): Item[] => {
 };
 
 /** The chart, the filter and the list. A wide window has the chart beside the other two. */
-export const History = memo<{ sessions: Session[] }>(function History({ sessions }) {
+export const LoggedWeeks = memo<{ sessions: Session[] }>(function LoggedWeeks({ sessions }) {
     const today = useToday();
     const [filter, setFilter] = useState<Filter>('all');
     // Grouped afresh when `today` changes, since a change of zone moves the weeks' edges.
