@@ -42,7 +42,7 @@ test('a new run closes the last one’s Summary', async () => {
     const app = await running(aPreset(), 2000);
     app.endRun();
     app.startRun(BOXING);
-    expect(app.useRun.getState().summaryId).toBe(null);
+    expect(app.useRun.getState().finished).toBe(null);
 });
 
 test('touches are ignored after each command and at the end, and not after a tick or a gong', async () => {
@@ -120,7 +120,7 @@ test.each([
     app.endRun();
     expect({ sessions: app.stored('sessions') }).toMatchObject({ sessions });
     expect(app.useNotice.getState()).toBe(notice);
-    expect(app.useRun.getState().summaryId === null).toBe(sessions === null);
+    expect(app.useRun.getState().finished).toMatchObject({ phase: 'done' });
     expect(app.stored('runState')).toBe(null);
 });
 

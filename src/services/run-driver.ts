@@ -12,7 +12,8 @@ import {
     type UndoableRun,
 } from '@/domain/undo';
 import { showNotice } from '@/stores/notice';
-import { fileFinishedRun, saveRun, useRun } from '@/stores/run';
+import { fileFinishedRun, useRun } from '@/stores/run';
+import { saveRun } from '@/stores/saved-runs';
 import { useSettings } from '@/stores/settings';
 
 import { soundRun } from './audio/run-audio';
@@ -26,11 +27,10 @@ let refreshTimer: ReturnType<typeof setTimeout> | undefined;
 let lastSavedAt = 0;
 
 const finish = (run: Run): void => {
-    const logged = isWorthLogging(run);
     letScreenSleep();
     fileFinishedRun(run);
-    useRun.setState({ run: null, unskipped: null, summaryId: logged ? run.sessionId : null });
-    if (!logged) showNotice('nothingLogged');
+    useRun.setState({ run: null, unskipped: null, finished: run });
+    if (!isWorthLogging(run)) showNotice('nothingLogged');
 };
 
 /** Sets the one timer. A paused run needs it only to withdraw Undo. */
@@ -68,7 +68,7 @@ const send = (event: UndoableEvent): void => {
 };
 
 const begin = (first: Step): void => {
-    useRun.setState({ interrupted: null, summaryId: null });
+    useRun.setState({ interrupted: null, finished: null });
     actOnStep(null, { ...first, unskipped: null }, true);
     keepScreenOn();
 };

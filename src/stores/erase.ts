@@ -13,5 +13,5 @@ export const eraseAllData = (): void => {
     useLog.setState({ sessions: [], recent: [] });
     useSettings.setState(DEFAULT_SETTINGS);
     useAudioWarning.setState(false);
-    useRun.setState({ interrupted: null, summaryId: null });
+    useRun.setState({ interrupted: null, finished: null });
 };

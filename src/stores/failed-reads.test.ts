@@ -92,7 +92,7 @@ test('a run ends as usual when only the log cannot be read, and is kept for it',
     const app = bootLocked(['sessions']);
     app.startRun(aPreset());
     await app.phone.wait(31_000);
-    expect(app.useRun.getState()).toMatchObject({ run: null, summaryId: expect.any(String) });
+    expect(app.useRun.getState()).toMatchObject({ run: null, finished: { phase: 'done' } });
     expect(app.stored('runState')).toMatchObject({ phase: 'done' });
     expect(app.stored('sessions')).toEqual(STORED.sessions);
 });

@@ -25,7 +25,7 @@ const finishSession = async ({ failing = false } = {}) => {
 
 test('the Summary has its session before the log is parsed, and it is parsed once in all', async () => {
     const app = await finishSession();
-    const { summaryId } = app.useRun.getState();
+    const summaryId = app.useRun.getState().finished.sessionId;
     expect(app.useLog.getState()).toMatchObject({ sessions: null, recent: [{ id: summaryId }] });
     expect([app.logParses(), app.useSaveFailed.getState()]).toEqual([0, false]);
 

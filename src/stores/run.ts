@@ -7,8 +7,6 @@ import type { Unskipped } from '@/domain/undo';
 import { logSession } from './log';
 import { forgetRun, saveRun } from './saved-runs';
 
-export { saveRun };
-
 interface RunStore {
     /** The live run, paused or not. */
     run: Run | null;
@@ -16,15 +14,15 @@ interface RunStore {
     unskipped: Unskipped | null;
     /** A run that a kill cut short, while "Resume session?" waits for an answer. */
     interrupted: Run | null;
-    /** The session for the Summary to show. */
-    summaryId: string | null;
+    /** The run that has just ended, for the screen that follows it. */
+    finished: Run | null;
 }
 
 export const useRun = create<RunStore>(() => ({
     run: null,
     unskipped: null,
     interrupted: null,
-    summaryId: null,
+    finished: null,
 }));
 
 /** In this order, a kill between any two writes leaves the session logged or still to be logged. */
@@ -34,4 +32,4 @@ export const fileFinishedRun = (run: Run): void => {
     logSession(sessionOf(run));
 };
 
-export const closeSummary = (): void => useRun.setState({ summaryId: null });
+export const closeSummary = (): void => useRun.setState({ finished: null });

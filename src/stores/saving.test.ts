@@ -152,10 +152,10 @@ test('erasing also forgets the banner, the offer to resume and the last session'
     first.startRun(aPreset());
     const app = boot({ store: first.store });
     app.logSession(aSession());
-    app.useRun.setState({ summaryId: 'session' });
+    app.useRun.setState({ finished: { sessionId: 'session' } });
     app.eraseAllData();
     expect(app.useAudioWarning.getState()).toBe(false);
-    expect(app.useRun.getState()).toMatchObject({ interrupted: null, summaryId: null });
+    expect(app.useRun.getState()).toMatchObject({ interrupted: null, finished: null });
     expect(app.useLog.getState()).toEqual({ sessions: [], recent: [] });
 });
 

@@ -27,8 +27,8 @@ const LiveRun = memo<{ layout: RunLayout; isOnItsSide: boolean }>(function LiveR
 
 /** The run may be over by now: it goes on behind a crash, or when Android drops the screens. */
 const openRoute = (): void => {
-    const { run, summaryId } = useRun.getState();
-    if (run || summaryId) router.navigate(run ? '/run' : '/summary');
+    const { run, finished } = useRun.getState();
+    if (run || finished) router.navigate('/run');
 };
 
 /**
@@ -41,7 +41,7 @@ export const RunLayer: FC = () => {
     const layout = useMemo(() => layOutRun({ width, height, insets }), [width, height, insets]);
 
     const isLive = useRun(({ run }) => run !== null);
-    const sessionId = useRun(({ run, summaryId }) => run?.sessionId ?? summaryId);
+    const sessionId = useRun(({ run, finished }) => (run ?? finished)?.sessionId);
     const drawnSessionId = useDeferredValue(sessionId);
     useEffect(openRoute, [drawnSessionId]);
 

@@ -20,7 +20,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export const SummaryScreen: FC = () => {
-    const session = useSession(useRun(({ summaryId }) => summaryId));
+    const session = useSession(useRun(({ finished }) => finished?.sessionId));
     const { isWide } = usePageWidth();
     // Back means Done.
     useEffect(() => closeSummary, []);

@@ -1,0 +1,18 @@
+import { router, useFocusEffect } from 'expo-router';
+import type { FC } from 'react';
+
+import { isWorthLogging } from '@/domain/run';
+import { useRun } from '@/stores/run';
+
+const openNextScreen = (): void => {
+    const { finished } = useRun.getState();
+    if (finished && isWorthLogging(finished)) router.replace('/summary');
+    else router.dismissTo('/');
+};
+
+/** Takes Run's place once the run is over, and opens whatever follows it. */
+export const LeaveRun: FC = () => {
+    // The router's Redirect fires at every render, and a second one would close the Summary.
+    useFocusEffect(openNextScreen);
+    return null;
+};
