@@ -2,8 +2,8 @@ import { useFonts } from 'expo-font';
 import { Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type FC } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { KeyboardProvider } from '@/components/layout/keyboard';
 // Loaded here so that, in a browser, it hears Back before the router does.
 import '@/components/navigation/use-back-guard';
 import { TouchRoot } from '@/components/touch/touch-root';
