@@ -1,3 +1,5 @@
+import { DEFAULT_SETTINGS } from '../src/domain/settings';
+
 /** A Wednesday. */
 export const NOW = Date.parse('2027-01-06T18:00:00Z');
 
@@ -33,15 +35,7 @@ export const aSession = (fields = {}) => ({
     ...fields,
 });
 
-export const settingsWith = (fields = {}) => ({
-    keepAwake: true,
-    backgroundAudio: true,
-    duckOthers: true,
-    gongVolume: 1,
-    warningBeep: true,
-    countdown: true,
-    ...fields,
-});
+export const settingsWith = (fields = {}) => ({ ...DEFAULT_SETTINGS, ...fields });
 
 /** Numbers from 0 to 1, the same for the same seed. */
 export const seededRandom = (seed) => {

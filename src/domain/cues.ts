@@ -10,18 +10,18 @@ const COUNTDOWN_SEC = [3, 2, 1];
 export type SoundSwitches = Pick<Settings, 'warningBeep' | 'countdown'>;
 
 /** What one step did to a run. */
-export interface Change {
+export interface Transition {
     before: Run;
     after: Run;
     /** False when leaving the app pauses the run, which makes no sound. */
     announcesPause: boolean;
 }
 
-const begins = (phase: Run['phase'], { before, after }: Change): boolean =>
+const begins = (phase: Run['phase'], { before, after }: Transition): boolean =>
     after.phase === phase && !after.gongOwed && (before.gongOwed || !samePosition(before, after));
 
 /** Whether this step has only just passed the moment with `leftMs` to go in the phase. */
-const justPassed = (leftMs: number, { before, after }: Change): boolean =>
+const justPassed = (leftMs: number, { before, after }: Transition): boolean =>
     samePosition(before, after) &&
     remainingMs(before) > leftMs &&
     remainingMs(after) <= leftMs &&
@@ -36,36 +36,36 @@ const leftAtLatestSignal = (run: Run): number =>
  * due in one step, only the first in this table plays.
  */
 const IS_DUE = {
-    gong: (change) => begins('work', change),
-    'rest-gong': (change) => begins('rest', change),
-    'double-gong': (change) => begins('done', change) && isWorthLogging(change.after),
+    gong: (transition) => begins('work', transition),
+    'rest-gong': (transition) => begins('rest', transition),
+    'double-gong': (transition) => begins('done', transition) && isWorthLogging(transition.after),
     beep: ({ before, after }, { warningBeep }) =>
         warningBeep && inWarning(after) && !inWarning(before),
-    signal: (change) =>
-        change.after.phase === 'work' &&
-        change.after.preset.signalSec > 0 &&
-        justPassed(leftAtLatestSignal(change.after), change),
-    clack: (change, { countdown }) =>
+    signal: (transition) =>
+        transition.after.phase === 'work' &&
+        transition.after.preset.signalSec > 0 &&
+        justPassed(leftAtLatestSignal(transition.after), transition),
+    clack: (transition, { countdown }) =>
         countdown &&
-        change.after.phase === 'rest' &&
-        change.after.preset.restSec >= SECONDS_OUT.shortestRestSec &&
-        justPassed(SECONDS_OUT.leftSec * 1000, change),
-    tick: (change, { countdown }) => {
-        const { before, after } = change;
+        transition.after.phase === 'rest' &&
+        transition.after.preset.restSec >= SECONDS_OUT.shortestRestSec &&
+        justPassed(SECONDS_OUT.leftSec * 1000, transition),
+    tick: (transition, { countdown }) => {
+        const { before, after } = transition;
         if (after.phase === 'done') return false;
         if (before.paused && !after.paused) return true;
         return (
             countdown &&
             after.phase !== 'work' &&
-            COUNTDOWN_SEC.some((seconds) => justPassed(seconds * 1000, change))
+            COUNTDOWN_SEC.some((seconds) => justPassed(seconds * 1000, transition))
         );
     },
     pause: ({ before, after, announcesPause }) => announcesPause && !before.paused && after.paused,
-} satisfies Record<string, (change: Change, switches: SoundSwitches) => boolean>;
+} satisfies Record<string, (transition: Transition, switches: SoundSwitches) => boolean>;
 
 export type Cue = keyof typeof IS_DUE;
 export const CUES = Object.keys(IS_DUE) as Cue[];
 
 /** The one sound for a step, however much has happened in it. */
-export const cueFor = (change: Change, switches: SoundSwitches): Cue | null =>
-    CUES.find((cue) => IS_DUE[cue](change, switches)) ?? null;
+export const cueFor = (transition: Transition, switches: SoundSwitches): Cue | null =>
+    CUES.find((cue) => IS_DUE[cue](transition, switches)) ?? null;

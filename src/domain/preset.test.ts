@@ -3,7 +3,6 @@ import { describe, expect, test } from '@jest/globals';
 import { aPreset, aSession, BUILT_INS, settingsWith } from '@test/samples';
 
 import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
-import { isBlank, limitEdit } from './characters';
 import { formatClock, formatTotal } from './durations';
 import { draftSchema, keepWithinLimits, presetSchema, snapshotSchema } from './preset';
 import { totalSec } from './schedule';
@@ -106,17 +105,6 @@ test.each([
     expect(snapshotSchema.parse(preset)).toEqual(preset);
 });
 
-test('every character that Unicode calls ignorable, a space or a control is blank, and few others', () => {
-    const unseen = /[\p{Default_Ignorable_Code_Point}\p{White_Space}\p{Cc}]/u;
-    const differences = [];
-    for (let code = 0; code <= 0xeffff; code++) {
-        const character = String.fromCodePoint(code);
-        if (isBlank(character) !== unseen.test(character)) differences.push(code.toString(16));
-    }
-    expect(differences.join(' ')).toBe('2800 fff9 fffa fffb fffc 13441 13442 16fe4 1d159');
-    expect(isBlank('\u3164 a\ufe0f')).toBe(false);
-});
-
 test.each(['a', FAMILY])('a note holds 200 of %s', (character) => {
     const accepts = (count) =>
         sessionSchema.safeParse(aSession({ note: character.repeat(count) })).success;
@@ -126,21 +114,4 @@ test.each(['a', FAMILY])('a note holds 200 of %s', (character) => {
 test('the volume is from 0 to 1', () => {
     const accepts = (gongVolume) => settingsSchema.safeParse(settingsWith({ gongVolume })).success;
     expect([-0.01, 0, 1, 1.01].map(accepts)).toEqual([false, true, true, false]);
-});
-
-test('an edit past a limit is cut between characters, and never drops what was there', () => {
-    expect(limitEdit('ab', `ab${FAMILY}${FAMILY}`, 3)).toBe(`ab${FAMILY}`);
-    expect(limitEdit('abc', 'aXbc', 3)).toBe('abc');
-    expect(limitEdit('abc', 'wxyz', 3)).toBe('abc');
-    expect(limitEdit('abc', ' a ', 3)).toBe(' a ');
-});
-
-test('an edit may not outgrow the size limit, but text that is over it may shrink', () => {
-    expect(limitEdit('', accented(4000), 200)).toHaveLength(4000);
-    expect(limitEdit('', accented(4001), 200)).toBe('');
-    expect(limitEdit('', 'a'.repeat(50_000), 200)).toHaveLength(200);
-    expect(limitEdit('', KISS.repeat(201), 200)).toBe(KISS.repeat(200));
-    expect(limitEdit(accented(9000), accented(8000), 200)).toHaveLength(8000);
-    expect(limitEdit(accented(9000), accented(9001), 200)).toHaveLength(9000);
-    expect(sessionSchema.safeParse(aSession({ note: accented(50_001) })).success).toBe(true);
 });

@@ -12,9 +12,9 @@ export const LIMITS = {
     restSec: { min: 0, max: 1800 },
     warningSec: { min: 0, max: 60 },
     prepSec: { min: 0, max: 60 },
-    /** Or 0, for no signal. */
-    signalSec: { min: 5, max: 3599 },
 } as const;
+/** A signal is off at 0. Otherwise it comes at least this far apart, and is shorter than the work. */
+export const SHORTEST_SIGNAL_SEC = 5;
 
 /** What the Editor can be told. The words for each are in `locale/`. */
 export type PresetProblem = 'blank' | Excess | 'warningNotShorter' | 'signalNotShorter';
@@ -50,7 +50,7 @@ const fieldsSchema = z
         prepSec: within(LIMITS.prepSec),
         signalSec: z
             .int()
-            .refine((seconds) => seconds === 0 || seconds >= LIMITS.signalSec.min)
+            .refine((seconds) => seconds === 0 || seconds >= SHORTEST_SIGNAL_SEC)
             .default(0),
     })
     .refine(({ warningSec, workSec }) => warningSec < workSec, {
@@ -85,7 +85,7 @@ export const NEW_DRAFT: Draft = {
     signalSec: 0,
 };
 
-export type SteppedField = Exclude<keyof typeof LIMITS, 'signalSec'>;
+export type SteppedField = keyof typeof LIMITS;
 
 /** A step that would pass one of the field's limits stops on it. */
 export const keepWithinLimits = (field: SteppedField, value: number): number =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { snapshotSchema, timestampSchema } from './preset';
-import { nextPhase, phaseSec } from './schedule';
+import { allPhases, nextPhase, phaseSec, samePosition } from './schedule';
 
 export const STATUSES = ['completed', 'ended_early'] as const;
 
@@ -45,8 +45,9 @@ export const inWarning = (run: Run): boolean =>
 export const isWorthLogging = (run: Run): boolean => run.workMs >= 1000;
 
 const couldHaveHappened = (run: Run): boolean => {
-    const lastRound = run.preset.rounds - (run.phase === 'rest' ? 1 : 0);
-    if (run.round > lastRound || run.roundsCompleted > run.round) return false;
+    const at = run.phase === 'done' ? ({ phase: 'work', round: run.round } as const) : run;
+    const isPlanned = allPhases(run.preset).some((phase) => samePosition(phase, at));
+    if (!isPlanned || run.roundsCompleted > run.round) return false;
     if (run.phase === 'done') return run.status !== null;
     const left = remainingMs(run);
     return run.paused === (run.phaseEndsAt === null) && left > 0 && left <= phaseLengthMs(run);

@@ -23,7 +23,7 @@ describe.each([1, 2])('stored format %i, as the app wrote it', (format) => {
         expect([presets.length, sessions.length]).toEqual([2, 2]);
         expect(app.usePresets.getState().presets).toEqual(presets.map(withSignal));
         expect(app.loadSessions()).toEqual(sessions);
-        expect(app.useSettings.getState()).toEqual({ countdown: true, ...settings });
+        expect(app.useSettings.getState()).toEqual(settingsWith(settings));
         expect(app.useRun.getState().interrupted).toEqual({
             ...run,
             preset: withSignal(run.preset),
