@@ -83,4 +83,11 @@ const dark: Theme = {
     },
 };
 
-export const themes = { light, dark };
+/**
+ * unistyles recolours a phone's views without a render. React still holds the other theme's colour,
+ * and sends no new one that is spelled the same, such as light's `text` and dark's `onInverse`.
+ * So the dark colours go out with their alpha written too.
+ */
+const withAlpha = Object.entries(dark.colors).map(([role, color]) => [role, color.padEnd(9, 'f')]);
+
+export const themes = { light, dark: { ...dark, colors: Object.fromEntries(withAlpha) } as Theme };

@@ -4,9 +4,10 @@ import { open, press, store, wait } from '@test/screens/app';
 import { expect, jest, test } from '@jest/globals';
 import { router } from 'expo-router';
 import { act, screen, within } from 'expo-router/testing-library';
-import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
+import { AccessibilityInfo, Platform, processColor, ScrollView } from 'react-native';
 
 import { logSession } from '@/stores/log';
+import { themes } from '@/theme/themes';
 import { aSession } from '@test/samples';
 
 // The presets' stand-ins pass every prop through. The real two drop some, as on a phone.
@@ -68,6 +69,25 @@ test(`${Platform.OS}: every control of the Editor has a role and a name of its o
         accessibilityLabel: 'Increase Work minutes',
         accessibilityValue: { text: '4' },
     });
+});
+
+test(`${Platform.OS}: a colour drawn after a change of theme reaches the native view`, () => {
+    const { diff } = jest.requireActual(
+        'react-native/Libraries/ReactNative/ReactFabricPublicInstance/ReactNativeAttributePayload',
+    );
+    const attributes = jest.requireActual(
+        'react-native/Libraries/Components/View/ReactNativeStyleAttributes',
+    ).default;
+    // unistyles has recoloured the view, and React still holds the colour of the other theme.
+    const isSent = (held, drawn) =>
+        diff({ color: held }, { color: drawn }, attributes)?.color === processColor(drawn);
+
+    const unsent = Object.entries(themes.light.colors).flatMap(([lightRole, light]) =>
+        Object.entries(themes.dark.colors)
+            .filter(([, dark]) => !isSent(light, dark) || !isSent(dark, light))
+            .map(([darkRole]) => `${lightRole} / ${darkRole}`),
+    );
+    expect(unsent).toEqual([]);
 });
 
 test(`${Platform.OS}: with the keyboard up, a tap acts, and a field clears the footer`, async () => {
