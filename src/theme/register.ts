@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native-unistyles';
 
-import { appendStyleRules } from './append-style-rules';
 import { themes, type Theme } from './themes';
 
 declare module 'react-native-unistyles' {
@@ -11,4 +10,3 @@ declare module 'react-native-unistyles' {
 }
 
 StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });
-appendStyleRules();

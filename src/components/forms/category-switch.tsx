@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 
-import type { Category } from '@/domain/preset';
+import { CATEGORIES, type Category } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
-import { CATEGORY_OPTIONS, OptionRow } from './option-row';
+import { OptionRow } from './option-row';
 
 interface CategorySwitchProps {
     value: Category;
@@ -11,5 +11,9 @@ interface CategorySwitchProps {
 }
 
 export const CategorySwitch: FC<CategorySwitchProps> = (props) => (
-    <OptionRow label={t('category.label')} options={CATEGORY_OPTIONS} {...props} />
+    <OptionRow
+        label={t('category.label')}
+        options={CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
+        {...props}
+    />
 );

@@ -20,13 +20,13 @@ interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'>
 }
 
 /** Both phones send the selection with a change, though React Native's types leave it out. */
-interface Change {
+interface CursorReport {
     selection?: { end: number };
     target: { selectionEnd: number };
 }
 
 const cursorAfter = (event: TextInputChangeEvent): number => {
-    const { selection, target } = event.nativeEvent as unknown as Change;
+    const { selection, target } = event.nativeEvent as unknown as CursorReport;
     return selection?.end ?? target.selectionEnd;
 };
 

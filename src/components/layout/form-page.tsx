@@ -1,5 +1,6 @@
 import { useState, type FC, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -7,7 +8,6 @@ import { t } from '@/locale/i18n';
 
 import { AppText } from '../primitives/app-text';
 import { FormScroll, SCROLL_MARGIN } from './form-scroll';
-import { KeyboardStickyView } from './keyboard';
 import { Page } from './page';
 import { usePageWidth } from './use-page-width';
 

@@ -1,11 +1,11 @@
 import { createContext, use, useCallback, useRef, type FC, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
-import type {
-    KeyboardAwareScrollViewProps,
-    KeyboardAwareScrollViewRef,
+import {
+    KeyboardAwareScrollView,
+    KeyboardController,
+    type KeyboardAwareScrollViewProps,
+    type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-
-import { KeyboardAwareScrollView, KeyboardController } from './keyboard';
 
 interface FormScrollProps extends Pick<
     KeyboardAwareScrollViewProps,

@@ -1,4 +1,4 @@
-import { memo, type FC } from 'react';
+import type { FC } from 'react';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -12,15 +12,6 @@ interface ChipRowProps {
     choices: readonly number[];
     value: number;
     onChange: (seconds: number) => void;
-}
-
-interface ChipProps extends Pick<ChipRowProps, 'name' | 'onChange'> {
-    /** Of the row. */
-    label: string;
-    seconds: number;
-    chosen: boolean;
-    /** How many chips share the row. */
-    count: number;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -42,40 +33,29 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-const Chip = memo<ChipProps>(function Chip({ name, label, seconds, chosen, count, onChange }) {
-    const shown = name === 'signalSec' && seconds === 0 ? t('editor.off') : formatClock(seconds);
-    return (
-        <Touchable
-            role="radio"
-            aria-checked={chosen}
-            // VoiceOver does not read a group's name, so each chip says which field it sets.
-            aria-label={`${label} ${shown}`}
-            testID={`editor-${name}-${seconds}`}
-            onPress={() => onChange(seconds)}
-            style={styles.chip(chosen, count)}
-        >
-            <Text maxFontSizeMultiplier={1.3} style={styles.time(chosen)}>
-                {shown}
-            </Text>
-        </Touchable>
-    );
-});
-
 /** Common lengths, one tap each. */
 export const ChipRow: FC<ChipRowProps> = ({ name, choices, value, onChange }) => {
     const label = t(`editor.${name}`);
+    const show = (seconds: number): string =>
+        name === 'signalSec' && seconds === 0 ? t('editor.off') : formatClock(seconds);
+
     return (
         <View role="radiogroup" aria-label={label} style={styles.row}>
             {choices.map((seconds) => (
-                <Chip
+                <Touchable
                     key={seconds}
-                    name={name}
-                    label={label}
-                    seconds={seconds}
-                    chosen={seconds === value}
-                    count={choices.length}
-                    onChange={onChange}
-                />
+                    role="radio"
+                    aria-checked={seconds === value}
+                    // VoiceOver does not read a group's name, so each chip says which field it sets.
+                    aria-label={`${label} ${show(seconds)}`}
+                    testID={`editor-${name}-${seconds}`}
+                    onPress={() => onChange(seconds)}
+                    style={styles.chip(seconds === value, choices.length)}
+                >
+                    <Text maxFontSizeMultiplier={1.3} style={styles.time(seconds === value)}>
+                        {show(seconds)}
+                    </Text>
+                </Touchable>
             ))}
         </View>
     );

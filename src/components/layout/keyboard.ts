@@ -1,6 +1,0 @@
-export {
-    KeyboardAwareScrollView,
-    KeyboardController,
-    KeyboardProvider,
-    KeyboardStickyView,
-} from 'react-native-keyboard-controller';
