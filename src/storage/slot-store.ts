@@ -1,13 +1,13 @@
 import type { Slot } from './slots';
 import type { Store } from './store';
 
-export type Change<Value> = (current: Value) => Value;
+export type SlotChange<Value> = (current: Value) => Value;
 
 /** Turns a Store's text into values and back. A call throws when the Store does. */
 export interface SlotStore {
     read<Value>(slot: Slot<Value>): Value;
     /** Changes what is stored at this moment, so that another browser tab's records survive. */
-    update<Value>(slot: Slot<Value>, change: Change<Value>): void;
+    update<Value>(slot: Slot<Value>, change: SlotChange<Value>): void;
     /** Deletes every key, whether or not it is a slot's. */
     clear(): void;
 }

@@ -1,4 +1,4 @@
-import { createSlotStore, type Change } from './slot-store';
+import { createSlotStore, type SlotChange } from './slot-store';
 import type { Slot } from './slots';
 import type { Store } from './store';
 
@@ -9,12 +9,10 @@ export interface Vault {
      * slot counts as empty for now, and `onReadable` is called once it can be read.
      */
     read<Value>(slot: Slot<Value>, onReadable: () => void): Value;
-    /** The length of the stored text, or 0 if it cannot be read. It parses nothing. */
-    sizeOf(slot: Slot<unknown>): number;
     /** Adds a change to those that wait. `onStored` is called once it is safely stored. */
-    queue<Value>(slot: Slot<Value>, change: Change<Value>, onStored?: () => void): void;
+    queue<Value>(slot: Slot<Value>, change: SlotChange<Value>, onStored?: () => void): void;
     /** `queue`, then `flush`. */
-    change<Value>(slot: Slot<Value>, change: Change<Value>): void;
+    change<Value>(slot: Slot<Value>, change: SlotChange<Value>): void;
     /** Tries every write that waits, and every read that failed. */
     flush(): void;
     /** Deletes every key, and forgets every waiting change. */
@@ -27,7 +25,7 @@ export interface VaultListeners {
 }
 
 interface Write<Value = unknown> {
-    change: Change<Value>;
+    change: SlotChange<Value>;
     onStored?: () => void;
 }
 
@@ -90,13 +88,6 @@ export const createVault = (store: Store, { onReadFailed, onFlushed }: VaultList
                 onReadFailed();
             }
             return withWaiting(slot, stored);
-        },
-        sizeOf: ({ key }) => {
-            try {
-                return store.getString(key)?.length ?? 0;
-            } catch {
-                return 0;
-            }
         },
         queue,
         change: (slot, change) => {

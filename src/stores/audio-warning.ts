@@ -2,13 +2,11 @@ import { create } from 'zustand';
 
 import { audioWarningSlot } from '@/storage/slots';
 
-import { vault } from './saving';
-
-const readWarning = (): boolean =>
-    vault.read(audioWarningSlot, () => useAudioWarning.setState(readWarning())) ?? false;
+import { follow, vault } from './saving';
 
 /** Whether to show "Audio may not play when locked". It lasts until it is dismissed. */
-export const useAudioWarning = create<boolean>(readWarning);
+export const useAudioWarning = create<boolean>(() => false);
+follow(audioWarningSlot, (stored) => useAudioWarning.setState(stored ?? false));
 
 export const setAudioWarning = (shown: boolean): void => {
     if (shown === useAudioWarning.getState()) return;

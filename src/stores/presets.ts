@@ -11,17 +11,13 @@ import {
 } from '@/storage/records';
 import { presetsSlot } from '@/storage/slots';
 
-import { vault } from './saving';
+import { follow, vault } from './saving';
 
 const readPreset = readerFor(presetSchema);
 
-const readPresets = (): { presets: Preset[] } => {
-    const stored = vault.read(presetsSlot, () => usePresets.setState(readPresets()));
-    return { presets: readableRecords(stored, readPreset) };
-};
-
 /** The user's own presets, in their order on screen. A new one comes last. */
-export const usePresets = create<{ presets: Preset[] }>(readPresets);
+export const usePresets = create<{ presets: Preset[] }>(() => ({ presets: [] }));
+follow(presetsSlot, (list) => usePresets.setState({ presets: readableRecords(list, readPreset) }));
 
 const revise = (id: string, revision: Revision<Preset>): void => {
     usePresets.setState(({ presets }) => ({

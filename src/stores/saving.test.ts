@@ -9,7 +9,7 @@ const DRAFT = { ...NEW_DRAFT, name: 'Bag' };
 const ids = (records) => records.map(({ id }) => id);
 
 describe('unreadable data', () => {
-    test.each(['', '{"a":', 'null', '7', '"text"', '{"length":3}'])(
+    test.each(['', '{"a":', 'null', '7', '"text"', '{"length":3,"keepAwake":"yes"}'])(
         '%j reads as the defaults, and is set aside before it is overwritten',
         (text) => {
             const keys = ['presets', 'sessions', 'settings', 'runState', 'audioWarning'];
@@ -152,11 +152,12 @@ test('erasing also forgets the banner, the offer to resume and the last session'
     first.startRun(aPreset());
     const app = boot({ store: first.store });
     app.logSession(aSession());
+    expect(app.loadSessions()).toHaveLength(1);
     app.useRun.setState({ finished: { sessionId: 'session' } });
     app.eraseAllData();
     expect(app.useAudioWarning.getState()).toBe(false);
     expect(app.useRun.getState()).toMatchObject({ interrupted: null, finished: null });
-    expect(app.useLog.getState()).toEqual({ sessions: [], recent: [] });
+    expect(app.loadSessions()).toEqual([]);
 });
 
 describe('when writes fail', () => {

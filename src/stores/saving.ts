@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { deviceStore } from '@/storage/device-store';
+import type { Slot } from '@/storage/slots';
 import { createVault } from '@/storage/vault';
 
 import { hideNotice, showNotice } from './notice';
@@ -14,7 +15,7 @@ export const useSaveFailed = create<boolean>(() => false);
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Flushes after `ms`, in place of any flush that was planned before. */
-export const flushAfter = (ms: number): void => {
+const flushAfter = (ms: number): void => {
     clearTimeout(flushTimer);
     flushTimer = setTimeout(() => vault.flush(), ms);
 };
@@ -29,3 +30,15 @@ export const vault = createVault(deviceStore, {
         flushAfter(READ_AGAIN_MS);
     },
 });
+
+const refreshers: (() => void)[] = [];
+
+/** Gives `show` the slot's value now, once a failed read succeeds, and at each `refreshStores`. */
+export const follow = <Value>(slot: Slot<Value>, show: (value: Value) => void): void => {
+    const refresh = (): void => show(vault.read(slot, refresh));
+    refreshers.push(refresh);
+    refresh();
+};
+
+/** For a change that passes the stores by. Each one has named itself with `follow`. */
+export const refreshStores = (): void => refreshers.forEach((refresh) => refresh());

@@ -1,14 +1,12 @@
 import { create } from 'zustand';
 
-import { settingsSchema, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
 import { settingsSlot } from '@/storage/slots';
 
-import { vault } from './saving';
+import { follow, vault } from './saving';
 
-const readSettings = (): Settings =>
-    settingsSchema.parse(vault.read(settingsSlot, () => useSettings.setState(readSettings())));
-
-export const useSettings = create<Settings>(readSettings);
+export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
+follow(settingsSlot, (stored) => useSettings.setState(settingsSchema.parse(stored)));
 
 export const changeSettings = (change: Partial<Settings>): void => {
     useSettings.setState(change);
