@@ -2,39 +2,44 @@
 import { activate, open, played, press, store, wait } from '@test/screens/app';
 
 import { expect, test } from '@jest/globals';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { t } from '@/locale/i18n';
+import { ignoreTouchesBriefly, noteDown } from '@/services/touch-guard';
 import { useSettings } from '@/stores/settings';
 
-const SWITCHES = {
-    keepAwake: 'Keep screen awake',
-    backgroundAudio: 'Background audio',
-    duckOthers: 'Duck other audio',
-    warningBeep: 'Warning beep',
-    countdown: 'Countdown to work',
-};
+const SWITCHES = Object.entries(DEFAULT_SETTINGS).filter(([, on]) => typeof on === 'boolean');
 
 const slider = () => screen.getByTestId('setting-gongVolume');
-const pageScrolls = () =>
-    screen.getByTestId('settings').find(({ type }) => type === 'RCTScrollView').props.scrollEnabled;
 
-/** Calls the slider's handler as React Native does. Its track runs from x = 50 to x = 250. */
-const send = (handler, pageX, pageY) =>
-    act(async () => {
-        slider().props.onLayout({ nativeEvent: { layout: { width: 228 } } });
-        slider().props[handler]({ nativeEvent: { pageX, pageY, locationX: pageX - 36 } });
-    });
+/** A slide that ends at `x`, on a track that runs from x = 14 to x = 214. */
+const slideTo = async (x, state = State.END) => {
+    fireEvent(slider(), 'layout', { nativeEvent: { layout: { width: 228 } } });
+    noteDown({ x: 200, y: 0, control: 'slider' });
+    await act(async () =>
+        fireGestureHandler(getByGestureTestId('volume-slide'), [
+            { state: State.BEGAN, x: 200 },
+            { state: State.ACTIVE, x: 190 },
+            { state: State.ACTIVE, x },
+            { state, x },
+        ]),
+    );
+    await wait(500);
+};
 
 test(`${Platform.OS}: each native switch is named and centred, and a reader can flip it`, async () => {
     await open('/settings');
-    for (const [setting, name] of Object.entries(SWITCHES)) {
+    for (const [setting, isOn] of SWITCHES) {
         const nativeSwitch = screen.getByTestId(`setting-${setting}`);
-        expect(nativeSwitch).toHaveProp('accessibilityLabel', name);
+        expect(nativeSwitch).toHaveProp('accessibilityLabel', t(`settings.${setting}`));
         expect(nativeSwitch).toHaveProp('accessibilityRole', 'switch');
         expect(nativeSwitch).toHaveStyle({ alignSelf: 'center' });
-        await act(async () => nativeSwitch.props.onChange({ nativeEvent: { value: false } }));
-        expect(useSettings.getState()[setting]).toBe(false);
+        await act(async () => nativeSwitch.props.onChange({ nativeEvent: { value: !isOn } }));
+        expect(useSettings.getState()[setting]).toBe(!isOn);
     }
     await press(screen.getByText('Warning beep'));
     expect(useSettings.getState().warningBeep).toBe(true);
@@ -45,11 +50,11 @@ test(`${Platform.OS}: a view lies over each native switch, so touches go to its 
     const covers = screen
         .getByTestId('settings')
         .findAll(({ type, props }) => type === 'View' && props.style?.inset === 0);
-    expect(covers.map(({ props }) => props.collapsable)).toEqual(Array(5).fill(false));
+    expect(covers.map(({ props }) => props.collapsable)).toEqual(SWITCHES.map(() => false));
     let row = screen.getByTestId('setting-backgroundAudio');
     while (!row.props.onResponderGrant || row.type !== 'View') row = row.parent;
     expect(row).toHaveProp('pointerEvents', 'auto');
-    await press(covers[0]);
+    await press(row.findAll((view) => covers.includes(view))[0]);
     expect(useSettings.getState().backgroundAudio).toBe(false);
 });
 
@@ -67,35 +72,14 @@ test(`${Platform.OS}: the slider is 48 pt high, and a screen reader can read and
     expect(useSettings.getState().gongVolume).toBe(0.95);
 });
 
-test(`${Platform.OS}: a slide holds the page still, and is stored and heard on release`, async () => {
+test(`${Platform.OS}: a slide is stored and heard, unless it is stray or is taken away`, async () => {
     await open('/settings');
-    await send('onResponderGrant', 240, 500);
-    await send('onResponderMove', 220, 502);
-    await send('onResponderMove', 130, 380);
-    expect(screen.getByText('40%')).toBeTruthy();
-    expect([pageScrolls(), slider().props.onResponderTerminationRequest()]).toEqual([false, false]);
-    expect(store.getAllKeys()).toEqual([]);
+    await slideTo(94, State.CANCELLED);
+    ignoreTouchesBriefly();
+    await slideTo(94);
+    expect(screen.getByText('100%')).toBeTruthy();
+    expect([store.getAllKeys(), played]).toEqual([[], []]);
 
-    await send('onResponderRelease', 130, 380);
-    await wait(100);
-    expect(useSettings.getState().gongVolume).toBe(0.4);
-    expect([pageScrolls(), played]).toEqual([true, ['gong']]);
+    await slideTo(94);
+    expect([useSettings.getState().gongVolume, played]).toEqual([0.4, ['gong']]);
 });
-
-test.each(['onResponderTerminate', 'onResponderRelease'])(
-    `${Platform.OS}: an upward swipe on the slider stores nothing (%s)`,
-    async (ending) => {
-        await open('/settings');
-        await send('onResponderGrant', 60, 500);
-        await send('onResponderMove', 62, 480);
-        await send('onResponderMove', 150, 470);
-        expect([pageScrolls(), slider().props.onResponderTerminationRequest()]).toEqual([
-            true,
-            true,
-        ]);
-        await send(ending, 150, 470);
-        await wait(100);
-        expect(screen.getByText('100%')).toBeTruthy();
-        expect([store.getAllKeys(), played]).toEqual([[], []]);
-    },
-);

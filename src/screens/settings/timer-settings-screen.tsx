@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import Music from 'lucide-react-native/icons/music';
 import Sun from 'lucide-react-native/icons/sun';
-import { useState, type FC } from 'react';
+import type { FC } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -27,12 +27,10 @@ const styles = StyleSheet.create((theme) => ({
 
 export const TimerSettingsScreen: FC = () => {
     const { sideMargin, isWide } = usePageWidth();
-    // Otherwise a finger that drifts up or down would lose the slider to the page.
-    const [isSliding, setSliding] = useState(false);
 
     return (
         <Page testID="settings" title={t('tabs.settings')}>
-            <ScrollView scrollEnabled={!isSliding}>
+            <ScrollView>
                 <View style={[styles.content(isWide), { paddingHorizontal: sideMargin }]}>
                     <View style={isWide && styles.column}>
                         <SettingsGroup title={t('settings.sound')}>
@@ -40,7 +38,7 @@ export const TimerSettingsScreen: FC = () => {
                             <ToggleRow setting="duckOthers" icon={Music} />
                             <ToggleRow setting="warningBeep" icon={BellRing} />
                             <ToggleRow setting="countdown" icon={Hourglass} />
-                            <VolumeRow onSliding={setSliding} />
+                            <VolumeRow />
                         </SettingsGroup>
                     </View>
                     <View style={isWide && styles.column}>
