@@ -275,6 +275,6 @@ test('all four built-ins show without scrolling at 375×667, and a wide screen h
         await expect(gym.byId(`preset-${id}`)).toBeInViewport({ ratio: 1 });
     }
     await page.setViewportSize({ width: 1024, height: 768 });
-    const top = async (id) => (await gym.byId(id).boundingBox()).y;
+    const top = async (id) => (await boxOf(gym, id))?.y;
     await expect.poll(async () => (await top('preset-mma')) - (await top('preset-boxing'))).toBe(0);
 });

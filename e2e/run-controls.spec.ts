@@ -85,8 +85,23 @@ test.describe('Run is paused by', () => {
         await gym.expectRun('PAUSED', '2:54');
     });
 
-    test('Back, however often, and in a second session too', async ({ gym, page }) => {
-        await inRoundOne(gym);
+    test('Back, from its first frame, however often, and in a second session too', async ({
+        gym,
+        page,
+    }) => {
+        await gym.open();
+        await page.evaluate(() => {
+            new MutationObserver((_, observer) => {
+                if (!document.querySelector('[data-testid=run]')) return;
+                observer.disconnect();
+                history.back();
+            }).observe(document.body, { subtree: true, childList: true });
+        });
+        await gym.start('boxing');
+        await gym.expectRun('PAUSED', '0:10');
+        await expect(page).toHaveURL(/\/run$/);
+        await page.keyboard.press('Space');
+        await gym.wait(15_000);
         await gym.end();
         await gym.wait(400);
         await gym.tap('summary-done');
@@ -108,6 +123,27 @@ test.describe('Run is paused by', () => {
         await expect(page).toHaveURL(`${gym.origin}/`);
         expect(await gym.stored('sessions')).toHaveLength(2);
         await gym.start('tabata');
+    });
+
+    test('Back after a start from an edited Editor, which does not pause by itself', async ({
+        gym,
+        page,
+    }) => {
+        await gym.open();
+        for (const testId of ['preset-add', 'editor-rounds-plus', 'editor-start']) {
+            await gym.tap(testId);
+            await gym.wait(500);
+        }
+        await expect(page).toHaveURL(/\/run$/);
+        await gym.wait(12_000);
+        await expect(gym.byId('run-phase')).toHaveText('WORK');
+        await gym.back();
+        await expect(gym.byId('run-phase')).toHaveText('PAUSED');
+        await gym.wait(400);
+        await gym.end();
+        await expect(gym.byId('summary')).toBeVisible();
+        await gym.back();
+        await expect(gym.byId('preset-boxing')).toBeVisible();
     });
 });
 
@@ -338,6 +374,7 @@ test('with only a keyboard: start, Space to pause, skip, undo, and hold to end',
     await gym.open();
     await tabTo('preset-boxing');
     await press('Enter', 'GET READY');
+    await expect(gym.byId('run-status')).toBeFocused();
     await press('Space', 'PAUSED');
     await tabTo('run-pause');
     await press('Space', 'GET READY');
@@ -347,6 +384,7 @@ test('with only a keyboard: start, Space to pause, skip, undo, and hold to end',
     await expect(gym.byId('run-round')).toHaveText('Round 1 / 12');
     await tabTo('run-undo');
     await press('Enter', 'WORK');
+    await expect(gym.byId('run-status')).toBeFocused();
     await tabTo('run-end');
     await press('Enter', 'WORK');
     // A held key repeats.

@@ -14,11 +14,6 @@ interface PhaseLook extends Inks {
     dimmed: Gradient;
 }
 
-export interface ButtonColors {
-    fill: string;
-    ink: string;
-}
-
 const WHITE_INKS: Inks = { ink: '#ffffff', statusBar: 'light' };
 const BLACK_INKS: Inks = { ink: '#000000', statusBar: 'dark' };
 

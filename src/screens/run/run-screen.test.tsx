@@ -3,7 +3,7 @@ import { activate, open, store, wait } from '@test/screens/app';
 
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { startRun } from '@/services/run-driver';
 import { aPreset } from '@test/samples';
@@ -59,6 +59,21 @@ test(`${Platform.OS}: every control and clock has a role and a name`, async () =
         'button: Retry',
     ]);
     expect(propsOf('toast').accessibilityLiveRegion).toBe('assertive');
+});
+
+test(`${Platform.OS}: Run is left to right, and takes a screen reader's focus once it has appeared`, async () => {
+    await begin();
+    expect(StyleSheet.flatten(propsOf('run').style).direction).toBe('ltr');
+    for (const { props } of hostsIn('run-round', ({ type }) => /Text$/.test(type))) {
+        expect(StyleSheet.flatten(props.style).writingDirection).toBe('ltr');
+    }
+
+    const { calls } = AccessibilityInfo.sendAccessibilityEvent.mock;
+    expect(calls).toEqual([]);
+    await act(async () => screen.root.findAllByType('RNSScreen').at(-1).props.onAppear());
+    expect(calls.map(([view, event]) => [view.props.testID, event])).toEqual([
+        ['run-status', 'focus'],
+    ]);
 });
 
 test(`${Platform.OS}: each phase and warning is announced once, from a view that never moves`, async () => {

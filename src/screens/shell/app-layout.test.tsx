@@ -10,7 +10,7 @@ import { aPreset, aSession, BUILT_INS } from '@test/samples';
 
 import { advance, firstStep } from '@/domain/step';
 import { recoverSavedRun } from '@/services/recovery';
-import { endRun } from '@/services/run-driver';
+import { endRun, startRun } from '@/services/run-driver';
 import { useLog } from '@/stores/log';
 import { themes } from '@/theme/themes';
 
@@ -96,6 +96,37 @@ test(`${Platform.OS}: a screen reader reaches the menu, and a duplicate can be s
     expect(screen).toHavePathname('/');
     expect(screen.getByText('Sprints')).toBeTruthy();
     expect(screen.getByText('11 × 0:40 / 0:20')).toBeTruthy();
+});
+
+test(`${Platform.OS}: a run closes an edited Editor, nothing opens beside it, and its Summary follows`, async () => {
+    await open('/editor');
+    await press('editor-rounds-plus');
+    await act(async () => startRun(aPreset()));
+    const openScreens = () =>
+        screen.getRouterState().routes[0].state.routes.map(({ name }) => name);
+    expect(openScreens()).toEqual(['(tabs)', 'run']);
+
+    // Another finger was still on "+", and one on a tab. The router reports the refusal.
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await act(async () => router.push('/editor'));
+    logError.mockRestore();
+    expect(openScreens()).toEqual(['(tabs)', 'run']);
+    await press(screen.getByTestId('tab-log', { includeHiddenElements: true }));
+    expect(openScreens()).toEqual(['(tabs)', 'run']);
+
+    await wait(2000);
+    await act(async () => endRun());
+    expect(openScreens()).toEqual(['(tabs)', 'summary']);
+});
+
+test(`${Platform.OS}: a run that ends before Run has opened gets its Summary`, async () => {
+    await open();
+    await act(async () => {
+        startRun(aPreset());
+        jest.setSystemTime(Date.now() + 2000);
+        endRun();
+    });
+    expect(screen).toHavePathname('/summary');
 });
 
 test(`${Platform.OS}: a run goes on with no screen mounted, and is shown again`, async () => {

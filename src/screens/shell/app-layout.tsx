@@ -8,10 +8,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import '@/components/navigation/use-back-guard';
 import { TouchRoot } from '@/components/touch/touch-root';
 import { launch } from '@/services/lifecycle';
+import { useRun } from '@/stores/run';
 import { RUN_FONTS } from '@/theme/run-font';
 
-import { RunLayer } from '../run/run-layer';
 import { ResumePrompt } from './components/resume-prompt';
+import { RunOpener } from './components/run-opener';
 import { useNavigationTheme } from './use-navigation-theme';
 
 /** Back never leaves Run. iOS would start the swipe all the same, and show the tabs behind it. */
@@ -20,9 +21,11 @@ const RUN_OPTIONS = {
     gestureEnabled: false,
     fullScreenGestureEnabled: false,
 } as const;
+const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
 export const AppLayout: FC = () => {
     const navigationTheme = useNavigationTheme();
+    const isLive = useRun(({ run }) => run !== null);
     // Nothing waits for the font: it is on the device, and ready long before the first tap.
     useFonts(RUN_FONTS);
     useEffect(launch, []);
@@ -36,16 +39,16 @@ export const AppLayout: FC = () => {
                     <Stack screenOptions={{ headerShown: false }}>
                         <Stack.Screen name="(tabs)" />
                         <Stack.Screen name="run" options={RUN_OPTIONS} />
-                        <Stack.Screen name="summary" options={{ animation: 'none' }} />
-                        <Stack.Screen name="editor" options={{ animation: 'slide_from_bottom' }} />
-                        <Stack.Screen
-                            name="session/[id]"
-                            options={{ animation: 'slide_from_bottom' }}
-                        />
+                        {/* A live run closes these, and none can open under it or over it. */}
+                        <Stack.Protected guard={!isLive}>
+                            <Stack.Screen name="summary" options={{ animation: 'none' }} />
+                            <Stack.Screen name="editor" options={SLIDE_UP} />
+                            <Stack.Screen name="session/[id]" options={SLIDE_UP} />
+                        </Stack.Protected>
                     </Stack>
                 </ThemeProvider>
             </KeyboardProvider>
-            <RunLayer />
+            <RunOpener />
             <ResumePrompt />
         </TouchRoot>
     );

@@ -9,6 +9,7 @@ import { AppText } from '@/components/primitives/app-text';
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { TouchRoot } from '@/components/touch/touch-root';
 import { t } from '@/locale/i18n';
+import { launch } from '@/services/lifecycle';
 import { closeSummary, useRun } from '@/stores/run';
 
 const CENTRED = { flexGrow: 1, justifyContent: 'center' } as const;
@@ -29,6 +30,8 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
     const { top, bottom } = useSafeAreaInsets();
     const runStatus = useRun(({ run }) => run && (run.paused ? 'runPaused' : 'runGoesOn'));
     useAnnouncement(t('crash.title'));
+    // It stands in for the root layout, so a swipe from Recents must be heard here too.
+    useEffect(launch, []);
     // If the Summary is what threw, "Try again" must not lead back to it. Its session is in the Log.
     useEffect(closeSummary, []);
 

@@ -2,11 +2,11 @@ import { memo, useMemo } from 'react';
 
 import { secondsShown } from '@/domain/clock-face';
 import { formatClock } from '@/domain/durations';
+import { t } from '@/locale/i18n';
 import { useRun } from '@/stores/run';
 
 import { around, placedAt } from '../layout/rect';
 import type { Face } from '../layout/run-layout';
-import { timeTemplate } from '../time-template';
 import { ClockCharacter } from './clock-character';
 import { View } from './plain';
 
@@ -16,21 +16,19 @@ interface BigClockProps {
     outlined: boolean;
 }
 
-const spokenTime = timeTemplate('run.spokenTime');
-
 /** It is no live region: a screen reader reads the time only when it is asked to. */
 export const BigClock = memo<BigClockProps>(function BigClock({ face, ink, outlined }) {
     const time = formatClock(useRun(({ run }) => (run ? secondsShown(run) : 0)));
     const { cells, smallCells } = face;
-    const frame = useMemo(() => around(cells), [cells]);
+    const rect = useMemo(() => around(cells), [cells]);
 
     return (
         <View
             accessible
             role="timer"
-            aria-label={spokenTime(time)}
+            aria-label={t('run.spokenTime', { time })}
             testID="run-clock"
-            style={placedAt(frame)}
+            style={placedAt(rect)}
         >
             {cells.map((cell, index) => (
                 <ClockCharacter
@@ -38,7 +36,7 @@ export const BigClock = memo<BigClockProps>(function BigClock({ face, ink, outli
                     key={cells.length - index}
                     character={time.charAt(index)}
                     cell={cell}
-                    frame={frame}
+                    parent={rect}
                     ink={ink}
                     outlined={outlined && index >= smallCells}
                 />

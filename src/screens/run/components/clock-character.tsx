@@ -5,13 +5,12 @@ import glyphs from '@assets/glyphs.json';
 
 import { RUN_COLORS } from '@/theme/run-colors';
 
-import { placedAt, type Rect } from '../layout/rect';
+import { placedAt, type Point, type Rect } from '../layout/rect';
 
 interface ClockCharacterProps {
     character: string;
     cell: Rect;
-    /** The clock's own place on the screen. */
-    frame: Rect;
+    parent: Point;
     ink: string;
     outlined: boolean;
 }
@@ -26,7 +25,7 @@ const cores: Record<string, string> = glyphs.cores;
 export const ClockCharacter = memo<ClockCharacterProps>(function ClockCharacter({
     character,
     cell,
-    frame,
+    parent,
     ink,
     outlined,
 }) {
@@ -38,7 +37,7 @@ export const ClockCharacter = memo<ClockCharacterProps>(function ClockCharacter(
             height={cell.height}
             viewBox={`0 0 ${naturalWidth} ${glyphs.height}`}
             preserveAspectRatio="none"
-            style={placedAt(cell, frame)}
+            style={placedAt(cell, parent)}
         >
             <Path d={outlines[character]} fill={ink} />
             {core && <Path d={core} fill={RUN_COLORS.outlineCore} />}

@@ -36,6 +36,7 @@ export const InkText: FC<InkTextProps> = ({ children, ink, parent, color, testID
                 width: width + SPARE_WIDTH,
                 transformOrigin: 'left',
                 transform: [{ scaleX: ink.width / width }],
+                writingDirection: 'ltr',
                 includeFontPadding: false,
                 fontFamily: RUN_FONT,
                 fontSize,

@@ -8,7 +8,7 @@ import { placedAt, type Rect } from '../layout/rect';
 import { Text, View } from './plain';
 
 interface PresetCaptionProps {
-    frame: Rect;
+    rect: Rect;
     side: 'left' | 'right';
     preset: Run['preset'];
     ink: string;
@@ -16,7 +16,7 @@ interface PresetCaptionProps {
 
 /** Shown in get-ready, so that a wrong card is noticed in time. */
 export const PresetCaption = memo<PresetCaptionProps>(function PresetCaption({
-    frame,
+    rect,
     side,
     preset,
     ink,
@@ -28,16 +28,17 @@ export const PresetCaption = memo<PresetCaptionProps>(function PresetCaption({
             style={{
                 color: ink,
                 textAlign: side,
+                writingDirection: 'ltr',
                 fontWeight: '700',
-                fontSize: frame.height * share * 0.8,
-                lineHeight: frame.height * share,
+                fontSize: rect.height * share * 0.8,
+                lineHeight: rect.height * share,
             }}
         >
             {text}
         </Text>
     );
     return (
-        <View accessible testID="run-preset" style={placedAt(frame)}>
+        <View accessible testID="run-preset" style={placedAt(rect)}>
             {line(drawnText(preset.name), 0.56)}
             {line(formatOf(preset), 0.44)}
         </View>

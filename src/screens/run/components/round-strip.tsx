@@ -9,7 +9,7 @@ import { placedAt, type Rect } from '../layout/rect';
 import { View } from './plain';
 
 interface RoundStripProps {
-    frame: Rect;
+    rect: Rect;
     ink: string;
     round: number;
     rounds: number;
@@ -43,7 +43,7 @@ const Progress: FC<{ bar: Bar; height: number; ink: string }> = ({ bar, height, 
 };
 
 export const RoundStrip = memo<RoundStripProps>(function RoundStrip({
-    frame,
+    rect,
     ink,
     round,
     rounds,
@@ -51,17 +51,17 @@ export const RoundStrip = memo<RoundStripProps>(function RoundStrip({
 }) {
     const strip = useMemo(
         () => ({
-            width: Math.floor(frame.width),
-            height: Math.floor(frame.height),
+            width: Math.floor(rect.width),
+            height: Math.floor(rect.height),
             segments: Array.from({ length: rounds }, (_, index) => ({
                 weight: 1,
                 color: index + 1 < round ? ink : ink + TO_COME,
             })),
         }),
-        [frame, ink, round, rounds],
+        [rect, ink, round, rounds],
     );
     return (
-        <View testID="run-strip" style={{ ...placedAt(frame), opacity: hidden ? 0 : 1 }}>
+        <View testID="run-strip" style={{ ...placedAt(rect), opacity: hidden ? 0 : 1 }}>
             <SegmentStrip {...strip} />
             <Progress bar={barsOf(strip)[round - 1]!} height={strip.height} ink={ink} />
         </View>

@@ -1,57 +1,47 @@
-import { memo } from 'react';
+import type { FC } from 'react';
 
-import { RUN_COLORS, type ButtonColors } from '@/theme/run-colors';
+import { RUN_COLORS } from '@/theme/run-colors';
 
-import type { Press } from '../hooks/use-run-touch';
-import { placedAt, type Rect } from '../layout/rect';
+import type { Control } from '../controls';
+import { usePressed } from '../hooks/use-run-touch';
+import { placedAt } from '../layout/rect';
 import { assistiveButton } from './assistive-button';
 import { HoldFill } from './hold-fill';
 import { Text, View } from './plain';
 
-interface RunButtonProps {
-    frame: Rect;
-    label: string;
-    testID: string;
-    colors?: ButtonColors;
-    radius?: number;
-    /** The touch that is on it now, if any. */
-    press: Press | null;
-    /** For screen readers and keys. Touches are followed by `useRunTouch`. */
-    onActivate: () => void;
-}
-
-/** A pill, or a circle where its frame is square. */
-export const RunButton = memo<RunButtonProps>(function RunButton({
-    frame,
+/** A pill, or a circle where it is square. Its touches are followed by `useRunTouch`. */
+export const RunButton: FC<Control & { radius?: number }> = ({
+    id,
     label,
-    testID,
-    colors = RUN_COLORS.control,
-    radius = frame.height / 2,
-    press,
-    onActivate,
-}) {
-    const { fill, ink } = press && !press.isHold ? RUN_COLORS.pressed : colors;
-    const shortSide = Math.min(frame.width, frame.height);
-    const isLong = frame.width > 1.6 * frame.height;
+    rect,
+    isOffer,
+    act,
+    radius,
+}) => {
+    const press = usePressed((pressed) => (pressed?.id === id ? pressed : null));
+    const idle = isOffer ? RUN_COLORS.offer : RUN_COLORS.control;
+    const { fill, ink } = press && !press.isHold ? RUN_COLORS.pressed : idle;
+    const shortSide = Math.min(rect.width, rect.height);
+    const isLong = rect.width > 1.6 * rect.height;
 
     return (
         <View
-            {...assistiveButton(label, onActivate)}
-            testID={testID}
+            {...assistiveButton(label, act)}
+            testID={id}
             style={{
-                ...placedAt(frame),
+                ...placedAt(rect),
                 // On a phone the touch guard knows a control by the view that a touch lands on.
                 pointerEvents: 'box-only',
                 justifyContent: 'center',
                 paddingHorizontal: (shortSide - 48) / 3,
                 overflow: 'hidden',
                 borderWidth: 1,
-                borderRadius: radius,
+                borderRadius: radius ?? rect.height / 2,
                 borderColor: RUN_COLORS.controlEdge,
                 backgroundColor: fill,
             }}
         >
-            {press?.isHold && <HoldFill width={frame.width} testID={`${testID}-fill`} />}
+            {press?.isHold && <HoldFill width={rect.width} testID={`${id}-fill`} />}
             <Text
                 allowFontScaling={false}
                 style={{
@@ -65,4 +55,4 @@ export const RunButton = memo<RunButtonProps>(function RunButton({
             </Text>
         </View>
     );
-});
+};

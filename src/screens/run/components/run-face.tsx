@@ -2,17 +2,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { FC } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { secondsShown } from '@/domain/clock-face';
-import { inWarning, isLastPhase, type Run } from '@/domain/run';
-import type { LivePhase } from '@/domain/schedule';
-import { t } from '@/locale/i18n';
-import { endRun, skipPhase, undoSkip } from '@/services/run-driver';
 import { useRun } from '@/stores/run';
 import { useSaveFailed } from '@/stores/saving';
-import { PAUSED_LOOK, PHASE_LOOKS, RUN_COLORS } from '@/theme/run-colors';
+import { PAUSED_LOOK, PHASE_LOOKS } from '@/theme/run-colors';
 
-import { usePress, type ControlName, type Press } from '../hooks/use-run-touch';
-import { faceAt, type FaceName, type RunLayout } from '../layout/run-layout';
+import { controlsOf } from '../controls';
+import type { RunLayout } from '../layout/run-layout';
+import { slowFactsOf } from '../slow-facts';
 import { BigClock } from './big-clock';
 import { PauseButton } from './pause-button';
 import { PhaseColor } from './phase-color';
@@ -24,63 +20,22 @@ import { RunStatus } from './run-status';
 import { SaveFailedToast } from './save-failed-toast';
 import { SessionTime } from './session-time';
 
-/** What changes only a few times a round. The parts that show the time follow it themselves. */
-interface SlowFacts {
-    preset: Run['preset'];
-    phase: LivePhase;
-    round: number;
-    paused: boolean;
-    warning: boolean;
-    isLastRound: boolean;
-    faceName: FaceName;
+interface RunFaceProps {
+    layout: RunLayout;
+    isOnItsSide: boolean;
 }
 
-const slowFactsOf = (run: Run | null): SlowFacts | null =>
-    !run || run.phase === 'done'
-        ? null
-        : {
-              preset: run.preset,
-              phase: run.phase,
-              round: run.round,
-              paused: run.paused,
-              warning: inWarning(run),
-              isLastRound: isLastPhase(run),
-              faceName: faceAt(secondsShown(run)),
-          };
-
-const WORDS = {
-    prep: t('run.prep'),
-    work: t('run.work'),
-    rest: t('run.rest'),
-    paused: t('run.paused'),
-    skip: t('run.skip'),
-    holdToSkip: t('run.holdToSkip'),
-    undo: t('run.undo'),
-    end: t('run.end'),
-};
-
-const skipCurrentPhase = (): void => {
-    const { run } = useRun.getState();
-    if (run) skipPhase(run);
-};
-
 /** Everything that Run shows, from the back to the front. */
-export const RunFace: FC<{ layout: RunLayout; isOnItsSide: boolean }> = ({
-    layout: { faces, controls },
-    isOnItsSide,
-}) => {
-    const facts = useRun(useShallow(({ run }) => slowFactsOf(run)));
-    const canUndo = useRun(({ unskipped }) => unskipped !== null);
+export const RunFace: FC<RunFaceProps> = ({ layout, isOnItsSide }) => {
+    const facts = useRun(useShallow(slowFactsOf));
     const saveFailed = useSaveFailed();
-    const press = usePress();
     if (!facts) return null;
 
-    const { preset, phase, round, paused, warning, isLastRound } = facts;
-    const face = faces[facts.faceName];
+    const { skip, undo, end, retry } = controlsOf(facts, layout, saveFailed);
+    const { preset, phase, round, paused, warning } = facts;
+    const face = layout.faces[facts.faceName];
     const header = paused ? face.pausedHeader : face.header;
     const { ink, statusBar } = paused ? PAUSED_LOOK : PHASE_LOOKS[phase];
-    const position = { round, rounds: preset.rounds };
-    const pressOn = (name: ControlName): Press | null => (press?.name === name ? press : null);
 
     return (
         <>
@@ -88,57 +43,28 @@ export const RunFace: FC<{ layout: RunLayout; isOnItsSide: boolean }> = ({
             <StatusBar style={statusBar} hidden={isOnItsSide} />
             <PhaseColor colors={PHASE_LOOKS[phase][paused ? 'dimmed' : 'backdrop']} />
             <PauseButton paused={paused} />
-            <RunStatus {...position} phase={phase} paused={paused} warning={warning} />
-            <RunHeader
-                {...position}
-                areas={header}
-                ink={ink}
-                word={WORDS[paused ? 'paused' : phase]}
-                paused={paused}
-                isLastRound={isLastRound}
-            />
+            <RunStatus {...facts} />
+            <RunHeader facts={facts} areas={header} ink={ink} />
             <RoundStrip
-                {...position}
-                frame={face.strip}
+                round={round}
+                rounds={preset.rounds}
+                rect={face.strip}
                 ink={ink}
                 hidden={paused && !face.keepsStripWhilePaused}
             />
             <BigClock face={face} ink={ink} outlined={warning} />
             {phase === 'prep' && face.preset && (
                 <PresetCaption
-                    frame={face.preset}
+                    rect={face.preset}
                     side={header.roundSide}
                     preset={preset}
                     ink={ink}
                 />
             )}
-            <RunButton
-                frame={controls.skip}
-                label={isLastRound ? WORDS.holdToSkip : WORDS.skip}
-                testID="run-skip"
-                press={pressOn('skip')}
-                onActivate={skipCurrentPhase}
-            />
-            {canUndo ? (
-                <RunButton
-                    frame={controls.undo}
-                    label={WORDS.undo}
-                    testID="run-undo"
-                    colors={RUN_COLORS.offer}
-                    press={pressOn('undo')}
-                    onActivate={undoSkip}
-                />
-            ) : (
-                <SessionTime frame={controls.undo} ink={ink} />
-            )}
-            <RunButton
-                frame={controls.end}
-                label={WORDS.end}
-                testID="run-end"
-                press={pressOn('end')}
-                onActivate={endRun}
-            />
-            {saveFailed && <SaveFailedToast face={face} press={pressOn('retry')} />}
+            <RunButton {...skip} />
+            {undo ? <RunButton {...undo} /> : <SessionTime rect={layout.controls.undo} ink={ink} />}
+            <RunButton {...end} />
+            {retry && <SaveFailedToast rect={face.toast} retry={retry} />}
         </>
     );
 };

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { FC } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { t } from '@/locale/i18n';
@@ -6,32 +6,26 @@ import { RUN_COLORS } from '@/theme/run-colors';
 
 import { layOutHeader, type HeaderAreas } from '../layout/header-layout';
 import { grown, placedAt, type Rect } from '../layout/rect';
+import type { SlowFacts } from '../slow-facts';
 import { InkText } from './ink-text';
 import { View } from './plain';
 
 interface RunHeaderProps {
     areas: HeaderAreas;
     ink: string;
-    word: string;
-    round: number;
-    rounds: number;
-    paused: boolean;
-    isLastRound: boolean;
+    facts: SlowFacts;
 }
 
-const LABEL = `${t('run.round')} `;
-
 /** The phase as a word, and "Round n / N". A plate makes a pause or the last round show from afar. */
-export const RunHeader = memo<RunHeaderProps>(function RunHeader({
-    areas,
-    ink,
-    word,
-    round,
-    rounds,
-    paused,
-    isLastRound,
-}) {
-    const words = { word, label: LABEL, number: `${round}`, total: ` / ${rounds}` };
+export const RunHeader: FC<RunHeaderProps> = ({ areas, ink, facts }) => {
+    const { preset, phase, round, paused, isLastRound } = facts;
+    const word = t(paused ? 'run.paused' : `run.${phase}`);
+    const words = {
+        word,
+        label: `${t('run.round')} `,
+        number: `${round}`,
+        total: ` / ${preset.rounds}`,
+    };
     const layout = layOutHeader(areas, words);
     const plate = (rect: Rect, backgroundColor?: string): ViewStyle => ({
         ...placedAt(rect),
@@ -68,4 +62,4 @@ export const RunHeader = memo<RunHeaderProps>(function RunHeader({
             </View>
         </>
     );
-});
+};

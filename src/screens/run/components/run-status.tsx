@@ -1,23 +1,22 @@
-import { memo } from 'react';
+import { useRef, type FC } from 'react';
 
 import { useAnnouncement } from '@/components/primitives/use-announcement';
-import type { LivePhase } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
 
+import { useHomeFocus } from '../hooks/use-home-focus';
+import type { SlowFacts } from '../slow-facts';
 import { Text, View } from './plain';
 
-interface RunStatusProps {
-    phase: LivePhase;
-    round: number;
-    rounds: number;
-    paused: boolean;
-    warning: boolean;
-}
-
-const SPECK = { position: 'absolute', width: 1, height: 1, overflow: 'hidden' } as const;
+const SPECK = {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    outlineWidth: 0,
+} as const;
 const UNSEEN = { color: 'transparent' };
 
-const wordsFor = ({ phase, round, rounds, paused, warning }: RunStatusProps): string => {
+const wordsFor = ({ phase, round, preset: { rounds }, paused, warning }: SlowFacts): string => {
     if (warning && !paused) return t('run.spokenWarning');
     const position = t('run.spokenPhase', { word: t(`run.${phase}`), round, rounds });
     return paused ? `${t('run.paused')}, ${position}` : position;
@@ -27,11 +26,15 @@ const wordsFor = ({ phase, round, rounds, paused, warning }: RunStatusProps): st
  * Tells a screen reader each phase, pause and warning once. It is apart from the header, which
  * moves when the clock changes its face: Android reads a live region again if anything in it moves.
  */
-export const RunStatus = memo<RunStatusProps>(function RunStatus(props) {
-    const spoken = wordsFor(props);
+export const RunStatus: FC<SlowFacts> = (facts) => {
+    const view = useRef<View>(null);
+    useHomeFocus(view);
+    const spoken = wordsFor(facts);
     useAnnouncement(spoken);
     return (
         <View
+            ref={view}
+            tabIndex={-1}
             accessible
             role="status"
             aria-live="polite"
@@ -43,4 +46,4 @@ export const RunStatus = memo<RunStatusProps>(function RunStatus(props) {
             <Text style={UNSEEN}>{spoken}</Text>
         </View>
     );
-});
+};

@@ -2,24 +2,21 @@ import type { FC } from 'react';
 
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
-import { vault } from '@/stores/saving';
 import { RUN_COLORS } from '@/theme/run-colors';
 
-import type { Press } from '../hooks/use-run-touch';
-import { placedAt } from '../layout/rect';
-import type { Face } from '../layout/run-layout';
+import type { Control } from '../controls';
+import { placedAt, type Rect } from '../layout/rect';
 import { Text, View } from './plain';
 import { RunButton } from './run-button';
 
 const RADIUS = 12;
 
 /** Run's form of the toast: a bar over the leading zeros, or a column over the colon. */
-export const SaveFailedToast: FC<{ face: Face; press: Press | null }> = ({ face, press }) => {
+export const SaveFailedToast: FC<{ rect: Rect; retry: Control }> = ({ rect, retry }) => {
     const message = t('notices.saveFailed');
     useAnnouncement(message);
-    const { toast, retry } = face;
-    const isColumn = retry.y > toast.y;
-    const shortSide = Math.min(toast.width, toast.height);
+    const isColumn = retry.rect.y > rect.y;
+    const shortSide = Math.min(rect.width, rect.height);
 
     return (
         <>
@@ -30,10 +27,10 @@ export const SaveFailedToast: FC<{ face: Face; press: Press | null }> = ({ face,
                 aria-label={message}
                 testID="toast"
                 style={{
-                    ...placedAt(toast),
+                    ...placedAt(rect),
                     justifyContent: 'center',
-                    paddingRight: isColumn ? 0 : retry.width,
-                    paddingBottom: isColumn ? retry.height : 0,
+                    paddingRight: isColumn ? 0 : retry.rect.width,
+                    paddingBottom: isColumn ? retry.rect.height : 0,
                     borderWidth: 1,
                     borderRadius: RADIUS,
                     borderColor: RUN_COLORS.controlEdge,
@@ -52,15 +49,7 @@ export const SaveFailedToast: FC<{ face: Face; press: Press | null }> = ({ face,
                     {message}
                 </Text>
             </View>
-            <RunButton
-                frame={retry}
-                label={t('actions.retry')}
-                testID="toast-retry"
-                colors={RUN_COLORS.offer}
-                radius={RADIUS}
-                press={press}
-                onActivate={vault.flush}
-            />
+            <RunButton {...retry} radius={RADIUS} />
         </>
     );
 };

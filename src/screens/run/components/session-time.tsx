@@ -6,28 +6,24 @@ import { t } from '@/locale/i18n';
 import { useRun } from '@/stores/run';
 
 import { grown, placedAt, type Rect } from '../layout/rect';
-import { timeTemplate } from '../time-template';
 import { Text, View } from './plain';
-
-const CAPTION = t('run.left');
-const spokenTime = timeTemplate('run.spokenSessionTime');
 
 /** The text may use this much of the gaps beside its place. */
 const OVERHANG = 10;
 
 /** How long until the double gong. */
-export const SessionTime = memo<{ frame: Rect; ink: string }>(function SessionTime({ frame, ink }) {
+export const SessionTime = memo<{ rect: Rect; ink: string }>(function SessionTime({ rect, ink }) {
     const time = formatTotal(useRun(({ run }) => (run ? sessionSecondsLeft(run) : 0)));
     const text = { color: ink, fontWeight: '700', textAlign: 'center' } as const;
-    const fontSize = frame.height * Math.min(0.29, 1.75 / time.length);
+    const fontSize = rect.height * Math.min(0.29, 1.75 / time.length);
 
     return (
         <View
             accessible
             role="timer"
-            aria-label={spokenTime(time)}
+            aria-label={t('run.spokenSessionTime', { time })}
             testID="run-session-time"
-            style={{ ...placedAt(grown(frame, OVERHANG)), justifyContent: 'center' }}
+            style={{ ...placedAt(grown(rect, OVERHANG)), justifyContent: 'center' }}
         >
             <Text
                 allowFontScaling={false}
@@ -35,8 +31,8 @@ export const SessionTime = memo<{ frame: Rect; ink: string }>(function SessionTi
             >
                 {time}
             </Text>
-            <Text allowFontScaling={false} style={{ ...text, fontSize: frame.height * 0.18 }}>
-                {CAPTION}
+            <Text allowFontScaling={false} style={{ ...text, fontSize: rect.height * 0.18 }}>
+                {t('run.left')}
             </Text>
         </View>
     );

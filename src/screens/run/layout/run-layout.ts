@@ -17,7 +17,7 @@ export const faceAt = (seconds: number): FaceName => {
 };
 
 /** What a face has besides its digits. */
-interface Frame {
+interface FaceExtras {
     header: HeaderAreas;
     pausedHeader: HeaderAreas;
     strip: Rect;
@@ -25,7 +25,7 @@ interface Frame {
     preset: Rect | null;
 }
 
-export interface Face extends Frame {
+export interface Face extends FaceExtras {
     /** One for each character of m:ss. */
     cells: Rect[];
     /** From 1:00 up, PAUSED needs the strip's room. */
@@ -76,7 +76,7 @@ interface Arrangement {
     controls: RunLayout['controls'];
     /** From 1:00 up, the header takes the top of this and the digits the rest. */
     content: Rect;
-    underAMinute: Frame & { zeros: Rect; toast: Rect; digits: Rect };
+    underAMinute: FaceExtras & { zeros: Rect; toast: Rect; digits: Rect };
 }
 
 const clamp = (value: number, least: number, most: number): number =>
@@ -87,7 +87,7 @@ const headersInRow = (
     row: Rect,
     roundStyle: RoundStyle,
     unit: number,
-): Pick<Frame, 'header' | 'pausedHeader'> => {
+): Pick<FaceExtras, 'header' | 'pausedHeader'> => {
     const plateMargin = PLATE_MARGIN * unit;
     const header: HeaderAreas = {
         word: { ...row, height: WORD * unit },
@@ -202,12 +202,12 @@ const faceUnderAMinute = (
     { unit }: Stage,
     digitsThatCount: '00' | '0',
 ): Face => {
-    const { zeros, digits, toast, ...frame } = underAMinute;
+    const { zeros, digits, toast, ...extras } = underAMinute;
     const isLastDigit = digitsThatCount === '0';
     const small = zeroCells(zeros).slice(0, isLastDigit ? 3 : 2);
     const widest = isLastDigit ? 1.5 : 1.1;
     return {
-        ...frame,
+        ...extras,
         cells: [...small, ...cellsFor([digitsThatCount], widened(digits, unit), { widest })],
         keepsStripWhilePaused: true,
         smallCells: small.length,
