@@ -14,10 +14,12 @@ export default defineConfig({
         hasTouch: true,
         timezoneId: 'Europe/London',
         actionTimeout: 15_000,
-        launchOptions: { executablePath: findBrowser() },
+        // With no graphics card, Chromium would emulate one.
+        launchOptions: { executablePath: findBrowser(), args: ['--disable-gpu'] },
     },
     projects: [
-        { name: 'browser', testDir: 'e2e', testMatch: '*.spec.ts' },
+        // A worker keeps one page, and with it the compiled app. See the `gym` fixture.
+        { name: 'browser', testDir: 'e2e', testMatch: '*.spec.ts', use: { reuseContext: true } },
         { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
         { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_200_000 },
     ],

@@ -39,25 +39,19 @@ test('Discard is never where End was, at any size of window', async ({ gym, page
         [820, 1180],
         [1180, 820],
     ];
-    const resize = async ([width, height]) => {
-        await page.setViewportSize({ width, height });
-        // A new size reaches the page at its next real frame.
-        await page.waitForTimeout(150);
-        await gym.wait(100);
-    };
     await gym.open();
     await gym.start('boxing');
     await page.clock.fastForward(15_000);
     const ends = [];
     for (const size of windows) {
-        await resize(size);
+        await gym.resize(...size);
         ends.push(await gym.byId('run-end').boundingBox());
     }
     await gym.end();
     await expect(gym.byId('session-card')).toContainText('Ended earlyStatus');
 
     for (const [index, size] of windows.entries()) {
-        await resize(size);
+        await gym.resize(...size);
         const underEnd = await page.evaluate(
             (end) =>
                 [0.01, 0.25, 0.5, 0.75, 0.99].flatMap((across, _index, parts) =>

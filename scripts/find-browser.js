@@ -1,12 +1,17 @@
 const { existsSync } = require('node:fs');
 const { delimiter, join } = require('node:path');
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+/** It has no window to draw, and so runs the tests on far less CPU than a whole browser. */
+const SHELL = 'chromium-headless-shell';
+const COMMANDS = [SHELL, 'chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const FOLDERS = (process.env.PATH ?? '').split(delimiter);
 const OFF_PATH = [
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     join(process.env.PROGRAMFILES ?? '', 'Google/Chrome/Application/chrome.exe'),
 ];
+
+exports.SHELL = SHELL;
 
 /**
  * The Chromium or Chrome to test in: CHROME_PATH, or one that is installed.
@@ -14,8 +19,6 @@ const OFF_PATH = [
  */
 exports.findBrowser = () =>
     process.env.CHROME_PATH ??
-    (process.env.PATH ?? '')
-        .split(delimiter)
-        .flatMap((folder) => COMMANDS.map((command) => join(folder, command)))
+    COMMANDS.flatMap((command) => FOLDERS.map((folder) => join(folder, command)))
         .concat(OFF_PATH)
         .find(existsSync);

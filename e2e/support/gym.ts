@@ -42,12 +42,28 @@ export class Gym {
 
     async ready() {
         await this.page.waitForFunction(() => window.probes.players.length > 0);
-        await this.page.evaluate(() => document.fonts.ready);
+        await this.page.evaluate(() => document.fonts.ready.then(window.probes.settle));
         await this.wait(100);
     }
 
     wait(ms) {
         return this.realClock ? this.page.waitForTimeout(ms) : this.page.clock.runFor(ms);
+    }
+
+    /**
+     * Lets the browser catch up while the app's clock stands still: it draws a frame, which is when
+     * a new size or a scroll reaches the app, and ends any step through the history.
+     */
+    settle() {
+        return this.page.evaluate(() => window.probes.settle());
+    }
+
+    /** Changes the size of the window, and lets the app measure and lay itself out again. */
+    async resize(width, height) {
+        await this.page.setViewportSize({ width, height });
+        await this.settle();
+        await this.wait(100);
+        await this.settle();
     }
 
     now() {
@@ -79,12 +95,15 @@ export class Gym {
         return this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
     }
 
-    lift() {
-        return this.touch('touchEnd');
+    /** The browser sends the click some time after the lift. */
+    async lift() {
+        await this.touch('touchEnd');
+        await this.settle();
     }
 
     async tap(target) {
         await (typeof target === 'string' ? this.byId(target) : target).tap();
+        await this.settle();
     }
 
     /** A touch of the screen itself, which lands on whatever is there. */
@@ -119,16 +138,17 @@ export class Gym {
         await expect(this.byId('menu')).toBeAttached();
         // The sheet measures itself on the real clock, and then slides on the app's.
         await expect(async () => {
+            await this.settle();
             await this.wait(500);
             await expect(this.byId('menu')).toBeInViewport({ ratio: 1, timeout: 100 });
-        }).toPass();
+        }).toPass({ timeout: 15_000, intervals: [0] });
         await this.wait(1000);
     }
 
     /** The browser's Back, and whatever the app does to the history in answer. */
     async back() {
         await this.page.evaluate(() => history.back());
-        await this.page.waitForTimeout(300);
+        await this.settle();
     }
 
     async setVisibility(visibility) {

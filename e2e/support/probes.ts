@@ -40,6 +40,38 @@ export const installProbes = () => {
         setItem.call(this, key, value);
     };
 
+    // A step through the history lands some time after it is asked for, unless a new entry cancels it.
+    let isStepping = false;
+    addEventListener('popstate', () => (isStepping = false), true);
+    navigation.addEventListener('currententrychange', ({ navigationType }) => {
+        if (navigationType === 'push') isStepping = false;
+    });
+    const go = history.go.bind(history);
+    history.go = (steps) => {
+        isStepping ||= !!navigation.entries()[navigation.currentEntry.index + steps]?.sameDocument;
+        go(steps);
+    };
+    history.back = () => history.go(-1);
+    history.forward = () => history.go(1);
+
+    // The test's clock holds timers and animation frames back, but not observers or messages.
+    const nextFrame = () =>
+        new Promise((resolve) => {
+            const { port1, port2 } = new MessageChannel();
+            port1.onmessage = resolve;
+            new ResizeObserver((_, observer) => {
+                observer.disconnect();
+                port2.postMessage(null);
+            }).observe(document.documentElement);
+        });
+    probes.settle = async () => {
+        for (let wasStepping = true; wasStepping;) {
+            wasStepping = isStepping;
+            await nextFrame();
+            wasStepping ||= isStepping;
+        }
+    };
+
     Object.defineProperty(document, 'visibilityState', { get: () => probes.visibility });
     Object.defineProperty(navigator, 'vibrate', { value: () => ++probes.pulses });
     Object.defineProperty(navigator, 'wakeLock', {

@@ -47,7 +47,15 @@ export const test = base.extend({
             const url = request.url();
             if (!url.startsWith(`${origin}/`) && !url.startsWith('data:')) faults.push(url);
         });
-        await provide(await gymFor(page, origin));
+        // Playwright resets a reused page's storage, clock, scripts, size and media. That leaves its
+        // history, and what a test set through the protocol, which ends with the session.
+        const gym = await gymFor(page, origin);
+        await gym.cdp.send('Page.resetNavigationHistory');
+        await provide(gym);
+        await gym.cdp.detach();
+        await page.goto('about:blank');
+        // Playwright would resume it without waiting, and so at times in the next test.
+        await page.clock.resume();
         expect(faults).toEqual([]);
     },
 });
