@@ -2,7 +2,7 @@ import axe from 'axe-core';
 
 import { aSession } from '../test/samples';
 import { expect, test } from './support/test';
-import { tour } from './support/tour';
+import { tour } from './support/scenes';
 
 for (const [colorScheme, width, height] of [
     ['light', 320, 568],

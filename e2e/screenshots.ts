@@ -1,6 +1,6 @@
 // Regenerates the README's pictures from the exported build: npm run screenshots
 import { test } from './support/test';
-import { tour } from './support/tour';
+import { tour } from './support/scenes';
 
 const PICTURED = ['presets', 'work', 'warning-black', 'rest', 'log'];
 

@@ -1,4 +1,5 @@
-import { reachableControls, SCENES } from './support/scenes';
+import { aHistory, aPreset } from '../test/samples';
+import { reachableControls } from './support/controls';
 import { expect, test } from './support/test';
 
 for (const [width, height] of [
@@ -10,7 +11,7 @@ for (const [width, height] of [
         page,
     }) => {
         await page.setViewportSize({ width, height });
-        await SCENES.Presets(gym);
+        await gym.open({ stored: { presets: [aPreset()], sessions: aHistory(8) } });
 
         const visitAll = async (isToastShown) => {
             const found = [];

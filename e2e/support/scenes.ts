@@ -1,76 +1,61 @@
-import { firstStep } from '../../src/domain/step';
-import { aHistory, aPreset, NOW } from '../../test/samples';
+import { aHistory, aPreset } from '../../test/samples';
+import { fillEditor } from './editor';
 
-const PADS = aPreset({ workSec: 60 });
-const STORED = { presets: [PADS], sessions: aHistory(8) };
-
-const scene =
-    (path, steps = [], stored = {}) =>
-    async (gym) => {
-        await gym.open({ path, stored: { ...STORED, ...stored } });
-        for (const step of steps) {
-            await (typeof step === 'function' ? step(gym) : gym.tap(step));
-            await gym.wait(1000);
-        }
-    };
-
-const menuOf = (id) => [`preset-menu-${id}`, (gym) => gym.menuOpens()];
-const press = (name) => (gym) => gym.tap(gym.button(name));
-const RUNNING = ['preset-pads', (gym) => gym.wait(2000)];
-const ENDED = [...RUNNING, (gym) => gym.end()];
-const NAMED = ['preset-add', (gym) => gym.byId('editor-name').fill('Bag')];
-const SESSION = [(gym) => gym.tap(gym.byId('log-row').first())];
-const FAILING = [(gym) => gym.setProbe('failWrites', true), 'setting-keepAwake'];
-
-/** How to reach each screen and dialog of the app from a fresh page. */
-export const SCENES = {
-    Presets: scene('/'),
-    'the audio banner': scene('/', [], { audioWarning: true }),
-    "a built-in's menu": scene('/', menuOf('boxing')),
-    "an own preset's menu": scene('/', menuOf('pads')),
-    'Delete preset?': scene('/', [...menuOf('pads'), press('Delete')]),
-    'the Editor': scene('/', NAMED),
-    'Discard changes?': scene('/', [...NAMED, 'editor-close']),
-    Run: scene('/', RUNNING),
-    'Run after a skip': scene('/', [...RUNNING, 'run-skip']),
-    'Resume session?': scene('/', [], {
-        runState: { ...firstStep(PADS, 'cut-short', NOW).run, workMs: 5000 },
-    }),
-    'the Summary': scene('/', ENDED),
-    'Discard session?': scene('/', [...ENDED, 'summary-discard']),
-    'the Log': scene('/log'),
-    'a session': scene('/log', SESSION),
-    'Delete session?': scene('/log', [...SESSION, 'session-delete']),
-    Settings: scene('/settings'),
-    'Erase all data?': scene('/settings', ['setting-erase']),
-    'Could not save': scene('/settings', FAILING),
+const STORED = {
+    presets: [aPreset({ workSec: 120, signalSec: 30 })],
+    sessions: aHistory(40, undefined, 33),
 };
 
-/** Every control that a finger can reach without scrolling, with a point on it. */
-export const reachableControls = (page) =>
-    page.evaluate(() => {
-        const roles = ['button', 'tab', 'radio', 'switch', 'slider', 'link', 'checkbox'];
-        // A sheet's backdrop is hidden from screen readers, so it has no role but a tab index.
-        const selector = `button, input, textarea, [role=none][tabindex], [role=presentation][tabindex], ${roles.map((role) => `[role=${role}]`)}`;
-        return [...document.querySelectorAll(selector)].flatMap((control) => {
-            const { x, y, width, height } = control.getBoundingClientRect();
-            const isOnControl = (point) => {
-                const hit = document.elementFromPoint(point.x, point.y);
-                return (
-                    hit && (control.contains(hit) || hit.closest('[tabindex]')?.contains(control))
-                );
-            };
-            // The middle of a backdrop may lie under its sheet.
-            const point = [0.5, 0.2]
-                .map((down) => ({ x: x + width / 2, y: y + height * down }))
-                .find(isOnControl);
-            if (!point) return [];
-            return {
-                ...point,
-                name: control.ariaLabel ?? control.textContent,
-                role: control.querySelector('[role=switch]') ? 'switch' : control.role,
-                isInAlert: control.closest('[role=alert]') !== null,
-                box: { x, y, width, height },
-            };
-        });
-    });
+const forward = (ms) => (gym) => gym.page.clock.fastForward(ms);
+const wait = (ms) => (gym) => gym.wait(ms);
+const press = (name) => (gym) => gym.tap(gym.button(name));
+const menuOf = (id) => (gym) => gym.openMenu(`preset-${id}`);
+const end = (gym) => gym.end();
+const relaunch = (stored) => (gym) => gym.store(stored).then(() => gym.reload());
+const failWrites = (gym) => gym.setProbe('failWrites', true);
+
+/**
+ * Every screen, dialog and state of the app, as one walk. A row has the scene's name, the steps that
+ * lead to it from the row before, and a test id that it shows. A step is a test id to tap, or a
+ * function of the gym.
+ */
+const SCENES = [
+    ['presets', [], 'preset-hiit'],
+    ['get-ready', ['preset-boxing'], 'run'],
+    ['work', [forward(502_500)], 'run'],
+    ['seconds', [forward(132_000)], 'run'],
+    ['warning-black', [forward(27_000)], 'run'],
+    ['warning-red', [wait(500)], 'run'],
+    ['rest', [wait(11_500)], 'run'],
+    ['paused', ['run-clock'], 'run'],
+    ['undo', ['run-skip'], 'run-undo'],
+    ['resume', [relaunch({ audioWarning: true })], 'resume-yes'],
+    ['summary', ['resume-yes', end], 'summary'],
+    ['discard-session', ['summary-discard'], 'confirm-no'],
+    ['banner', ['confirm-no', 'summary-done'], 'audio-banner'],
+    ['built-in-menu', [menuOf('boxing')], 'menu'],
+    ['editor', [press('Duplicate')], 'editor'],
+    ['editor-error', [(gym) => fillEditor(gym, { workSec: 20, warningSec: 20 })], 'editor'],
+    ['discard-changes', ['editor-close'], 'confirm-yes'],
+    ['own-menu', ['confirm-yes', menuOf('pads')], 'menu'],
+    ['delete-preset', [press('Delete'), wait(500)], 'confirm-no'],
+    ['log', ['confirm-no', 'tab-log'], 'log-row'],
+    ['session', ['log-row'], 'session'],
+    ['delete-session', ['session-delete'], 'confirm-no'],
+    ['settings', ['confirm-no', 'session-done', 'tab-settings'], 'setting-keepAwake'],
+    ['erase', ['setting-erase'], 'confirm-no'],
+    ['toast', ['confirm-no', failWrites, 'setting-keepAwake'], 'toast'],
+];
+
+/** Calls `visit` with the name of each scene while it is showing. `options` go to `gym.open`. */
+export const tour = async (gym, visit, options = {}) => {
+    await gym.open({ ...options, stored: STORED });
+    for (const [name, steps, shows] of SCENES) {
+        for (const step of steps) {
+            if (typeof step === 'function') await step(gym);
+            else await gym.tap(gym.byId(step).first()).then(() => gym.wait(500));
+        }
+        await gym.byId(shows).first().waitFor();
+        await visit(name);
+    }
+};
