@@ -65,6 +65,8 @@ const config: ExpoConfig = {
             'expo-splash-screen',
             { image: './assets/images/mark.png', imageWidth: 240, backgroundColor: ICON_RED },
         ],
+        // Built with Xcode 27, an app with no scene life cycle is stopped at launch.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     ],
 };

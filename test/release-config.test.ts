@@ -70,11 +70,20 @@ describe('the release build', () => {
         expect(activity[0].$['android:screenOrientation']).toBe('unspecified');
     });
 
+    test('has the scene life cycle, without which iOS 27 stops it at launch', () => {
+        const scenes = config.ios.infoPlist.UIApplicationSceneManifest?.UISceneConfigurations;
+        expect(scenes?.UIWindowSceneSessionRoleApplication).toMatchObject([
+            { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ]);
+    });
+
     test('asks iOS only for background audio', () => {
         const { infoPlist, entitlements } = config.ios;
         expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
         expect(
-            Object.keys(infoPlist).filter((key) => /UsageDescription|Bonjour/.test(key)),
+            Object.keys(infoPlist).filter((key) =>
+                /UsageDescription|Bonjour|FileSharing|InPlace/.test(key),
+            ),
         ).toEqual([]);
         expect(entitlements).toEqual({});
         expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
