@@ -66,7 +66,8 @@ test('a paused run in the background raises no banner', async () => {
     app.togglePause();
     app.phone.lock();
     await app.phone.wait(60_000);
-    app.phone.pressMediaButton('play');
+    app.phone.unlock();
+    app.togglePause();
     await app.phone.wait(100);
     expect([app.run().paused, app.useAudioWarning.getState()]).toEqual([false, false]);
 });

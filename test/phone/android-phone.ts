@@ -7,6 +7,7 @@ export class AndroidPhone extends Phone {
     os = 'android';
     Player = AndroidPlayer;
     audioEnabled = true;
+    timesSwitchedOff = 0;
     /** The app's request for audio focus: null, 'granted', or 'waiting' for a call to end. */
     focus = null;
     /** The lock screen's control, which comes with the foreground service. */
@@ -14,6 +15,10 @@ export class AndroidPhone extends Phone {
     titleChanges = 0;
     /** These fail each time that they are prepared. */
     unreadableSounds = new Set();
+    /** Whether the user's music app is playing, ducked or not. */
+    musicIsOn = true;
+    /** Every player has a media session, as 'music' has. The last to start playing comes first. */
+    #sessions = ['music'];
 
     /** Without the foreground service, background audio dies after about three minutes. */
     isSuspended() {
@@ -65,6 +70,7 @@ export class AndroidPhone extends Phone {
     setAudioActive(enabled) {
         this.audioEnabled = enabled;
         if (enabled) return;
+        this.timesSwitchedOff++;
         this.releaseFocus();
         this.#registered.filter(({ playing }) => playing).forEach((player) => player.pause());
     }
@@ -74,21 +80,48 @@ export class AndroidPhone extends Phone {
         this.#registered.forEach((player) => player.pause());
     }
 
+    onPlayerStarted(session) {
+        this.#sessions = [session, ...this.#sessions.filter((other) => other !== session)];
+    }
+
+    /** The music takes the focus for good, and the module pauses every player that it knows. */
+    startMusic() {
+        this.musicIsOn = true;
+        this.onPlayerStarted('music');
+        if (this.focus !== 'granted') return;
+        this.#setFocus(null);
+        this.#registered.forEach((player) => player.pause());
+    }
+
     /** 'pause', 'play' or 'stop', on the lock screen's control. Hiding the control is a stop. */
-    pressMediaButton(button, player = this.mediaControl.player) {
-        if (button === 'stop') player.goIdle();
-        else player.setPlayWhenReady(button === 'play');
+    pressMediaButton(button) {
+        this.mediaControl.player.obey(button);
     }
 
-    /** Every player has a media session, so a headset's button can reach any of them. */
-    pressHeadsetButton(button, name) {
-        for (const player of this.playersOf(name)) this.pressMediaButton(button, player);
+    /**
+     * A headset also has 'toggle'. As in AOSP's MediaSessionStack, the press goes to the last session
+     * to start of those that are playing, or else of them all. Returns the name of who got it.
+     */
+    pressHeadsetButton(button) {
+        const isPlaying = (session) => (session === 'music' ? this.musicIsOn : session.playing);
+        const session = this.#sessions.find(isPlaying) ?? this.#sessions[0];
+        const command = button !== 'toggle' ? button : isPlaying(session) ? 'pause' : 'play';
+        if (session !== 'music') session.obey(command);
+        else if (command === 'play') this.startMusic();
+        else this.musicIsOn = false;
+        return session.name ?? session;
     }
 
-    /** media3 pauses the loop, and the bound service keeps the process alive. */
-    swipeFromRecents() {
+    /** The activity is destroyed, which React Native answers by unmounting the screens. */
+    dropScreens() {
+        this.deliver(() => this.unmountScreens());
+    }
+
+    /** The screens go, and media3 pauses the loop. The bound service keeps the process alive. */
+    swipeFromRecents({ screensGoAtMs = 200, loopStopsAtMs = 500 } = {}) {
         this.lock();
-        this.after(500, () => this.mediaControl.player.pause());
+        this.after(screensGoAtMs, () => this.dropScreens());
+        this.after(loopStopsAtMs, () => this.mediaControl?.player.pause());
     }
 
     /** expo-audio does not ask ExoPlayer to pause for this. */

@@ -40,18 +40,29 @@ export class AndroidPlayer extends Player {
         this.registered = false;
     }
 
-    setActiveForLockScreen(active, { title } = {}) {
+    setActiveForLockScreen(active, { title, artist } = {}) {
         const { phone } = this;
         if (active && phone.mediaControl) throw new Error('Session ID must be unique');
         if (active && phone.inBackground)
             throw new Error('A service cannot start in the background');
-        phone.mediaControl = active ? { player: this, title } : null;
+        phone.mediaControl = active ? { player: this, title, artist } : null;
     }
 
-    updateLockScreenMetadata({ title }) {
+    updateLockScreenMetadata({ title, artist }) {
         if (this.phone.mediaControl?.player !== this) return;
-        this.phone.mediaControl.title = title;
+        Object.assign(this.phone.mediaControl, { title, artist });
         this.phone.titleChanges++;
+    }
+
+    start() {
+        if (!this.playing) this.phone.onPlayerStarted(this);
+        super.start();
+    }
+
+    /** A media session's command goes straight to the ExoPlayer, so it asks for no focus. */
+    obey(command) {
+        if (command === 'stop') this.goIdle();
+        else this.setPlayWhenReady(command === 'play');
     }
 
     setPlayWhenReady(wanted) {

@@ -128,7 +128,8 @@ export class IPhone extends Phone {
         this.inCall = false;
         // The module activates an interrupted session again, even if it has nothing to play.
         if (this.wasActive) this.#applyMode();
-        if (!resumes) return;
+        // In duck mode it only restores the players' volume.
+        if (!resumes || this.mode?.interruptionMode === 'duckOthers') return;
         for (const player of this.interrupted) {
             this.sessionActive = true;
             player.start();

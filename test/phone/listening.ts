@@ -11,12 +11,12 @@ export const SHORT = aPreset({ prepSec: 5, workSec: 15, restSec: 10, warningSec:
 
 const LOCKED_TARGET_MS = 150;
 
-export const open = (os, settings, replacing) =>
-    boot({
-        phone: new PHONES[os](),
-        store: storeWith({ settings: settingsWith(settings) }),
-        replacing,
-    });
+export const open = (os, settings, replacing) => {
+    const phone = new PHONES[os]();
+    const app = boot({ phone, store: storeWith({ settings: settingsWith(settings) }), replacing });
+    phone.unmountScreens = app.launch();
+    return app;
+};
 
 /** Starts a session, and lets `ms` pass with the app on screen. */
 export const watch = async (app, preset, ms) => {

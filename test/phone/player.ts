@@ -25,6 +25,10 @@ export class Player {
         return !this.playing;
     }
 
+    get isBuffering() {
+        return this.state === 'buffering';
+    }
+
     get positionMs() {
         return this.#positionMs + (this.playing ? this.phone.now - this.#startedAt : 0);
     }

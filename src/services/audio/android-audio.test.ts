@@ -1,7 +1,8 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 
 import {
     expectAllLetGo,
+    expectDipsAroundCues,
     expectOnTime,
     expectWholeLockedSession,
     musicLevels,
@@ -11,7 +12,7 @@ import {
     SHORT,
     watch,
 } from '@test/phone/listening';
-import { cueSheet, NOW } from '@test/samples';
+import { cueSheet } from '@test/samples';
 
 import { remainingMs } from '@/domain/run';
 
@@ -27,99 +28,102 @@ const endAndRunAnother = async (app) => {
 };
 
 describe.each([
-    ['Pause', (phone) => phone.pressMediaButton('pause')],
-    ['Stop', (phone) => phone.pressMediaButton('stop')],
-    ['a swipe from Recents', (phone) => phone.swipeFromRecents()],
-])('%s, in the background', (_name, act) => {
-    const paused = async () => {
-        const app = await pocket(android(), SHORT, 10_000);
-        act(app.phone);
-        await app.phone.wait(60_000);
-        return app;
-    };
-
-    test('pauses the run without a sound, and the next session is whole', async () => {
-        const app = await paused();
-        expect(app.stored('runState')).toMatchObject({ paused: true, phase: 'work', round: 1 });
-        expect(remainingMs(app.run())).toBeGreaterThan(9400);
-        expect(namesHeard(app)).toEqual(['tick', 'tick', 'tick', 'gong']);
-        expect(app.phone.playing).toHaveLength(0);
-        expect(app.stored('audioWarning')).toBe(null);
-        await endAndRunAnother(app);
-    });
-
-    test('is undone by Play, and the rest of the session sounds', async () => {
-        const app = await paused();
-        app.phone.pressMediaButton('play');
-        await app.phone.wait(1000);
-        expect(namesHeard(app).slice(4)).toEqual(['tick']);
-        const startedAt = app.run().phaseEndsAt - 20_000;
-        await app.phone.wait(40_000);
-        expectOnTime(app, cueSheet(SHORT), { startedAt, fromMs: 15_000 });
-        expectAllLetGo(app);
-    });
-});
-
-test('Pause holds at whatever moment it is pressed, while a gong rings too', async () => {
-    const app = await pocket(android(), { ...SHORT, workSec: 60 }, 6000);
-    for (let ms = 950; ms < 1150; ms += 7) {
-        app.phone.pressMediaButton('pause');
-        await app.phone.wait(100);
-        expect([app.run().paused, loopOf(app).playing]).toEqual([true, false]);
-        app.phone.pressMediaButton('play');
-        await app.phone.wait(ms);
-    }
-});
-
-test('Pause holds when the loop is looked at before its report has come', async () => {
-    const app = await pocket(android({ duckOthers: false }), SHORT, 10_000);
-    app.phone.pressMediaButton('pause');
-    app.playCue('beep');
-    await app.phone.wait(1000);
-    expect(app.run().paused).toBe(true);
-});
-
-test('with background audio off there is no control, and a headset’s Play resumes nothing', async () => {
-    const app = await pocket(android({ backgroundAudio: false }), SHORT, 2000);
-    app.phone.pressHeadsetButton('play', 'keep-alive');
-    await app.phone.wait(200);
-    expect(app.run().paused).toBe(true);
-    expect([app.phone.mediaControl, app.phone.playing.length]).toEqual([null, 0]);
-});
-
-describe('with the app on screen', () => {
-    test.each(['pause', 'stop'])('a speaker’s %s only restarts the loop', async (button) => {
-        const app = await watch(android(), SHORT, 10_000);
-        app.phone.pressMediaButton(button);
+    ['the control’s Pause', (phone) => phone.pressMediaButton('pause')],
+    ['the control’s Stop', (phone) => phone.pressMediaButton('stop')],
+    ['an earbud', (phone) => phone.pressHeadsetButton('toggle')],
+])('%s only restarts the loop', (_name, press) => {
+    test.each([
+        ['locked', pocket],
+        ['on screen', watch],
+    ])('%s', async (_where, start) => {
+        const app = await start(android(), SHORT, 10_000);
+        press(app.phone);
+        expect(loopOf(app).playing).toBe(false);
         await app.phone.wait(200);
         app.phone.lock();
         await app.phone.wait(40_000);
         expectOnTime(app, cueSheet(SHORT));
-        expect(musicLevels(app).filter((level) => level === 'ducked')).toHaveLength(6);
-        await endAndRunAnother(app);
+        expectDipsAroundCues(app);
+        expectAllLetGo(app);
+        expect(app.stored('audioWarning')).toBe(null);
     });
+});
 
-    test('a speaker’s Play does not resume a paused run', async () => {
-        const app = await watch(android(), SHORT, 10_000);
+test.each(['pause', 'stop'])('a %s while the loop reloads restarts it too', async (second) => {
+    const app = await pocket(android(), SHORT, 10_000);
+    for (const button of ['stop', second]) {
+        app.phone.pressMediaButton(button);
+        await app.phone.wait(30);
+    }
+    await app.phone.wait(40_000);
+    expectOnTime(app, cueSheet(SHORT));
+});
+
+describe('a swipe from Recents pauses the run', () => {
+    test.each([
+        { screensGoAtMs: 0, loopStopsAtMs: 900 },
+        { screensGoAtMs: 900, loopStopsAtMs: 0 },
+    ])('without a sound, and it can be resumed: %j', async (order) => {
+        const app = await pocket(android(), SHORT, 10_000);
+        app.phone.swipeFromRecents(order);
+        await app.phone.wait(60_000);
+        expect(app.stored('runState')).toMatchObject({ paused: true, phase: 'work', round: 1 });
+        expect(remainingMs(app.run())).toBeGreaterThan(9000);
+        expect(namesHeard(app)).toEqual(['tick', 'tick', 'tick', 'gong']);
+        expect(app.phone.playing).toHaveLength(0);
+
+        app.phone.unlock();
         app.togglePause();
-        await app.phone.wait(1000);
-        app.phone.pressMediaButton('play');
-        await app.phone.wait(200);
-        expect([app.run().paused, loopOf(app).playing]).toEqual([true, false]);
+        const startedAt = app.run().phaseEndsAt - 20_000;
+        await app.phone.wait(500);
+        app.phone.lock();
+        await app.phone.wait(40_000);
+        expectOnTime(app, cueSheet(SHORT), { startedAt, fromMs: 15_000 });
+        expectAllLetGo(app);
     });
 
-    test('a late report of the loop’s own start is not taken for Play', async () => {
-        const app = await watch(android(), SHORT, 10_000);
-        app.pauseRunSilently();
-        await app.phone.wait(1000);
-        app.phone.latency = () => 100;
-        app.phone.after(20, () => app.phone.lock());
-        app.phone.pressMediaButton('play');
-        app.phone.pressMediaButton('pause');
+    test('though a cue falls between the loop’s stop and its report', async () => {
+        const app = await pocket(android({ duckOthers: false }), SHORT, 10_000);
+        app.phone.swipeFromRecents({ screensGoAtMs: 0, loopStopsAtMs: 500 });
+        await app.phone.wait(500);
+        app.playCue('beep');
         await app.phone.wait(1000);
         expect(app.run().paused).toBe(true);
-        expect(namesHeard(app).at(-1)).toBe('gong');
     });
+});
+
+describe('what is only half of a swipe pauses nothing:', () => {
+    const earbud = (phone) => phone.pressHeadsetButton('toggle');
+    const dropScreens = (phone) => phone.dropScreens();
+
+    test.each([
+        [
+            'Android drops the screens, and an earbud follows later',
+            pocket,
+            dropScreens,
+            earbud,
+            4000,
+        ],
+        ['an earbud, and Android drops the screens later', pocket, earbud, dropScreens, 4000],
+        ['a crash on screen, and an earbud at once', watch, dropScreens, earbud, 100],
+    ])('%s', async (_what, start, first, second, apartMs) => {
+        const app = await start(android(), SHORT, 10_000);
+        first(app.phone);
+        await app.phone.wait(apartMs);
+        second(app.phone);
+        await app.phone.wait(40_000);
+        expectOnTime(app, cueSheet(SHORT));
+    });
+});
+
+test('Play, which may be an earbud’s, does not resume a paused run', async () => {
+    const app = await watch(android(), SHORT, 10_000);
+    app.togglePause();
+    app.phone.lock();
+    await app.phone.wait(1000);
+    app.phone.pressMediaButton('play');
+    await app.phone.wait(200);
+    expect([app.run().paused, loopOf(app).playing]).toEqual([true, false]);
 });
 
 describe('a player error', () => {
@@ -162,122 +166,87 @@ describe('a player error', () => {
     });
 });
 
-test.each([3000, 6000])('a cue that was stopped at %i ms sounds the next time', async (ms) => {
-    const app = await pocket(android(), SHORT, ms);
-    app.phone.pressHeadsetButton('stop', 'gong');
-    await app.phone.wait(50_000 - ms);
-    expect(namesHeard(app)).toEqual(cueSheet(SHORT).map(([, cue]) => cue));
+test.each([
+    ['a headset’s Pause', (phone) => phone.pressHeadsetButton('pause')],
+    ['a headset’s Stop', (phone) => phone.pressHeadsetButton('stop')],
+    ['music that takes the focus for good', (phone) => phone.startMusic()],
+])('a gong that is cut short by %s rings whole the next time', async (_cause, cut) => {
+    const app = await pocket(android(), SHORT, 6000);
+    cut(app.phone);
+    await app.phone.wait(44_000);
+    expectOnTime(app, cueSheet(SHORT));
+    const gongs = app.phone.heard.filter(({ name }) => name === 'gong');
+    expect(gongs.map(({ toMs }) => Math.round(toMs / 1000))).toEqual([1, 3]);
+    expect(musicLevels(app).filter((level) => level === 'ducked')).toHaveLength(6);
     expectAllLetGo(app);
 });
 
-describe('a headset’s Play rings nothing', () => {
-    test.each(['gong', 'beep', 'keep-alive'])('on %s, between sessions', async (name) => {
-        const app = android();
-        app.playCue('gong');
-        await app.phone.wait(5000);
-        app.phone.pressHeadsetButton('play', name);
-        await app.phone.wait(200);
-        expect(namesHeard(app)).toEqual(['gong']);
-        expectAllLetGo(app);
-        await expectWholeLockedSession(app, SHORT);
-    });
-
-    test('on a gong that its Pause has cut short', async () => {
-        const app = await pocket(android(), SHORT, 6000);
-        app.phone.pressHeadsetButton('pause', 'gong');
-        await app.phone.wait(1000);
-        app.phone.pressHeadsetButton('play', 'gong');
-        await app.phone.wait(43_000);
-        expectOnTime(app, cueSheet(SHORT));
-    });
+test('with no music on, a headset’s Play reaches the last cue, and rings nothing', async () => {
+    const app = android();
+    expect(app.phone.pressHeadsetButton('pause')).toBe('music');
+    app.playCue('gong');
+    await app.phone.wait(5000);
+    expect(app.phone.pressHeadsetButton('play')).toBe('gong');
+    await app.phone.wait(200);
+    expect(namesHeard(app)).toEqual(['gong']);
+    expectAllLetGo(app);
+    await expectWholeLockedSession(app, SHORT);
 });
 
-describe('after a call with a cue in it, the music is back within about a second', () => {
-    const expectMusicBack = async ({ phone }) => {
-        expect(phone.focus).toBe('waiting');
-        phone.endCall();
-        await phone.wait(1200);
-        expect([phone.focus, phone.music.at(-1).level]).toEqual([null, 'full']);
+describe('the music that a call with a cue in it leaves down', () => {
+    /** The call spans the first gong, and ends at 11 s. */
+    const afterCall = async () => {
+        const app = await pocket(android(), SHORT, 1500);
+        app.phone.startCall();
+        await app.phone.wait(9500);
+        app.phone.endCall();
+        await app.phone.wait(1000);
+        expect(musicLevels(app).at(-1)).toBe('ducked');
+        return app;
     };
 
-    test.each([1500, 3500, 6000])('locked, with a call from %i ms', async (ms) => {
-        const app = await pocket(android(), SHORT, ms);
-        app.phone.startCall();
-        await app.phone.wait(11_000 - ms);
-        await expectMusicBack(app);
-        await app.phone.wait(38_000);
-        expectOnTime(app, cueSheet(SHORT), { fromMs: 9000 });
-        await endAndRunAnother(app);
+    test('comes back after the next cue, with audio never switched off', async () => {
+        const app = await afterCall();
+        await app.phone.wait(6000);
+        expect([namesHeard(app).at(-1), musicLevels(app).at(-1)]).toEqual(['beep', 'full']);
+        expect(app.phone.timesSwitchedOff).toBe(0);
     });
 
-    test('with background audio off', async () => {
-        const app = await watch(android({ backgroundAudio: false }), SHORT, 1500);
-        app.phone.startCall();
-        await app.phone.wait(9000);
-        await expectMusicBack(app);
-    });
-
-    test.each(['togglePause', 'endRun'])('on screen, after %s', async (action) => {
-        const app = await watch(android(), SHORT, 10_000);
-        app.phone.startCall();
-        app[action]();
-        await app.phone.wait(120_000);
-        await expectMusicBack(app);
-    });
-
-    test('after the volume slider’s gong', async () => {
-        const app = android();
-        app.phone.startCall();
-        app.playCue('gong');
-        await app.phone.wait(10_000);
-        await expectMusicBack(app);
-    });
-
-    test('when leaving the app paused the run', async () => {
-        const app = await watch(android({ backgroundAudio: false }), SHORT, 1500);
-        app.phone.startCall();
-        await app.phone.wait(9000);
-        app.phone.lock();
+    test('comes back when the app is opened, and a gong at that moment sounds', async () => {
+        const app = await afterCall();
         app.phone.unlock();
-        await expectMusicBack(app);
-    });
-
-    test('of opening the app, if the session ended during the call', async () => {
-        const app = await pocket(android(), SHORT, 10_000);
-        app.phone.startCall();
-        await app.phone.wait(3_600_000);
-        app.phone.endCall();
-        app.phone.unlock();
-        await app.phone.wait(1200);
-        expectAllLetGo(app);
-        await app.phone.wait(700_000);
-        expect(app.phone.waitingTimers).toBe(0);
+        await app.phone.wait(5);
+        expect([musicLevels(app).at(-1), app.phone.audioEnabled]).toEqual(['full', false]);
+        app.skipPhase(app.run());
+        await app.phone.wait(50);
+        expect(namesHeard(app).at(-1)).toBe('rest-gong');
     });
 });
 
-test('a running run gives the focus back once a second, midway between cues', async () => {
-    const app = await watch(android(), SHORT, 1000);
-    for (const toggle of [app.togglePause, app.togglePause]) {
-        toggle();
-        await app.phone.wait(4000);
-        expect(app.phone.waitingTimers).toBe(1);
-    }
-    await app.phone.wait(4000);
-    const moments = [];
-    jest.spyOn(app.phone, 'releaseFocus').mockImplementation(() =>
-        moments.push(app.phone.now - NOW),
-    );
+test('opening the app does not cut a gong short', async () => {
+    const app = await pocket(android(), SHORT, 6000);
+    app.phone.unlock();
     await app.phone.wait(3000);
-    expect(moments.map((ms) => Math.abs((ms % 1000) - 500) < 200)).toEqual([true, true, true]);
+    expect(app.phone.heard.at(-1)).toMatchObject({ name: 'gong', toMs: 3000 });
 });
 
-test('a skip sounds its gong even while the focus is being given back', async () => {
+test('audio is switched on again though switching it off has failed', async () => {
+    const app = await pocket(android(), SHORT, 10_000);
+    app.phone.releaseFocus = () => {
+        delete app.phone.releaseFocus;
+        throw new Error('The focus could not be given up');
+    };
+    app.phone.unlock();
+    await app.phone.wait(40_000);
+    expectOnTime(app, cueSheet(SHORT));
+});
+
+test('the media control says where to pause and resume', async () => {
     const app = await watch(android(), SHORT, 10_000);
-    for (let ms = 0; ms < 1100 && app.phone.audioEnabled; ms++) await app.phone.wait(1);
-    expect(app.phone.audioEnabled).toBe(false);
-    app.skipPhase(app.run());
-    await app.phone.wait(50);
-    expect(namesHeard(app).at(-1)).toBe('rest-gong');
+    expect(app.phone.mediaControl.artist).toBe('Open the app to pause');
+    app.togglePause();
+    await app.phone.wait(20);
+    expect(app.phone.mediaControl.artist).toBe('Open the app to resume');
 });
 
 test('the media control names the preset, the phase and the round', async () => {

@@ -70,6 +70,11 @@ test.each([
         /STATE_IDLE -> "idle"/,
     ],
     [
+        'Android: `isBuffering` is the player’s present state',
+        `${KOTLIN}/AudioModule.kt`,
+        /Property\("isBuffering"\) \{ player -> runOnMain \{ player\.ref\.playbackState == Player\.STATE_BUFFERING/,
+    ],
+    [
         'Android: the media control keeps its Stop',
         `${KOTLIN}/service/AudioMediaSessionCallback.kt`,
         /^(?!.*COMMAND_STOP).*DEFAULT_PLAYER_COMMANDS/,
@@ -78,6 +83,21 @@ test.each([
         'Android: a swipe from Recents is left to media3',
         `${KOTLIN}/service/AudioControlsService.kt`,
         /^(?!.*onTaskRemoved).*: MediaSessionService\(\)/,
+    ],
+    [
+        'Android: media3 is not told of the foreground service, so a swipe makes it pause',
+        `${KOTLIN}/service/AudioControlsService.kt`,
+        /^(?!.*super\.onUpdateNotification).*override fun onUpdateNotification/,
+    ],
+    [
+        'Android: the artist is the second line of the media control',
+        `${KOTLIN}/service/AudioControlsService.kt`,
+        /setContentText\(currentMetadata\?\.artist\)/,
+    ],
+    [
+        'Android: losing the focus for good pauses every registered player',
+        `${KOTLIN}/AudioModule.kt`,
+        /AUDIOFOCUS_LOSS -> \{ focusAcquired = false allPlayables\.forEach \{ it\.pause\(\) \}/,
     ],
     [
         'Android: every player has a media session',
@@ -133,6 +153,11 @@ test.each([
         'iOS: players resume after a call only if told to',
         'ios/AudioModule.swift',
         /options\.contains\(\.shouldResume\) \{ resumeInterruptedPlayers\(\)/,
+    ],
+    [
+        'iOS: in duck mode they get only their volume back',
+        'ios/AudioModule.swift',
+        /playable\.volume = originalVolume \} case \.doNotMix, \.mixWithOthers: playable\.resumePlayback/,
     ],
     [
         'iOS: the session is activated again after a call',

@@ -1,6 +1,8 @@
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { Track, type TrackChange } from './track';
+import { t } from '@/locale/i18n';
+
+import { Track } from './track';
 
 const HEARTBEAT_MS = 100;
 /** A loop that fails this often without playing for a second is not restarted at once again. */
@@ -9,9 +11,8 @@ const MOST_FAILURES = 3;
 export interface LoopListeners {
     /** Comes with every status event, which Android still sends when it has stopped JS timers. */
     onHeartbeat: () => void;
-    /** Android's media control, or a swipe from Recents, while the app is in the background. */
-    onControlPause: () => void;
-    onControlPlay: () => void;
+    /** On Android: by a headset, the media control or a swipe from Recents, which look alike. */
+    onStoppedFromOutside: () => void;
     /** The loop has started or stopped unasked, for whatever reason. */
     onChange: () => void;
 }
@@ -19,10 +20,11 @@ export interface LoopListeners {
 /** A near-silent loop. While it plays, neither OS suspends the app. */
 export class KeepAlive {
     private readonly track: Track;
-    private controlTitle: string | null = null;
+    /** What Android's media control reads, while it is shown. */
+    private controlText: string | null = null;
     private failures = 0;
 
-    constructor(private readonly listeners: LoopListeners) {
+    constructor({ onHeartbeat, onStoppedFromOutside, onChange }: LoopListeners) {
         this.track = new Track('keep-alive', {
             updateInterval: HEARTBEAT_MS,
             setUp: (player) => {
@@ -31,10 +33,13 @@ export class KeepAlive {
                 // just unregisters this one, so that the music comes back after each gong.
                 if (Platform.OS === 'android') player.remove();
             },
-            onChange: (change) => this.follow(change),
+            onChange: (change) => {
+                if (change === 'stopped') onStoppedFromOutside();
+                if (change !== 'failed' || ++this.failures <= MOST_FAILURES) onChange();
+            },
             onStatus: ({ playing, currentTime }) => {
                 if (playing && currentTime >= 1) this.failures = 0;
-                listeners.onHeartbeat();
+                onHeartbeat();
             },
         });
     }
@@ -43,7 +48,7 @@ export class KeepAlive {
         return this.track.isOn;
     }
 
-    /** iOS can pause the loop without a word. Android reports it, and the report must come first. */
+    /** iOS can pause the loop unreported. On Android a restart before the report would hide a swipe. */
     get needsStarting(): boolean {
         return !this.isOn || (Platform.OS !== 'android' && this.track.player?.paused === true);
     }
@@ -62,29 +67,18 @@ export class KeepAlive {
     }
 
     /** The control comes with the foreground service, without which Android allows three minutes. */
-    showControl(title: string): void {
+    showControl(title: string, isPaused: boolean): void {
         const { player } = this.track;
-        if (!player || title === this.controlTitle) return;
-        if (this.controlTitle === null) player.setActiveForLockScreen(true, { title });
-        else player.updateLockScreenMetadata({ title });
-        this.controlTitle = title;
+        // The artist is the control's second line.
+        const lines = { title, artist: t(`mediaControl.${isPaused ? 'toResume' : 'toPause'}`) };
+        if (!player || JSON.stringify(lines) === this.controlText) return;
+        if (this.controlText === null) player.setActiveForLockScreen(true, lines);
+        else player.updateLockScreenMetadata(lines);
+        this.controlText = JSON.stringify(lines);
     }
 
     hideControl(): void {
-        if (this.controlTitle !== null) this.track.player?.setActiveForLockScreen(false);
-        this.controlTitle = null;
-    }
-
-    private follow(change: TrackChange): void {
-        if (change === 'failed' && ++this.failures > MOST_FAILURES) return;
-        // On screen, a speaker's button is meant for the music. Only Android has a control.
-        const obeysControl = this.controlTitle !== null && AppState.currentState === 'background';
-        if (change === 'started' && obeysControl) this.listeners.onControlPlay();
-        if (change === 'stopped' && obeysControl) {
-            // After a Stop, the control's Play would find the player idle.
-            this.track.load();
-            this.listeners.onControlPause();
-        }
-        this.listeners.onChange();
+        if (this.controlText !== null) this.track.player?.setActiveForLockScreen(false);
+        this.controlText = null;
     }
 }

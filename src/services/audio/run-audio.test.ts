@@ -259,7 +259,9 @@ describe.each(['ios', 'android'])('on a double of %s', (os) => {
                     act();
                     await app.phone.wait(5000);
                 }
+                app.phone.lock();
                 app.phone.endCall({ resumes });
+                app.phone.unlock();
                 await app.phone.wait(1500);
                 expectAllLetGo(app);
             },

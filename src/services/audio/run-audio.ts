@@ -1,3 +1,4 @@
+import { setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { CUES, type Cue } from '@/domain/cues';
@@ -12,7 +13,6 @@ import { isInMode, switchMode, type Mixing } from './audio-mode';
 import { CountdownDip } from './countdown-dip';
 import { CuePlayer } from './cue-player';
 import { KeepAlive, type LoopListeners } from './keep-alive';
-import { LateFocus } from './late-focus';
 import { NEEDS_PRIMING } from './playback';
 import { reportTrouble } from './trouble';
 
@@ -35,11 +35,6 @@ const isRunning = (): boolean => run !== null && !run.paused;
 const isRinging = (): boolean => cuePlayers.some((cue) => cue.isRinging);
 const isSounding = (): boolean => isRinging() || countdownDip.isDue;
 
-const ducks = (): boolean => {
-    const { duckOthers, gongVolume } = useSettings.getState();
-    return duckOthers && gongVolume > 0;
-};
-
 const wantsLoop = (): boolean =>
     useSettings.getState().backgroundAudio && (isRunning() || (loop.isOn && isRinging()));
 
@@ -48,8 +43,9 @@ const wantsLoop = (): boolean =>
  * loop makes all the time, so there the mode has to follow the cues.
  */
 const wantedMixing = (): Mixing => {
-    const followsCues = !IS_ANDROID && useSettings.getState().backgroundAudio;
-    return ducks() && (!followsCues || isSounding()) ? 'duckOthers' : 'mixWithOthers';
+    const { duckOthers, gongVolume, backgroundAudio } = useSettings.getState();
+    const ducks = duckOthers && gongVolume > 0 && (IS_ANDROID || !backgroundAudio || isSounding());
+    return ducks ? 'duckOthers' : 'mixWithOthers';
 };
 
 const titleOf = ({ preset: { name, rounds }, phase, round }: LiveRun): string =>
@@ -69,8 +65,12 @@ const reconcile = async (): Promise<void> => {
         // Started in any other mode, the loop would hold the music down for the whole session.
         await switchMode('mixWithOthers');
         loop.play();
+        // iOS refuses during a call, and resumes the loop afterwards only if the mode is still mix.
+        if (!loop.isOn) return;
     }
-    if (IS_ANDROID && run && useSettings.getState().backgroundAudio) loop.showControl(titleOf(run));
+    if (IS_ANDROID && run && useSettings.getState().backgroundAudio) {
+        loop.showControl(titleOf(run), run.paused);
+    }
 
     const switched = await switchMode(wantedMixing());
     // iOS applies a mode when the session is activated, which `play` does.
@@ -93,11 +93,6 @@ const cues = Object.fromEntries(CUES.map((cue) => [cue, new CuePlayer(cue, settl
 >;
 const cuePlayers = Object.values(cues);
 const countdownDip = new CountdownDip(settle);
-const lateFocus = new LateFocus(() =>
-    enqueue(() => (isSounding() ? undefined : lateFocus.sweep())),
-);
-
-const takesFocus = (): boolean => IS_ANDROID && ducks();
 
 /** Each player blocks the screen while it is made, so they take turns. */
 const loadInTurn = ([next, ...rest]: { load: () => unknown }[], afterMs: number): void => {
@@ -125,15 +120,23 @@ export const loadSounds = (listeners: Omit<LoopListeners, 'onChange'>): void => 
 export const playCue = (cue: Cue): void => {
     const strike = (): void => void cues[cue].strike(useSettings.getState().gongVolume);
     cues[cue].expectStrike();
-    // Mid-run on iOS the session is already set up, and the gong does not wait for the music to dip.
-    const isSetUp = IS_ANDROID
-        ? isInMode(wantedMixing()) && !lateFocus.isSweeping
-        : isInMode(wantedMixing()) || loop.isOn;
-    if (isSetUp) strike();
+    // A cue in the wrong mode could stop the music, or fail to duck it. Under the loop, iOS is in a
+    // safe mode and ducks a cue that has already begun.
+    const needsModeFirst = !isInMode(wantedMixing()) && (IS_ANDROID || !loop.isOn);
+    if (needsModeFirst) settle();
+    enqueue(strike);
     settle();
-    if (!isSetUp) enqueue(strike);
-    if (takesFocus() && !isRunning()) lateFocus.paceByTimer();
 };
+
+/**
+ * Android grants the focus that a cue asked for during a call when the call ends, and expo-audio
+ * keeps it, with the music down, until a cue next stops. Switching audio off gives it up.
+ */
+export const releaseLateFocus = (): void =>
+    enqueue(async () => {
+        if (!IS_ANDROID || isSounding()) return;
+        await setIsAudioActiveAsync(false).finally(() => setIsAudioActiveAsync(true));
+    });
 
 /** Called at every step of a run, with the run as it now is and the sound that is due. */
 export const soundRun = (next: Run, cue: Cue | null): void => {
@@ -146,7 +149,4 @@ export const soundRun = (next: Run, cue: Cue | null): void => {
     else settle();
 
     if (!before) setTimeout(readyCues, AFTER_OPENING_MS);
-    if (!takesFocus()) return;
-    if (isRunning()) lateFocus.paceBy(next);
-    else lateFocus.paceByTimer();
 };

@@ -21,7 +21,6 @@ export class Track {
     player?: AudioPlayer;
     /** Whether the player is playing, as far as the app has asked or been told. */
     isOn = false;
-    private wasPlaying = false;
     private isIdle = false;
     private hasFailed = false;
 
@@ -54,6 +53,7 @@ export class Track {
             startPlayback(player, volume);
             this.isOn = true;
         } catch {
+            this.isOn = false;
             reportRefusal();
         }
     }
@@ -78,7 +78,6 @@ export class Track {
         const player = createAudioPlayer(soundFile(this.name), { updateInterval });
         player.addListener('playbackStatusUpdate', (status) => {
             const change = this.changeIn(status, player);
-            this.wasPlaying = status.playing;
             this.isIdle = status.playbackState === 'idle';
             if (change) this.follow(change);
             onStatus?.(status);
@@ -93,8 +92,8 @@ export class Track {
         // Events come late, so one that the player itself contradicts is about an earlier call.
         if (playing === this.isOn || playing === player.paused) return null;
         if (playing) return 'started';
-        // A player that is still getting ready has not been stopped.
-        return this.wasPlaying ? 'stopped' : null;
+        // Android counts a player that is still loading as paused.
+        return player.isBuffering ? null : 'stopped';
     }
 
     private follow(change: TrackChange): void {
