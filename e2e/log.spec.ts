@@ -1,18 +1,11 @@
-import { aHistory, aSession } from '../test/samples';
+import { aHistory, aSession, NOW } from '../test/samples';
+import { comesToRest, inView, ON_ITS_SIDE, scrollBy, UPRIGHT, wrongGaps } from './support/lists';
 import { contrast } from './support/picture';
 import { expect, test } from './support/test';
 
 const EMPTY = 'No sessions yet. Finish a round to see it here.';
 
-/** A list reuses its rows, so their order on screen is not their order in the page. */
-const fromTheTop = (gym, testId) =>
-    gym
-        .byId(testId)
-        .evaluateAll((elements) =>
-            elements
-                .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-                .map(({ innerText }) => innerText.replaceAll('\n', ' | ')),
-        );
+const fromTheTop = async (gym, testId) => (await inView(gym, testId)).map(({ text }) => text);
 
 const choose = async (gym, name) => {
     await gym.wait(400);
@@ -106,18 +99,22 @@ for (const [when, now, starts, dates, mondays] of [
     });
 }
 
-for (const colorScheme of ['light', 'dark']) {
-    test(`a bar's two parts differ without colour, from each other and from the card (${colorScheme})`, async ({
-        gym,
-        page,
-    }) => {
+test('the chart reads without colour, fits a phone on its side, and moves on with the weeks', async ({
+    gym,
+    page,
+}) => {
+    const sessions = [
+        aSession(),
+        aSession({ id: 'b', category: 'conditioning', workSecDone: 900 }),
+    ];
+    await gym.open({ path: '/log', now: Date.parse('2027-01-10T23:59:50Z'), stored: { sessions } });
+    const lower = await gym.byId('log-bar-7-sparring').boundingBox();
+    for (const [colorScheme, fill] of [
+        ['light', /^#cc7700/],
+        ['dark', /^#fbbf24/],
+    ]) {
         await page.emulateMedia({ colorScheme });
-        const sessions = [
-            aSession(),
-            aSession({ id: 'b', category: 'conditioning', workSecDone: 900 }),
-        ];
-        await gym.open({ path: '/log', stored: { sessions } });
-        const lower = await gym.byId('log-bar-7-sparring').boundingBox();
+        await expect(gym.byId('log-bar-7-sparring')).toHaveAttribute('fill', fill);
         const picture = await gym.picture();
         const [sparring, gap, conditioning] = [6, -1, -8].map((dy) =>
             picture.at(lower.x + lower.width / 2, lower.y + dy),
@@ -126,37 +123,63 @@ for (const colorScheme of ['light', 'dark']) {
         expect(contrast(sparring, conditioning)).toBeGreaterThanOrEqual(2.4);
         expect(contrast(sparring, gap)).toBeGreaterThanOrEqual(3);
         expect(contrast(conditioning, gap)).toBeGreaterThanOrEqual(3);
-    });
-}
+    }
 
-test('on its side the phone shows the chart, the ratio and a session, with bars over their weeks', async ({
-    gym,
-    page,
-}) => {
-    await gym.open({ path: '/log', stored: { sessions: [aSession()] } });
-    await page.setViewportSize({ width: 844, height: 390 });
+    await gym.resize(...ON_ITS_SIDE);
     for (const id of ['log-chart', 'log-ratio', 'log-row']) {
-        await expect(gym.byId(id)).toBeInViewport({ ratio: 1 });
+        await expect(gym.byId(id).first()).toBeInViewport({ ratio: 1 });
     }
     const label = gym.byId('log-chart').getByText('4 Jan');
     expect((await gym.centre('log-bar-7-sparring')).x).toBeCloseTo((await gym.centre(label)).x, 0);
-});
 
-test('the Log moves on at Sunday midnight while it is open, and while the app is away', async ({
-    gym,
-    page,
-}) => {
-    const now = Date.parse('2027-01-10T23:59:50Z');
-    await gym.open({ path: '/log', now, stored: { sessions: [aSession()] } });
-    await expect(gym.byId('log-bar-7-sparring')).toBeVisible();
+    // Sunday midnight passes while the Log is open, and seven weeks while the app is away.
     await gym.wait(10_000);
     await expect(gym.byId('log-bar-6-sparring')).toBeVisible();
-
     await gym.setVisibility('hidden');
     await page.clock.setSystemTime('2027-03-01T00:00:00Z');
     await gym.setVisibility('visible');
     await expect(gym.text('Nothing logged in the last 8 weeks.')).toBeVisible();
     await expect(gym.byId('log-chart')).toBeHidden();
+});
+
+test('a scrolled Log keeps its place and its order, with no hole, when the phone is turned', async ({
+    gym,
+    page,
+}) => {
+    // One week, so that only rows lie between rows.
+    const sessions = aHistory(40, NOW, 1).map((one, index) => ({
+        ...one,
+        presetName: `Drill ${index}.`,
+    }));
+    await gym.open({ path: '/log', stored: { sessions } });
+    await scrollBy(gym, 'log-row', 2200);
+    const named = ({ text }) => gym.byId('log-row').filter({ hasText: text.split('.')[0] + '.' });
+    const row = named((await inView(gym, 'log-row'))[1]);
+    await row.evaluate((element) => element.scrollIntoView());
+    const expectInPlace = async () => {
+        await comesToRest(gym, 'log-row');
+        await expect(row).toBeInViewport({ ratio: 0.9 });
+        expect(await wrongGaps(gym, 'log-row')).toEqual([]);
+    };
+    await expectInPlace();
+    for (const size of [ON_ITS_SIDE, UPRIGHT]) {
+        await gym.resize(...size);
+        await expectInPlace();
+    }
+    await gym.tap(row);
+    await expect(gym.byId('session')).toBeVisible();
+    for (const size of [ON_ITS_SIDE, UPRIGHT]) await gym.resize(...size);
+    await gym.wait(400);
+    await gym.tap('session-done');
+    await expectInPlace();
+
+    await scrollBy(gym, 'log-row', -400);
+    const [, first, ...rest] = await inView(gym, 'log-row');
+    await named(first).focus();
+    for (const next of rest) {
+        await page.keyboard.press('Tab');
+        await expect(named(next)).toBeFocused();
+    }
 });
 
 test.describe('with a zone that can change', () => {

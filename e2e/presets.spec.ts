@@ -1,5 +1,6 @@
 import { aPreset, aSession } from '../test/samples';
 import { createPreset } from './support/editor';
+import { comesToRest, ON_ITS_SIDE, scrollBy, UPRIGHT, wrongGaps } from './support/lists';
 import { contrast } from './support/picture';
 import { expect, test } from './support/test';
 
@@ -17,90 +18,85 @@ const expectNothingStarted = async (gym) => {
     await expect(gym.byId('run')).toBeHidden();
 };
 
+/** Ends the run in get-ready, which leads straight back to Presets. */
+const expectStarted = async (gym, presetId) => {
+    await expect(gym.byId('run')).toBeVisible();
+    expect((await gym.stored('runState')).preset.id).toBe(presetId);
+    await gym.wait(1000);
+    await gym.expectRun('GET READY', '0:09');
+    await expect(gym.byId('menu')).not.toBeAttached();
+    await gym.end();
+    await expect(gym.byId('presets')).toBeVisible();
+};
+
 const openOptions = async (gym, id) => {
     await gym.tap(`preset-menu-${id}`);
-    await expect(async () => {
-        await gym.wait(500);
-        await expect(gym.byId('menu')).toBeInViewport({ ratio: 1, timeout: 100 });
-    }).toPass();
-    await gym.wait(1000);
+    await gym.menuOpens();
 };
 
-const wheel = async (gym, distance) => {
-    await gym.page.mouse.move(200, 200);
-    await gym.page.mouse.wheel(0, distance);
-    await expect(gym.byId('preset-boxing')).not.toBeInViewport();
+const closeMenu = async (gym) => {
+    await gym.page.keyboard.press('Escape');
+    await expect(gym.byId('menu')).not.toBeAttached();
+    await gym.wait(400);
 };
 
-test.describe('a card is started by', () => {
-    const touches = {
-        'a slow touch, and shows that it is pressed': async (gym, card) => {
-            await gym.touch('touchStart', card);
+const CARDS = /^preset-(?!menu|add)/;
+
+test('a card is started by a wrapped hand, a key, a mouse and a screen reader', async ({
+    gym,
+    page,
+}) => {
+    await gym.open({ stored: { presets: drills(5) } });
+    const card = gym.byId('preset-mma');
+    const spot = await gym.centre(card);
+    const touch = (comeDown) => async () => {
+        await comeDown();
+        expect(await gym.stored('runState')).toBe(null);
+        await gym.lift();
+    };
+    const ways = {
+        'a slow touch, which shows as pressed': touch(async () => {
+            await gym.touch('touchStart', spot);
             // The browser tells a tap from a long press by the real clock, and the app by its own.
-            await Promise.all([gym.wait(900), gym.page.waitForTimeout(700)]);
-            await expect(gym.byId('preset-mma')).toHaveCSS('opacity', '0.6');
+            await Promise.all([gym.wait(900), page.waitForTimeout(700)]);
+            await expect(card).toHaveCSS('opacity', '0.6');
+        }),
+        'two fingers at once': touch(() => gym.touch('touchStart', spot, near(spot, -50))),
+        'two fingers, one after the other': touch(async () => {
+            await gym.touch('touchStart', spot);
+            await gym.touch('touchStart', spot, near(spot, -50));
+            await gym.touch('touchEnd', spot);
+        }),
+        'a touch that slides 22 px': touch(async () => {
+            await gym.touch('touchStart', spot);
+            for (const dx of [8, 16, 22]) await gym.touch('touchMove', near(spot, dx));
+        }),
+        'a double touch, whose second does not pause': async () => {
+            await gym.touchAt(spot);
+            await expect(gym.byId('run')).toBeVisible();
+            await gym.touchAt(spot);
         },
-        'two fingers at once': (gym, card) => gym.touch('touchStart', card, near(card, -50)),
-        'two fingers, one after the other': async (gym, card) => {
-            await gym.touch('touchStart', card);
-            await gym.touch('touchStart', card, near(card, -50));
-            await gym.touch('touchEnd', card);
-        },
-        'a touch that slides 22 px': async (gym, card) => {
-            await gym.touch('touchStart', card);
-            for (const dx of [8, 16, 22]) await gym.touch('touchMove', near(card, dx));
+        Space: () => card.press('Space'),
+        "a screen reader's click": () => card.evaluate((element) => element.click()),
+        'a mouse': () => card.click(),
+        'Enter, which opens no menu over Run when held': async () => {
+            await card.focus();
+            await page.keyboard.down('Enter');
         },
     };
-    for (const [name, comeDown] of Object.entries(touches)) {
-        test(name, async ({ gym }) => {
-            await gym.open({ stored: { presets: drills(5) } });
-            await comeDown(gym, await gym.centre('preset-mma'));
-            expect(await gym.stored('runState')).toBe(null);
-            await gym.lift();
-            await expect(gym.byId('run-round')).toHaveText('Round 1 / 5');
-        });
+    for (const [name, start] of Object.entries(ways)) {
+        await test.step(name, () => start().then(() => expectStarted(gym, 'mma')));
     }
-
-    const presses = {
-        Enter: (card) => card.press('Enter'),
-        Space: (card) => card.press('Space'),
-        "a screen reader's click": (card) => card.evaluate((element) => element.click()),
-        'a mouse': (card) => card.click(),
-    };
-    for (const [name, press] of Object.entries(presses)) {
-        test(name, async ({ gym }) => {
-            await gym.open();
-            await press(gym.byId('preset-mma'));
-            await gym.wait(1000);
-            await gym.expectRun('GET READY', '0:09', '1 / 5');
-        });
-    }
-
-    test('a held Enter, which opens no menu over Run', async ({ gym, page }) => {
-        await gym.open();
-        await gym.byId('preset-mma').focus();
-        await page.keyboard.down('Enter');
-        await gym.wait(2000);
-        await gym.expectRun('GET READY', '0:08');
-        await expect(gym.byId('menu')).not.toBeAttached();
-    });
-
-    test('a double touch, once, and the second touch does not pause', async ({ gym, page }) => {
-        await gym.open();
-        const { x, y } = await gym.centre('preset-boxing');
-        await page.touchscreen.tap(x, y);
-        await expect(gym.byId('run')).toBeVisible();
-        await gym.wait(399);
-        await page.touchscreen.tap(x, y);
-        await gym.wait(601);
-        await gym.expectRun('GET READY', '0:09');
-    });
 });
 
-test.describe('a card is not started by', () => {
-    test('a slide of 30 px, even one that comes back', async ({ gym, page }) => {
-        await gym.open();
-        const card = await gym.centre('preset-mma');
+test('a card is not started by a slide, a scroll or a touch that stops a fling', async ({
+    gym,
+    page,
+}) => {
+    await gym.open({ stored: { presets: drills(200) } });
+    const card = await gym.centre('preset-hiit');
+
+    await test.step('a slide of 30 px, even one that comes back', async () => {
         await gym.touch('touchStart', card);
         for (const dx of [16, 30, 0]) await gym.touch('touchMove', near(card, dx));
         await gym.lift();
@@ -112,22 +108,19 @@ test.describe('a card is not started by', () => {
         await expectNothingStarted(gym);
     });
 
-    test('scrolling', async ({ gym }) => {
-        await gym.open({ stored: { presets: drills(5) } });
-        const card = await gym.centre('preset-hiit');
+    await test.step('a slow scroll', async () => {
         await gym.touch('touchStart', card);
         for (let dy = 20; dy <= 140; dy += 20) await gym.touch('touchMove', near(card, 0, -dy));
-        await gym.wait(1500);
-        await gym.lift();
         await expect
             .poll(async () => (await gym.byId('preset-hiit').boundingBox()).y)
             .toBeLessThan(card.y - 100);
+        await gym.wait(1500);
+        await gym.lift();
         await expect(gym.byId('menu')).toBeHidden();
         await expectNothingStarted(gym);
     });
 
-    test('a touch that stops a fling, though the next touch starts it', async ({ gym, page }) => {
-        await gym.open({ stored: { presets: drills(200) } });
+    await test.step('a touch that stops a fling, though the next touch starts it', async () => {
         // The events carry their own times, so the fling is as fast on a busy machine.
         const began = Date.now() / 1000;
         for (let step = 0; step <= 7; step++) {
@@ -137,13 +130,12 @@ test.describe('a card is not started by', () => {
                 timestamp: began + step * 0.008,
             });
         }
-        // The drag alone leaves HIIT in view.
-        await expect(gym.byId('preset-hiit')).not.toBeInViewport();
+        // The drags alone leave this one in view.
+        await expect(gym.byId('preset-d0')).not.toBeInViewport();
         for (const y of [100, 160]) await page.touchscreen.tap(100, y);
         await expectNothingStarted(gym);
 
-        await page.waitForTimeout(300);
-        await gym.wait(500);
+        await comesToRest(gym, CARDS);
         // Wherever the list has stopped, one of these two points is on a card and not in a gap.
         const y = await page.evaluate(() =>
             [400, 430].find((down) => document.elementFromPoint(100, down).closest('button')),
@@ -151,42 +143,65 @@ test.describe('a card is not started by', () => {
         await gym.touchAt({ x: 100, y });
         await expect(gym.byId('run')).toBeVisible();
     });
+});
 
-    for (const device of ['finger', 'mouse']) {
-        test(`a long press of a ${device}, whose lift presses nothing`, async ({ gym, page }) => {
-            await gym.open({ realClock: true });
-            const { x, y } = await gym.centre('preset-hiit');
-            if (device === 'finger') await gym.touch('touchStart', { x, y });
-            else await page.mouse.move(x, y).then(() => page.mouse.down());
-            await expect(gym.byId('menu')).toBeInViewport({ ratio: 1 });
-            await (device === 'finger' ? gym.lift() : page.mouse.up());
-            await gym.wait(500);
-            await expect(gym.byId('menu').getByRole('button')).toHaveText(['', 'Duplicate']);
-            await expectNothingStarted(gym);
-        });
+test('one hand does one thing: only what its first finger touched can act', async ({ gym }) => {
+    await gym.open();
+    const { x, y, height } = await gym.byId('preset-boxing').boundingBox();
+    const boxing = { x: x + 100, y: y + height - 4 };
+    const mma = near(boxing, 0, 16);
+    const others = [];
+    for (const id of ['preset-menu-mma', 'preset-add', 'tab-log']) {
+        others.push(await gym.centre(id));
+    }
+    const land = async (first, second) => {
+        await gym.touch('touchStart', first);
+        await gym.wait(300);
+        await gym.touch('touchStart', first, second);
+    };
+
+    await land(boxing, mma);
+    await gym.wait(800);
+    await gym.lift();
+    await expect(gym.byId('menu').getByRole('heading')).toHaveText('Boxing');
+    await expectNothingStarted(gym);
+    await closeMenu(gym);
+
+    await land(boxing, mma);
+    await gym.wait(1500);
+    await gym.lift();
+    await expect(gym.byId('menu').getByRole('heading')).toHaveText('Boxing');
+    await closeMenu(gym);
+
+    for (const second of [mma, ...others]) {
+        await land(boxing, second);
+        await gym.lift();
+        await expectStarted(gym, 'boxing');
+    }
+    for (const first of others) {
+        await land(first, boxing);
+        await gym.lift();
+        await expectNothingStarted(gym);
     }
 });
 
-test('a menu that a hold has just opened ignores a touch, and then its backdrop closes it', async ({
-    gym,
-    page,
-}) => {
-    await gym.open();
-    await gym.hold('preset-boxing', 1000);
-    await expect(gym.byId('menu')).toBeAttached();
-    const { x, y } = await gym.centre('preset-tabata');
-    await page.touchscreen.tap(x, y);
-    await gym.wait(400);
-    await expect(gym.byId('menu')).toBeAttached();
-
-    await page.touchscreen.tap(x, y);
-    await expect(gym.byId('menu')).not.toBeAttached();
-    await gym.wait(200);
-    await page.touchscreen.tap(x, y);
-    await expectNothingStarted(gym);
+test('a long press opens the menu, and its lift presses nothing', async ({ gym, page }) => {
+    await gym.open({ realClock: true });
+    const { x, y } = await gym.centre('preset-hiit');
+    for (const [press, lift] of [
+        [() => gym.touch('touchStart', { x, y }), () => gym.lift()],
+        [() => page.mouse.move(x, y).then(() => page.mouse.down()), () => page.mouse.up()],
+    ]) {
+        await press();
+        await expect(gym.byId('menu')).toBeInViewport({ ratio: 1 });
+        await lift();
+        await expectNothingStarted(gym);
+        await expect(gym.byId('menu').getByRole('button')).toHaveText(['', 'Duplicate']);
+        await closeMenu(gym);
+    }
 });
 
-test('a card shows its signal, and a "…" of 48 pt that is clear of the play sign', async ({
+test('a card shows its signal and its "…", and its menu ignores a touch as it opens', async ({
     gym,
 }) => {
     await gym.open({ stored: { presets: [aPreset({ workSec: 180, signalSec: 30 })] } });
@@ -199,6 +214,19 @@ test('a card shows its signal, and a "…" of 48 pt that is clear of the play si
     const options = await gym.byId('preset-menu-boxing').boundingBox();
     expect(Math.min(options.width, options.height)).toBeGreaterThanOrEqual(48);
     expect(options.y).toBeGreaterThanOrEqual(play.y + play.height + 4);
+
+    const backdrop = await gym.centre('preset-tabata');
+    await gym.hold('preset-boxing', 1000);
+    await expect(gym.byId('menu')).toBeAttached();
+    await gym.touchAt(backdrop);
+    await gym.wait(400);
+    await expect(gym.byId('menu')).toBeAttached();
+
+    await gym.touchAt(backdrop);
+    await expect(gym.byId('menu')).not.toBeAttached();
+    await gym.wait(200);
+    await gym.touchAt(backdrop);
+    await expectNothingStarted(gym);
 });
 
 test('"…", Duplicate, 2:00, 0:30, Start runs Boxing so, and leaves Presets as it was', async ({
@@ -236,7 +264,7 @@ test('among 200, a new preset comes into view, and Move to top takes it to the h
     const { id } = (await gym.stored('presets')).at(-1);
     await expect(gym.byId(`preset-${id}`)).toBeInViewport({ ratio: 1 });
     await expect(gym.byId('preset-add')).toBeInViewport({ ratio: 1 });
-    expect(await page.getByTestId(/^preset-menu-/).count()).toBeLessThan(15);
+    expect(await page.getByTestId(CARDS).count()).toBeLessThan(15);
 
     await gym.wait(400);
     await openOptions(gym, id);
@@ -244,54 +272,73 @@ test('among 200, a new preset comes into view, and Move to top takes it to the h
     await expect(gym.text('Your presets')).toBeInViewport();
     await expect(gym.byId(`preset-${id}`)).toBeInViewport({ ratio: 1 });
     expect((await gym.stored('presets')).slice(0, 2)).toMatchObject([{ id }, { id: 'd0' }]);
+
+    await gym.byId('preset-menu-hiit').focus();
+    for (const next of [id, ...drills(8).map((drill) => drill.id)]) {
+        for (const control of [`preset-${next}`, `preset-menu-${next}`]) {
+            await page.keyboard.press('Tab');
+            await expect(gym.byId(control)).toBeFocused();
+        }
+        await comesToRest(gym, CARDS);
+    }
 });
 
-test('turning the phone keeps the place in a long list', async ({ gym, page }) => {
-    await gym.open({ stored: { presets: drills(60) } });
-    await wheel(gym, 4000);
-    const topCard = () =>
-        page.evaluate(() =>
-            [85, 100]
-                .map((y) => document.elementFromPoint(100, y).closest('button')?.dataset.testid)
-                .find(Boolean),
-        );
-    await expect.poll(topCard).toMatch(/^preset-d\d\d/);
-    const card = gym.byId(await topCard());
-    for (const [width, height] of [
-        [844, 390],
-        [390, 844],
-        [844, 390],
-    ]) {
-        await page.setViewportSize({ width, height });
-        await expect(card).toHaveCSS('width', width > height ? '402px' : '358px');
-        await gym.wait(500);
+test('turning the phone keeps the place, and leaves no hole or overlap', async ({ gym }) => {
+    const names = ['Drill', 'W'.repeat(30), 'Long drills on the heavy bag', 'Jab', 'Hook'];
+    const presets = drills(30).map((drill, index) => ({
+        ...drill,
+        name: names[index % 5],
+        signalSec: index % 4 ? 0 : 5,
+    }));
+    await gym.open({ stored: { presets } });
+    const card = gym.byId('preset-d18');
+    while ((await card.count()) === 0) await scrollBy(gym, CARDS, 700);
+    await card.evaluate((element) => element.scrollIntoView());
+    await comesToRest(gym, CARDS);
+    const expectInPlace = async () => {
+        await comesToRest(gym, CARDS);
         await expect(card).toBeInViewport({ ratio: 0.9 });
+        expect(await wrongGaps(gym, CARDS)).toEqual([]);
+    };
+    for (const size of [ON_ITS_SIDE, UPRIGHT]) {
+        await gym.resize(...size);
+        await expectInPlace();
     }
 
-    // The phone is also turned while Run covers the list.
     await gym.tap(card);
-    await page.setViewportSize({ width: 390, height: 844 });
-    await expect(card).toHaveCSS('width', '358px');
-    await gym.wait(500);
+    await expect(gym.byId('run')).toBeVisible();
+    for (const size of [ON_ITS_SIDE, UPRIGHT]) await gym.resize(...size);
+    await gym.wait(1000);
     await gym.end();
-    await gym.wait(500);
     await gym.tap('summary-done');
-    await expect(card).toBeInViewport({ ratio: 0.9 });
+    await expectInPlace();
+    for (const distance of [-700, 1400]) {
+        await scrollBy(gym, CARDS, distance);
+        expect(await wrongGaps(gym, CARDS)).toEqual([]);
+    }
 });
 
-test('at 320 px, a name with no spaces leaves room for its badge and for the X', async ({
+test('at 320 px in the dark, a long name leaves room for its badge and the X, and a dialog has an edge', async ({
     gym,
     page,
 }) => {
     await page.setViewportSize({ width: 320, height: 568 });
+    await page.emulateMedia({ colorScheme: 'dark' });
     const name = 'W'.repeat(30);
     await gym.open({ stored: { presets: [aPreset({ name })] } });
-    await wheel(gym, 1000);
+    await scrollBy(gym, CARDS, 1000);
     const title = await gym.text(name).boundingBox();
     const badge = await gym.byId('preset-pads').getByText('Sparring').locator('..').boundingBox();
     expect(badge.y).toBeGreaterThanOrEqual(title.y + title.height + 4);
     await openOptions(gym, 'pads');
     await expect(gym.button('Close')).toBeInViewport({ ratio: 1 });
+
+    await gym.tap(gym.button('Delete'));
+    const { y } = await gym.centre('confirm-no');
+    const picture = await gym.picture();
+    const [behind, edge, inside] = [8, 16, 24].map((x) => picture.at(x, y));
+    expect(contrast(edge, behind)).toBeGreaterThanOrEqual(3);
+    expect(contrast(inside, behind)).toBeGreaterThanOrEqual(1.25);
 });
 
 test('a stored name of 50,000 accents is cut wherever it is drawn, and stays stored', async ({
@@ -311,6 +358,7 @@ test('a stored name of 50,000 accents is cut wherever it is drawn, and stays sto
     await openOptions(gym, 'pads');
     await expectCut();
     await gym.tap(gym.button('Delete'));
+    await expect(gym.byId('confirm-no')).toBeVisible();
     await gym.wait(400);
     await expectCut();
     await gym.tap('confirm-no');
@@ -319,19 +367,4 @@ test('a stored name of 50,000 accents is cut wherever it is drawn, and stays sto
     await expect(gym.byId('log-row')).toBeVisible();
     await expectCut();
     expect(await gym.stored('presets')).toEqual(stored.presets);
-});
-
-test('in the dark, a dialog has an edge that stands out from the cards behind it', async ({
-    gym,
-    page,
-}) => {
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await gym.open({ stored: { presets: [aPreset()] } });
-    await openOptions(gym, 'pads');
-    await gym.tap(gym.button('Delete'));
-    const { y } = await gym.centre('confirm-no');
-    const picture = await gym.picture();
-    const [behind, edge, inside] = [8, 16, 24].map((x) => picture.at(x, y));
-    expect(contrast(edge, behind)).toBeGreaterThanOrEqual(3);
-    expect(contrast(inside, behind)).toBeGreaterThanOrEqual(1.25);
 });

@@ -24,7 +24,11 @@
              */
             #root div[aria-hidden='true']:has([role='main']) {
                 display: flex !important;
-                content-visibility: hidden;
+                visibility: hidden;
+            }
+            /* A list reuses its rows out of order, and gives each its place for the Tab key. */
+            div:has(> .list-row) {
+                reading-flow: source-order;
             }
         </style>
     </head>

@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { CATEGORIES, type Category } from '@/domain/preset';
-import { t } from '@/locale/i18n';
-
 import { AppText } from '../primitives/app-text';
 import { Touchable } from '../primitives/touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
     value: Value;
     label: string;
 }
@@ -19,11 +16,6 @@ interface OptionRowProps<Value> {
     value: Value;
     onChange: (value: Value) => void;
 }
-
-export const CATEGORY_OPTIONS = CATEGORIES.map((value): Option<Category> => ({
-    value,
-    label: t(`category.${value}`),
-}));
 
 const styles = StyleSheet.create((theme) => ({
     row: {

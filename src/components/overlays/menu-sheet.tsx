@@ -8,7 +8,6 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { t } from '@/locale/i18n';
 
 import { RoundButton } from '../buttons/round-button';
-import { Column } from '../layout/column';
 import { IconRow, type IconRowProps } from '../layout/icon-row';
 import { AppText } from '../primitives/app-text';
 import { Touchable } from '../primitives/touchable';
@@ -27,7 +26,13 @@ const styles = StyleSheet.create((theme) => ({
     header: { flexDirection: 'row', alignItems: 'center', gap: theme.units(3) },
     title: { flex: 1, minWidth: 0, textAlign: 'left' },
     scrim: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: theme.colors.scrim },
-    content: { gap: 0, paddingTop: theme.units(5), paddingHorizontal: theme.units(5) },
+    content: {
+        width: '100%',
+        maxWidth: theme.readableWidth,
+        alignSelf: 'center',
+        padding: theme.units(5),
+        paddingBottom: theme.units(3),
+    },
 }));
 
 /** Goes inside a TopLayer. */
@@ -63,7 +68,7 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                         paddingRight: right,
                     }}
                 >
-                    <Column testID="menu" style={styles.content}>
+                    <View testID="menu" style={styles.content}>
                         <View style={styles.header}>
                             <AppText
                                 kind="heading"
@@ -85,7 +90,7 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                                 <IconRow {...row} />
                             </Touchable>
                         ))}
-                    </Column>
+                    </View>
                 </BottomSheetScrollView>
             </BottomSheet>
             {/*

@@ -35,7 +35,7 @@ export interface TouchHandlers {
 }
 
 /** Asked once for each touch, as its first finger lands. */
-export type HandlersFor = (landing: Finger) => TouchHandlers;
+export type HandlersFor = (landing: Finger, pointerType: PointerType) => TouchHandlers;
 
 /** A `hasStrayed` rule: the finger is more than `distance` from where it landed. */
 export const slidFurtherThan =
@@ -75,7 +75,7 @@ const followTouches = (handlersFor: HandlersFor): { gesture: PanGesture; cancel:
         isKey = pointerType === PointerType.KEY;
         const touch = { x: first.absoluteX, y: first.absoluteY, control: pressedControl() };
         if (!isKey && isStray(touch)) return;
-        open = handlersFor(first);
+        open = handlersFor(first, pointerType);
         open.onDown?.();
         if (open.onHold) holdTimer = setTimeout(() => close('onHold'), HOLD_MS);
     };

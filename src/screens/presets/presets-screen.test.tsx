@@ -4,9 +4,12 @@ import { activate, open, press, wait } from '@test/screens/app';
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { noteDown } from '@/services/touch-guard';
 import { setAudioWarning } from '@/stores/audio-warning';
 import { savePreset } from '@/stores/presets';
+import { useRun } from '@/stores/run';
 import { aPreset } from '@test/samples';
 
 test(`${Platform.OS}: a card and its "…" are named buttons, and a screen reader starts the card`, async () => {
@@ -26,6 +29,20 @@ test(`${Platform.OS}: a card and its "…" are named buttons, and a screen reade
     expect(screen).toHavePathname('/');
     await press(card);
     expect(screen).toHavePathname('/run');
+});
+
+test(`${Platform.OS}: of two cards under one hand, only the one that the hand was offered to starts`, async () => {
+    await open();
+    const [boxing, mma] = screen
+        .UNSAFE_getAllByType(GestureDetector)
+        .map(({ props }) => props.gesture.handlers);
+    const finger = { changedTouches: [{ id: 0, x: 0, y: 0, absoluteX: 0, absoluteY: 0 }] };
+    noteDown({ x: 0, y: 0, control: 'boxing' });
+    const { props } = screen.getByTestId('preset-boxing');
+    expect(props.onStartShouldSetResponderCapture()).toBe(false);
+    for (const card of [boxing, mma]) card.onTouchesDown(finger);
+    for (const card of [mma, boxing]) await act(async () => card.onTouchesUp(finger));
+    expect(useRun.getState().run.preset.id).toBe('boxing');
 });
 
 test(`${Platform.OS}: the menu's backdrop is guarded and unspoken, and a question takes the first tap`, async () => {

@@ -1,14 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useCallback, useMemo, useRef, useState, type FC } from 'react';
+import { useCallback, useMemo, useRef, useState, type FC, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RoundButton } from '@/components/buttons/round-button';
 import { EmptyLine } from '@/components/layout/empty-line';
+import { LongList } from '@/components/layout/long-list';
 import { Page } from '@/components/layout/page';
-import { useKeptPlace } from '@/components/layout/use-kept-place';
 import { usePageWidth } from '@/components/layout/use-page-width';
 import { AppText } from '@/components/primitives/app-text';
 import type { Preset } from '@/domain/preset';
@@ -19,30 +19,18 @@ import { usePresets } from '@/stores/presets';
 import { AudioBanner } from './components/audio-banner';
 import { CARD_GAP, PresetCard } from './components/preset-card';
 import { PresetMenu } from './components/preset-menu';
-import { useFollowedPreset } from './hooks/use-followed-preset';
-import { useHandScroll } from './hooks/use-hand-scroll';
-
-/** About one card beyond the window is drawn. */
-const DRAW_DISTANCE = 80;
-const UNANCHORED = { disabled: true };
+import { noteDrag, noteScroll } from './hand-scroll';
 
 const styles = StyleSheet.create((theme) => ({
-    builtIns: { flexDirection: 'row', flexWrap: 'wrap' },
+    row: { flexDirection: 'row' },
     heading: { paddingHorizontal: theme.units(2), paddingVertical: theme.units(1) },
 }));
 
-const keyOf = ({ id }: Preset): string => id;
-
-const NoPresets: FC = () => <EmptyLine>{t('presets.empty')}</EmptyLine>;
-
-const ADD_BUTTON = (
-    <RoundButton
-        icon={Plus}
-        label={t('presets.add')}
-        testID="preset-add"
-        onPress={() => router.navigate('/editor')}
-    />
-);
+/** FlashList's own columns keep the heights of a layout that has gone, so it is given whole rows. */
+const inRows = (presets: Preset[], columns: number): Preset[][] =>
+    Array.from({ length: Math.ceil(presets.length / columns) }, (_, row) =>
+        presets.slice(row * columns, (row + 1) * columns),
+    );
 
 export const PresetsScreen: FC = () => {
     const own = usePresets(({ presets }) => presets);
@@ -52,65 +40,76 @@ export const PresetsScreen: FC = () => {
     const { contentWidth, sideMargin, isWide } = usePageWidth();
     const columns = isWide ? 2 : 1;
     const cellWidth = Math.floor((contentWidth + CARD_GAP) / columns);
+    const rows = useMemo(() => inRows([...BUILT_IN_PRESETS, ...own], columns), [own, columns]);
+    const firstOwnRow = BUILT_IN_PRESETS.length / columns;
 
-    const list = useRef<FlashListRef<Preset>>(null);
-    const scroll = useHandScroll();
-    const { startIndex, notePlace } = useKeptPlace(list, columns, own.length);
-    const aim = useFollowedPreset(list, own);
-
-    const renderCard = useCallback(
-        ({ item }: { item: Preset }) => (
-            <PresetCard preset={item} cellWidth={cellWidth} scroll={scroll} onMenu={setMenuFor} />
-        ),
-        [cellWidth, scroll],
+    // A preset that has just been added at the end, or moved to the top, may be out of sight.
+    const list = useRef<FlashListRef<Preset[]>>(null);
+    const seen = useRef(own);
+    useFocusEffect(
+        useCallback(() => {
+            const added = own.length - seen.current.length;
+            if (added === 1) list.current?.scrollToEnd({ animated: false });
+            if (added === 0 && own[0]?.id !== seen.current[0]?.id) {
+                void list.current?.scrollToIndex({
+                    index: firstOwnRow,
+                    viewPosition: 0.5,
+                    animated: false,
+                });
+            }
+            seen.current = own;
+        }, [own, firstOwnRow]),
     );
 
-    // The built-ins are the list's header, which is drawn at once. Its items are drawn in batches.
-    const hasOwn = own.length > 0;
-    const header = useMemo(
-        () => (
-            <>
-                <AudioBanner />
-                <View style={styles.builtIns}>
-                    {BUILT_IN_PRESETS.map((item) => (
-                        <Fragment key={item.id}>{renderCard({ item })}</Fragment>
-                    ))}
-                </View>
-                {hasOwn && (
-                    <AppText kind="strong" tone="muted" role="heading" style={styles.heading}>
-                        {t('presets.own')}
-                    </AppText>
-                )}
-            </>
-        ),
-        [hasOwn, renderCard],
+    const renderRow = ({ item, index }: { item: Preset[]; index: number }): ReactElement => (
+        <>
+            {index === firstOwnRow && (
+                <AppText kind="strong" tone="muted" role="heading" style={styles.heading}>
+                    {t('presets.own')}
+                </AppText>
+            )}
+            <View style={styles.row}>
+                {item.map((preset, column) => (
+                    <PresetCard
+                        key={column}
+                        preset={preset}
+                        cellWidth={cellWidth}
+                        onMenu={setMenuFor}
+                    />
+                ))}
+            </View>
+        </>
     );
 
     return (
-        <Page testID="presets" title={t('tabs.timer')} action={ADD_BUTTON}>
-            <FlashList
-                key={columns}
+        <Page
+            testID="presets"
+            title={t('tabs.timer')}
+            action={
+                <RoundButton
+                    icon={Plus}
+                    label={t('presets.add')}
+                    testID="preset-add"
+                    onPress={() => router.navigate('/editor')}
+                />
+            }
+        >
+            <LongList
                 ref={list}
-                initialScrollIndex={startIndex}
-                data={own}
-                numColumns={columns}
-                keyExtractor={keyOf}
-                renderItem={renderCard}
-                ListHeaderComponent={header}
-                ListEmptyComponent={NoPresets}
-                drawDistance={DRAW_DISTANCE}
-                maintainVisibleContentPosition={UNANCHORED}
+                data={rows}
+                itemsPerRow={columns}
+                renderItem={renderRow}
+                ListHeaderComponent={AudioBanner}
+                ListFooterComponent={
+                    own.length === 0 ? <EmptyLine>{t('presets.empty')}</EmptyLine> : null
+                }
                 contentContainerStyle={{ paddingHorizontal: sideMargin - CARD_GAP / 2 }}
                 // A list that fits has no reason to take a sliding touch away from a card.
                 alwaysBounceVertical={false}
-                onCommitLayoutEffect={aim}
                 // A browser reports a drag only as a moving touch.
-                onTouchMove={scroll.noteDrag}
-                onScrollBeginDrag={scroll.noteDrag}
-                onScroll={() => {
-                    scroll.noteScroll();
-                    notePlace();
-                }}
+                onTouchMove={noteDrag}
+                onScrollBeginDrag={noteDrag}
+                onScroll={noteScroll}
             />
             {menuFor && <PresetMenu preset={menuFor} onClose={() => setMenuFor(null)} />}
         </Page>

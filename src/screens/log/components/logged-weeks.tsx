@@ -1,13 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { CATEGORY_OPTIONS, OptionRow, type Option } from '@/components/forms/option-row';
+import { OptionRow } from '@/components/forms/option-row';
 import { EmptyLine } from '@/components/layout/empty-line';
-import { useKeptPlace } from '@/components/layout/use-kept-place';
+import { LongList } from '@/components/layout/long-list';
 import { usePageWidth } from '@/components/layout/use-page-width';
-import type { Category } from '@/domain/preset';
+import { CATEGORIES, type Category } from '@/domain/preset';
 import type { Session } from '@/domain/session';
 import { groupByWeek, recentWeeks, type DatedSession, type Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
@@ -21,13 +21,7 @@ import { WeeksCard } from './weeks-card';
 type Filter = Category | 'all';
 type Item = Week | DatedSession;
 
-const FILTERS: Option<Filter>[] = [{ value: 'all', label: t('log.all') }, ...CATEGORY_OPTIONS];
-
-/** About one row beyond the window is drawn. */
-const DRAW_DISTANCE = 80;
-/** The items that fit under the chart on a phone. */
-const SCREENFUL = 4;
-const UNANCHORED = { disabled: true };
+const FILTERS: Filter[] = ['all', ...CATEGORIES];
 
 const styles = StyleSheet.create((theme) => ({
     columns: { flex: 1, flexDirection: 'row' },
@@ -35,8 +29,6 @@ const styles = StyleSheet.create((theme) => ({
     header: { gap: theme.units(2) },
 }));
 
-const keyOf = (item: Item): string =>
-    'session' in item ? `session-${item.session.id}` : `week-${item.startsAt}`;
 const typeOf = (item: Item): string => ('session' in item ? 'session' : 'week');
 
 /** Each week that has a session to show, followed by those sessions. */
@@ -61,27 +53,13 @@ export const LoggedWeeks = memo<{ sessions: Session[] }>(function LoggedWeeks({ 
         const all = groupByWeek(sessions);
         return { weeks: all, recent: recentWeeks(all, today.getTime()) };
     }, [sessions, today]);
-    const allItems = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
-    // FlashList places every item before it draws one, so the first frame gets only a screenful.
-    const isFirstFrame = useDeferredValue(false, true);
-    const items = isFirstFrame ? allItems.slice(0, SCREENFUL) : allItems;
+    const items = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
 
     const { contentWidth, sideMargin, isWide } = usePageWidth();
-    const columns = isWide ? 2 : 1;
     const cardWidth = isWide ? (contentWidth - GUTTER) / 2 : contentWidth;
     const card = <WeeksCard weeks={recent} width={cardWidth} />;
 
     const list = useRef<FlashListRef<Item>>(null);
-    const { startIndex, notePlace } = useKeptPlace(list, columns, items.length);
-    const renderItem = useCallback(
-        ({ item }: { item: Item }) =>
-            'session' in item ? (
-                <LogRow dated={item} />
-            ) : (
-                <WeekHeader week={item} thisYear={today.getFullYear()} />
-            ),
-        [today],
-    );
 
     return (
         <View style={styles.columns}>
@@ -93,27 +71,30 @@ export const LoggedWeeks = memo<{ sessions: Session[] }>(function LoggedWeeks({ 
                     {card}
                 </ScrollView>
             )}
-            <FlashList
-                key={columns}
+            <LongList
                 ref={list}
-                initialScrollIndex={startIndex}
                 data={items}
-                keyExtractor={keyOf}
                 getItemType={typeOf}
-                renderItem={renderItem}
-                drawDistance={DRAW_DISTANCE}
-                maintainVisibleContentPosition={UNANCHORED}
+                renderItem={({ item }) =>
+                    'session' in item ? (
+                        <LogRow dated={item} />
+                    ) : (
+                        <WeekHeader week={item} thisYear={today.getFullYear()} />
+                    )
+                }
                 contentContainerStyle={{
                     paddingLeft: isWide ? GUTTER : sideMargin,
                     paddingRight: sideMargin,
                 }}
-                onScroll={notePlace}
                 ListHeaderComponent={
                     <View style={styles.header}>
                         {!isWide && card}
                         <OptionRow
                             label={t('log.filter')}
-                            options={FILTERS}
+                            options={FILTERS.map((value) => ({
+                                value,
+                                label: t(value === 'all' ? 'log.all' : `category.${value}`),
+                            }))}
                             value={filter}
                             onChange={setFilter}
                         />

@@ -13,18 +13,17 @@ import { setAudioWarning, useAudioWarning } from '@/stores/audio-warning';
 
 import { CARD_GAP } from './preset-card';
 
-const WARNING = t('notices.audioWarning');
-
 const styles = StyleSheet.create({
     banner: { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
 });
 
 const Banner: FC = () => {
-    useAnnouncement(WARNING);
+    const warning = t('notices.audioWarning');
+    useAnnouncement(warning);
     return (
         <View role="alert" aria-live="polite" testID="audio-banner" style={styles.banner}>
             <RowGroup>
-                <IconRow icon={VolumeX} tone="danger" label={WARNING}>
+                <IconRow icon={VolumeX} tone="danger" label={warning}>
                     <RoundButton
                         quiet
                         icon={X}

@@ -17,14 +17,12 @@ import { formatOf } from '@/locale/preset-format';
 import { startRun } from '@/services/run-driver';
 
 import { useCardTouch } from '../hooks/use-card-touch';
-import type { HandScroll } from '../hooks/use-hand-scroll';
 import { PresetStrip } from './preset-strip';
 
 interface PresetCardProps {
     preset: Preset;
     /** Of the card and half a gap on either side. */
     cellWidth: number;
-    scroll: HandScroll;
     onMenu: (preset: Preset) => void;
 }
 
@@ -33,11 +31,8 @@ const PLAY_SIZE = 52;
 /** The play sign and the "…" button stand in a column on the right, and the rest keeps out of it. */
 const PADDING = { left: 20, right: 16 + PLAY_SIZE + 8 };
 
-const ACTIONS = [{ name: 'options', label: t('presets.options') }];
-const START_HINT = t('presets.startHint');
-
 const styles = StyleSheet.create((theme) => ({
-    cell: { flexGrow: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
+    cell: { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
     card: {
         flexGrow: 1,
         minHeight: theme.units(29),
@@ -90,44 +85,24 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-// The list reuses a card for another preset as it scrolls, and these two then stay as they are.
-const PlaySign = memo(function PlaySign() {
-    return (
-        <View testID="play-sign" style={styles.play}>
-            <ThemedIcon icon={Play} tone="onBright" size={20} filled />
-        </View>
-    );
-});
-const Dots = memo(function Dots() {
-    return (
-        <AppText kind="heading" tone="muted" allowFontScaling={false}>
-            •••
-        </AppText>
-    );
-});
-
 /** A finger's press has touches on a phone, and a count of clicks in a browser. */
 const isFromFinger = ({ nativeEvent }: GestureResponderEvent): boolean =>
     'changedTouches' in nativeEvent || Boolean((nativeEvent as UIEvent).detail);
 
-export const PresetCard = memo<PresetCardProps>(function PresetCard({
-    preset,
-    cellWidth,
-    scroll,
-    onMenu,
-}) {
-    const touch = useCardTouch(preset, scroll, onMenu);
+export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, cellWidth, onMenu }) {
+    const { gesture, onOffered } = useCardTouch(preset, onMenu);
     const name = drawnText(preset.name);
     const phases = allPhases(preset);
 
     return (
         <View style={[styles.cell, { width: cellWidth }]}>
-            <GestureDetector gesture={touch} touchAction="pan-y">
+            <GestureDetector gesture={gesture} touchAction="pan-y">
                 <Touchable
                     testID={`preset-${preset.id}`}
-                    accessibilityHint={START_HINT}
-                    accessibilityActions={ACTIONS}
+                    accessibilityHint={t('presets.startHint')}
+                    accessibilityActions={[{ name: 'options', label: t('presets.options') }]}
                     onAccessibilityAction={() => onMenu(preset)}
+                    onStartShouldSetResponderCapture={onOffered}
                     // Fingers belong to the gesture. This is for keys and screen readers.
                     onPress={(event) => isFromFinger(event) || startRun(preset)}
                     style={styles.card}
@@ -155,7 +130,9 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                         phases={phases}
                         width={cellWidth - CARD_GAP - PADDING.left - PADDING.right}
                     />
-                    <PlaySign />
+                    <View testID="play-sign" style={styles.play}>
+                        <ThemedIcon icon={Play} tone="onBright" size={20} filled />
+                    </View>
                 </Touchable>
             </GestureDetector>
             <Touchable
@@ -164,7 +141,9 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({
                 onPress={() => onMenu(preset)}
                 style={styles.menuButton}
             >
-                <Dots />
+                <AppText kind="heading" tone="muted" allowFontScaling={false}>
+                    •••
+                </AppText>
             </Touchable>
         </View>
     );

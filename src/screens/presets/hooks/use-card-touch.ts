@@ -1,36 +1,49 @@
-import { useCallback } from 'react';
-import type { PanGesture } from 'react-native-gesture-handler';
+import { useCallback, useRef } from 'react';
+import { PointerType, type PanGesture } from 'react-native-gesture-handler';
 
 import { slidFurtherThan, useRawTouch, type TouchHandlers } from '@/components/touch/use-raw-touch';
 import type { Preset } from '@/domain/preset';
 import { startRun } from '@/services/run-driver';
 import { ignoreTouchesBriefly } from '@/services/touch-guard';
-import { useRun } from '@/stores/run';
 
-import type { HandScroll } from './use-hand-scroll';
+import { watchTouch } from '../hand-scroll';
 
 const LONGEST_SLIDE = 24;
 
-/** A touch starts the preset and a hold opens its menu, unless the touch was for the list. */
+/**
+ * A touch starts the preset and a hold opens its menu, unless the touch was for the list.
+ *
+ * Every card's gesture hears its own fingers, but the responder system offers a hand only to the
+ * control that it touched first. Give `onOffered` to the card's `onStartShouldSetResponderCapture`.
+ */
 export const useCardTouch = (
     preset: Preset,
-    scroll: HandScroll,
     onMenu: (preset: Preset) => void,
-): PanGesture =>
-    useRawTouch(
-        useCallback((): TouchHandlers => {
-            const wasForList = scroll.watchTouch();
-            return {
-                hasStrayed: slidFurtherThan(LONGEST_SLIDE),
-                onLift: () => {
-                    if (!wasForList()) startRun(preset);
-                },
-                onHold: () => {
-                    // Another finger, or the key that is being held, may have started a run.
-                    if (wasForList() || useRun.getState().run) return;
-                    ignoreTouchesBriefly();
-                    onMenu(preset);
-                },
-            };
-        }, [preset, scroll, onMenu]),
+): { gesture: PanGesture; onOffered: () => false } => {
+    const hasHand = useRef(false);
+    const gesture = useRawTouch(
+        useCallback(
+            (_, pointerType): TouchHandlers => {
+                const wasForList = watchTouch();
+                const isMouse = pointerType === PointerType.MOUSE;
+                const isForCard = (): boolean => (hasHand.current || isMouse) && !wasForList();
+                return {
+                    hasStrayed: slidFurtherThan(LONGEST_SLIDE),
+                    onLift: () => isForCard() && startRun(preset),
+                    onHold: () => {
+                        if (!isForCard()) return;
+                        ignoreTouchesBriefly();
+                        onMenu(preset);
+                    },
+                    onOver: () => (hasHand.current = false),
+                };
+            },
+            [preset, onMenu],
+        ),
     );
+    const onOffered = (): false => {
+        hasHand.current = true;
+        return false;
+    };
+    return { gesture, onOffered };
+};

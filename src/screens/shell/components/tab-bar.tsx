@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type FC } from 'react';
+import type { FC } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -10,7 +10,6 @@ import { AppText } from '@/components/primitives/app-text';
 import { ThemedIcon } from '@/components/primitives/themed-icon';
 import { Touchable } from '@/components/primitives/touchable';
 import { t } from '@/locale/i18n';
-import { loadSessions } from '@/stores/log';
 
 export const TABS = [
     { route: 'index', name: 'timer', icon: Timer },
@@ -38,33 +37,6 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-interface TabProps {
-    tab: (typeof TABS)[number];
-    selected: boolean;
-    navigation: BottomTabBarProps['navigation'];
-}
-
-/** Memoised, because the bar is drawn again several times in every navigation. */
-const Tab = memo<TabProps>(function Tab({ tab: { route, name, icon }, selected, navigation }) {
-    const tone = selected ? 'text' : 'muted';
-    return (
-        <Touchable
-            role={TAB_ROLE}
-            aria-selected={selected}
-            testID={`tab-${name}`}
-            // A long log is read while the finger is still down.
-            onTouchStart={name === 'log' ? loadSessions : undefined}
-            onPress={() => navigation.navigate(route)}
-            style={styles.tab}
-        >
-            <ThemedIcon icon={icon} tone={tone} />
-            <AppText kind="tag" tone={tone} maxFontSizeMultiplier={1.5}>
-                {t(`tabs.${name}`)}
-            </AppText>
-        </Touchable>
-    );
-});
-
 export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => (
     <View role="navigation" style={styles.behind}>
         <View
@@ -78,14 +50,25 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
                 },
             ]}
         >
-            {TABS.map((tab) => (
-                <Tab
-                    key={tab.route}
-                    tab={tab}
-                    selected={state.routes[state.index]?.name === tab.route}
-                    navigation={navigation}
-                />
-            ))}
+            {TABS.map(({ route, name, icon }) => {
+                const selected = state.routes[state.index]?.name === route;
+                const tone = selected ? 'text' : 'muted';
+                return (
+                    <Touchable
+                        key={route}
+                        role={TAB_ROLE}
+                        aria-selected={selected}
+                        testID={`tab-${name}`}
+                        onPress={() => navigation.navigate(route)}
+                        style={styles.tab}
+                    >
+                        <ThemedIcon icon={icon} tone={tone} />
+                        <AppText kind="tag" tone={tone} maxFontSizeMultiplier={1.5}>
+                            {t(`tabs.${name}`)}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
         </View>
     </View>
 );
