@@ -4,9 +4,14 @@ import { samePosition } from './schedule';
 import { advance, step, type RunEvent, type Step } from './step';
 
 const UNDO_FOR_MS = 10_000;
+/** Skips that are closer than this were one brush of the hand. */
+const UNDONE_TOGETHER_MS = 2000;
 const TICK = { type: 'tick' } as const;
 
-/** A second run that has had every event but the last skip. Undo swaps it in. */
+/**
+ * A second run that has had every event but the latest skips. Undo swaps it in. It is behind the
+ * run on screen, so it never ends first.
+ */
 export interface Unskipped {
     run: Run;
     skippedAt: number;
@@ -18,16 +23,17 @@ export interface UndoableRun {
     unskipped: Unskipped | null;
 }
 
-export type UndoableEvent = RunEvent | { type: 'undo' };
+export type UndoableEvent =
+    | RunEvent
+    /** `offer` is what was on offer when the hand came down. It holds even if it has lapsed since. */
+    | { type: 'undo'; offer?: Unskipped | null };
 
 export const msUntilUndoLapses = ({ skippedAt }: Unskipped, now: number): number =>
     skippedAt + UNDO_FOR_MS - now;
 
 /** A clock that is set back to before the skip also ends the offer, or it could last for hours. */
 const isOnOffer = (unskipped: Unskipped, now: number): boolean =>
-    unskipped.run.phase !== 'done' &&
-    now >= unskipped.skippedAt &&
-    msUntilUndoLapses(unskipped, now) > 0;
+    now >= unskipped.skippedAt && msUntilUndoLapses(unskipped, now) > 0;
 
 /** `step`, for a run whose last skip can be taken back for ten seconds. */
 export const undoableStep = (
@@ -39,20 +45,20 @@ export const undoableStep = (
     const stepped = step(run, event.type === 'undo' ? TICK : event, now, switches);
     if (stepped.run.phase === 'done') return { ...stepped, unskipped: null };
 
-    if (event.type === 'skip') {
-        const withoutSkip = advance(run, TICK, now);
-        if (!samePosition(withoutSkip, stepped.run)) {
-            return { ...stepped, unskipped: { run: withoutSkip, skippedAt: now } };
-        }
+    const offer = unskipped && isOnOffer(unskipped, now) ? unskipped : null;
+    if (event.type === 'undo') {
+        const earlier = (offer ?? event.offer)?.run;
+        // An offer that lapsed has missed some steps, whose sounds are past.
+        const undone = earlier && step(advance(earlier, TICK, run.savedAt), TICK, now, switches);
+        return { ...(undone ?? stepped), unskipped: null };
     }
-    if (!unskipped) return { ...stepped, unskipped };
+
+    if (event.type === 'skip' && !samePosition(advance(run, TICK, now), stepped.run)) {
+        const earlier = offer && now - offer.skippedAt < UNDONE_TOGETHER_MS ? offer.run : run;
+        return { ...stepped, unskipped: { run: advance(earlier, TICK, now), skippedAt: now } };
+    }
 
     // A skip that missed its phase has changed nothing, so it is only a tick here too.
-    const shared = event.type === 'undo' || event.type === 'skip' ? TICK : event;
-    const alongside = step(unskipped.run, shared, now, switches);
-    const offer = { ...unskipped, run: alongside.run };
-    if (!isOnOffer(offer, now)) return { ...stepped, unskipped: null };
-    return event.type === 'undo'
-        ? { ...alongside, unskipped: null }
-        : { ...stepped, unskipped: offer };
+    const shared = event.type === 'skip' ? TICK : event;
+    return { ...stepped, unskipped: offer && { ...offer, run: advance(offer.run, shared, now) } };
 };
