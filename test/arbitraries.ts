@@ -4,7 +4,8 @@ import { presetSchema } from '@/domain/preset';
 
 import { aPreset } from './samples';
 
-export const check = (property) => fc.assert(property, { seed: 20_270_106, numRuns: 400 });
+export const check = (property, numRuns = 400) =>
+    fc.assert(property, { seed: 20_270_106, numRuns });
 
 /** The whole legal range, with short values often enough that sessions also run to their end. */
 const upTo = (min, short, max) =>
@@ -15,6 +16,7 @@ const presetsOf = (fields) =>
         presetSchema.parse(
             aPreset({
                 ...timing,
+                sets: Math.min(timing.sets, Math.floor(99 / timing.rounds)),
                 warningSec: Math.min(timing.warningSec, timing.workSec - 1),
                 signalSec: timing.signalSec < timing.workSec ? timing.signalSec : 0,
             }),
@@ -23,6 +25,8 @@ const presetsOf = (fields) =>
 
 export const presets = presetsOf({
     rounds: upTo(1, 4, 99),
+    sets: upTo(1, 2, 20),
+    breakSec: upTo(5, 12, 1800),
     workSec: upTo(5, 20, 3600),
     restSec: upTo(0, 2, 1800),
     warningSec: upTo(0, 4, 60),
@@ -33,6 +37,8 @@ export const presets = presetsOf({
 /** Short enough to play second by second, and with sounds that often fall on one moment. */
 export const shortPresets = presetsOf({
     rounds: fc.integer({ min: 1, max: 4 }),
+    sets: fc.constantFrom(1, 1, 2, 3),
+    breakSec: fc.constantFrom(5, 10, 29, 30),
     workSec: fc.integer({ min: 5, max: 25 }),
     restSec: fc.constantFrom(0, 1, 2, 3, 4, 10, 29, 30, 31),
     warningSec: fc.constantFrom(0, 3, 5, 10),

@@ -8,8 +8,10 @@ export const aPreset = (fields = {}) => ({
     name: 'Pads',
     category: 'sparring',
     rounds: 2,
+    sets: 1,
     workSec: 10,
     restSec: 10,
+    breakSec: 60,
     warningSec: 3,
     prepSec: 0,
     signalSec: 0,
@@ -80,22 +82,31 @@ export const aHistory = (count, now = NOW, hoursApart = 9) => {
  * code. A moment keeps the first sound that is put on it.
  */
 export const cueSheet = (timing, { warningBeep = true, countdown = true } = {}) => {
-    const { rounds, workSec, restSec, warningSec, prepSec, signalSec = 0 } = timing;
+    const { rounds, workSec, restSec, warningSec, prepSec } = timing;
+    const { sets = 1, breakSec, signalSec = 0 } = timing;
     const sheet = new Map();
     const put = (second, cue) => sheet.has(second) || sheet.set(second, cue);
 
-    for (let round = 1; round <= rounds; round++) {
-        const start = prepSec + (round - 1) * (workSec + restSec);
-        const end = start + workSec;
-        const waitSec = round === 1 ? prepSec : restSec;
-        put(start, 'gong');
-        if (round === rounds) put(end, 'double-gong');
-        else if (restSec > 0) put(end, 'rest-gong');
-        if (warningBeep && warningSec > 0) put(end - warningSec, 'beep');
-        for (let at = signalSec; at > 0 && at < workSec; at += signalSec) put(start + at, 'signal');
-        if (!countdown) continue;
-        if (round > 1 && restSec >= 30) put(start - 10, 'clack');
-        for (const left of [3, 2, 1]) if (left < waitSec) put(start - left, 'tick');
+    let [end, waitSec] = [0, prepSec];
+    for (let set = 1; set <= sets; set++) {
+        for (let round = 1; round <= rounds; round++) {
+            const isFirst = set === 1 && round === 1;
+            const start = end + waitSec;
+            put(start, 'gong');
+            if (countdown && !isFirst && waitSec >= 30) put(start - 10, 'clack');
+            // With no wait between two rounds, the ticks fall in the round before.
+            const leadSec = waitSec === 0 && !isFirst ? workSec : waitSec;
+            for (const left of [3, 2, 1])
+                if (countdown && left < leadSec) put(start - left, 'tick');
+
+            end = start + workSec;
+            waitSec = round === rounds ? breakSec : restSec;
+            if (round === rounds) put(end, set === sets ? 'double-gong' : 'break-gong');
+            else if (restSec > 0) put(end, 'rest-gong');
+            if (warningBeep && warningSec > 0) put(end - warningSec, 'beep');
+            for (let at = signalSec; at > 0 && at < workSec; at += signalSec)
+                put(start + at, 'signal');
+        }
     }
     return [...sheet].sort(([a], [b]) => a - b).map(([second, cue]) => [second * 1000, cue]);
 };
@@ -107,3 +118,6 @@ export const BUILT_INS = {
     tabata: { rounds: 8, workSec: 20, restSec: 10, warningSec: 5, prepSec: 10 },
     hiit: { rounds: 10, workSec: 40, restSec: 20, warningSec: 10, prepSec: 10 },
 };
+
+/** Four Tabatas with a minute between them. */
+export const TABATA_IN_SETS = { ...BUILT_INS.tabata, sets: 4, breakSec: 60 };

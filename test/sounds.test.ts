@@ -17,7 +17,7 @@ import {
     strikes,
 } from './acoustics';
 
-const GONGS = ['gong', 'rest-gong', 'double-gong'];
+const GONGS = ['gong', 'break-gong', 'rest-gong', 'double-gong'];
 
 const traits = Object.fromEntries(
     CUES.map((name) => {
@@ -106,6 +106,21 @@ test('the double gong’s second strike rises 10 dB over the first one’s ring'
     const sound = load('double-gong');
     expect(traits['double-gong'].strikes).toBe(2);
     expect(loudness(sound, 0.45, 0.55) - loudness(sound, 0.33, 0.43)).toBeGreaterThanOrEqual(10);
+});
+
+test('the break gong is three falling strikes, as loud as the gong', () => {
+    const sound = load('break-gong');
+    const { rate, samples } = sound;
+    const [first, second, third] = [0, 0.32, 0.64].map((from) =>
+        pitch({ rate, samples: samples.subarray(from * rate, (from + 0.2) * rate) }),
+    );
+    expect(traits['break-gong'].strikes).toBe(3);
+    expect(Math.min(first / second, second / third)).toBeGreaterThan(1.15);
+    expect(Math.abs(speakerLevel(sound) - speakerLevel(load('gong')))).toBeLessThan(0.5);
+});
+
+test('of the gongs, only the one that ends a session has two strikes', () => {
+    expect(GONGS.filter((name) => traits[name].strikes === 2)).toEqual(['double-gong']);
 });
 
 test('the beep is one short, steady note, at a pitch that the gongs do not have', () => {

@@ -57,8 +57,17 @@ const lowBell = driven(
     ]),
 );
 
-/** A hand closes on the bell, so that the next strike stands out. */
-const dampedBell: Wave = (seconds) => ringBell(seconds) / (1 + (seconds / 0.3) ** 4);
+/** A hand closes on the bell after about `afterSec`, so that the next strike stands out. */
+const damped =
+    (afterSec: number, wave: Wave): Wave =>
+    (seconds) =>
+        wave(seconds) / (1 + (seconds / afterSec) ** 4);
+
+/** The same bell in a smaller size, and so `ratio` times as high. */
+const raised =
+    (ratio: number, wave: Wave): Wave =>
+    (seconds) =>
+        wave(seconds * ratio);
 
 const woodBlock = driven(
     1.6,
@@ -87,9 +96,22 @@ const falling =
 
 const SOUNDS: Record<Cue | 'keep-alive', Sound> = {
     gong: { wave: ringBell, lengthSec: 3, fadeSec: 0.6 },
+    // Down a major chord, to the rest's own bell.
+    'break-gong': {
+        wave: driven(
+            0.8,
+            mixed(
+                damped(0.2, raised(1.5, lowBell)),
+                delayed(0.32, damped(0.2, raised(1.25, lowBell))),
+                delayed(0.64, lowBell),
+            ),
+        ),
+        lengthSec: 2.4,
+        fadeSec: 0.4,
+    },
     'rest-gong': { wave: lowBell, lengthSec: 1.7, fadeSec: 0.4 },
     'double-gong': {
-        wave: mixed(dampedBell, delayed(0.45, ringBell)),
+        wave: mixed(damped(0.3, ringBell), delayed(0.45, ringBell)),
         lengthSec: 3.6,
         fadeSec: 0.6,
     },

@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 
 import { check, scripts, shortGaps, shortPresets } from '@test/arbitraries';
 import { play, ticksEvery, timed } from '@test/play';
-import { aPreset, BUILT_INS, cueSheet } from '@test/samples';
+import { aPreset, BUILT_INS, cueSheet, TABATA_IN_SETS } from '@test/samples';
 
 import { CUES } from './cues';
-import { remainingMs } from './run';
+import { phaseLengthMs, remainingMs } from './run';
 import { phasesAfter, sumSec, totalSec } from './schedule';
 
 const BOXING = aPreset(BUILT_INS.boxing);
@@ -62,11 +62,44 @@ test('every cue of Tabata, to the millisecond', () => {
     ]);
 });
 
-test('with no get-ready the gong is at the tap, and with no rest there is one between rounds', () => {
+test('every cue of four Tabatas with a minute between them, to the millisecond', () => {
+    const SET_MS = 290_000;
+    const untilLastBeep = [
+        ...COUNT_IN,
+        ...repeated(7, 30_000, [
+            [25_000, 'beep'],
+            [30_000, 'rest-gong'],
+            [37_000, 'tick'],
+            [38_000, 'tick'],
+            [39_000, 'tick'],
+            [40_000, 'gong'],
+        ]),
+        [235_000, 'beep'],
+    ];
+    const cues = wholeSession(aPreset(TABATA_IN_SETS));
+    expect(cues).toEqual([
+        ...repeated(3, SET_MS, [...untilLastBeep, [240_000, 'break-gong'], [290_000, 'clack']]),
+        ...untilLastBeep.map(([ms, cue]) => [ms + 3 * SET_MS, cue]),
+        [1_110_000, 'double-gong'],
+    ]);
+    expect(cues).toHaveLength(32 + 28 + 3 + 32 + 3 + 96 + 1);
+});
+
+test('with no get-ready the gong is at the tap, and with no rest the ticks end each round', () => {
     expect(wholeSession(aPreset({ restSec: 0, warningSec: 0 }))).toEqual([
         [0, 'gong'],
-        [10_000, 'gong'],
+        ...COUNT_IN,
         [20_000, 'double-gong'],
+    ]);
+});
+
+test('a break comes between sets even with no rest, and work before it has no ticks', () => {
+    const preset = aPreset({ rounds: 1, sets: 2, restSec: 0, breakSec: 5, warningSec: 0 });
+    expect(wholeSession(preset)).toEqual([
+        [0, 'gong'],
+        [10_000, 'break-gong'],
+        ...COUNT_IN.map(([ms, cue]) => [ms + 5000, cue]),
+        [25_000, 'double-gong'],
     ]);
 });
 
@@ -152,7 +185,7 @@ test('through pauses, skips, undos and gaps, each sound is current, and none rep
                 expect(dueMs).toBeGreaterThan(lastHeardMs);
                 lastHeardMs = dueMs;
                 const mayBeLate = cue.endsWith('gong') || cue === 'beep';
-                const mostLateMs = mayBeLate ? preset[`${run.phase}Sec`] * 1000 || 0 : 500;
+                const mostLateMs = mayBeLate ? phaseLengthMs(run) : 500;
                 expect(placeOf(run) - dueMs).toBeLessThanOrEqual(mostLateMs);
             };
             // Each event is followed by a tick at the same instant, which must add no sound.

@@ -1,11 +1,13 @@
 import { inWarning, isWorthLogging, phaseLengthMs, remainingMs, type Run } from './run';
-import { samePosition } from './schedule';
+import { isBreak, nextPhase, samePosition, totalRounds } from './schedule';
 import type { Settings } from './settings';
 
 /** A signal, clack or tick that is later than this would mislead, so it is dropped. */
 const STALE_AFTER_MS = 500;
 const SECONDS_OUT = { leftSec: 10, shortestRestSec: 30 };
 const COUNTDOWN_SEC = [3, 2, 1];
+/** From here on, the countdown's next tick or its gong is at most a second away. */
+const COUNTDOWN_REACH_MS = (COUNTDOWN_SEC.length + 1) * 1000;
 
 export type SoundSwitches = Pick<Settings, 'warningBeep' | 'countdown'>;
 
@@ -27,6 +29,18 @@ const justPassed = (leftMs: number, { before, after }: Transition): boolean =>
     remainingMs(after) <= leftMs &&
     leftMs - remainingMs(after) <= STALE_AFTER_MS;
 
+/** Whether the run is in the last seconds before work, which may follow a rest or other work. */
+export const inCountdown = (run: Run): boolean =>
+    !run.paused &&
+    remainingMs(run) <= COUNTDOWN_REACH_MS &&
+    nextPhase(run.preset, run)?.phase === 'work';
+
+/** An added round that was given up leaves the session as it was, so nothing has ended anew. */
+const endsLoggedSession = (transition: Transition): boolean =>
+    begins('done', transition) &&
+    isWorthLogging(transition.after) &&
+    totalRounds(transition.after.preset) === totalRounds(transition.before.preset);
+
 /** The time that was left at the round's latest multiple of `signalSec`. */
 const leftAtLatestSignal = (run: Run): number =>
     remainingMs(run) + ((phaseLengthMs(run) - remainingMs(run)) % (run.preset.signalSec * 1000));
@@ -37,8 +51,10 @@ const leftAtLatestSignal = (run: Run): number =>
  */
 const IS_DUE = {
     gong: (transition) => begins('work', transition),
+    'break-gong': (transition) =>
+        begins('rest', transition) && isBreak(transition.after.preset, transition.after),
     'rest-gong': (transition) => begins('rest', transition),
-    'double-gong': (transition) => begins('done', transition) && isWorthLogging(transition.after),
+    'double-gong': endsLoggedSession,
     beep: ({ before, after }, { warningBeep }) =>
         warningBeep && inWarning(after) && !inWarning(before),
     signal: (transition) =>
@@ -48,7 +64,7 @@ const IS_DUE = {
     clack: (transition, { countdown }) =>
         countdown &&
         transition.after.phase === 'rest' &&
-        transition.after.preset.restSec >= SECONDS_OUT.shortestRestSec &&
+        phaseLengthMs(transition.after) >= SECONDS_OUT.shortestRestSec * 1000 &&
         justPassed(SECONDS_OUT.leftSec * 1000, transition),
     tick: (transition, { countdown }) => {
         const { before, after } = transition;
@@ -56,7 +72,7 @@ const IS_DUE = {
         if (before.paused && !after.paused) return true;
         return (
             countdown &&
-            after.phase !== 'work' &&
+            inCountdown(after) &&
             COUNTDOWN_SEC.some((seconds) => justPassed(seconds * 1000, transition))
         );
     },

@@ -1,7 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { aPreset, aSession, BUILT_INS, settingsWith } from '@test/samples';
+import { aPreset, aSession, BUILT_INS, settingsWith, TABATA_IN_SETS } from '@test/samples';
 
+import { formatOf } from '@/locale/preset-format';
 import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import { formatClock, formatTotal } from './durations';
 import { draftSchema, keepWithinLimits, presetSchema, snapshotSchema } from './preset';
@@ -22,6 +23,13 @@ test.each([
     const preset = presetSchema.parse(BUILT_IN_PRESETS.find((builtIn) => builtIn.id === id));
     expect(preset).toMatchObject({ ...BUILT_INS[id], category, builtIn: true });
     expect(formatTotal(totalSec(preset))).toBe(total);
+});
+
+test('a format names its sets only when there are several', () => {
+    const preset = aPreset(TABATA_IN_SETS);
+    expect([formatOf(preset), formatOf(preset, 'short'), formatOf({ ...preset, sets: 1 })]).toEqual(
+        ['4 × (8 × 0:20 / 0:10)', '4 × (8 × 0:20)', '8 × 0:20 / 0:10'],
+    );
 });
 
 test.each([
@@ -45,6 +53,8 @@ describe.each([
 
     test.each([
         ['rounds', 1, 99],
+        ['sets', 1, 20],
+        ['breakSec', 5, 1800],
         ['workSec', 5, 3600],
         ['restSec', 0, 1800],
         ['warningSec', 0, 60],
@@ -69,6 +79,11 @@ describe.each([
             'name: blank',
             'warningSec: warningNotShorter',
         ]);
+    });
+
+    test('a session has at most 99 rounds', () => {
+        expect(problems({ rounds: 33, sets: 3 })).toEqual([]);
+        expect(problems({ rounds: 25, sets: 4 })).toEqual(['sets: tooManyRounds']);
     });
 
     test('a signal is off, or from 5 s and shorter than the work', () => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { fitsInCharacters } from './characters';
 import { CATEGORIES, timestampSchema } from './preset';
 import { STATUSES, type Run } from './run';
+import { totalRounds } from './schedule';
 
 export const NOTE_LIMIT = 200;
 
@@ -23,7 +24,9 @@ export const sessionSchema = z.object({
     note: z.string().refine((note) => fitsInCharacters(note, NOTE_LIMIT)),
 });
 export type Session = z.infer<typeof sessionSchema>;
-export type SessionEdit = Partial<Pick<Session, 'note' | 'category'>>;
+
+export const sessionEditSchema = sessionSchema.pick({ note: true, category: true }).partial();
+export type SessionEdit = z.infer<typeof sessionEditSchema>;
 
 export const sessionOf = (run: Run): Session => ({
     id: run.sessionId,
@@ -33,7 +36,7 @@ export const sessionOf = (run: Run): Session => ({
     startedAt: run.startedAt,
     // A clock set back mid-run must not end the session before it began.
     endedAt: new Date(Math.max(run.savedAt, Date.parse(run.startedAt))).toISOString(),
-    plannedRounds: run.preset.rounds,
+    plannedRounds: totalRounds(run.preset),
     roundsCompleted: run.roundsCompleted,
     workSecDone: Math.floor(run.workMs / 1000),
     restSecDone: Math.floor(run.restMs / 1000),
@@ -43,8 +46,10 @@ export const sessionOf = (run: Run): Session => ({
 
 export const durationSec = (session: Session): number => session.workSecDone + session.restSecDone;
 
-/** When one session is logged twice, the longer entry is kept, with the user's edits. */
+/** Whether a run went on beyond its log entry. An added round does so before any time is spent. */
+export const holdsMore = (again: Session, logged: Session): boolean =>
+    durationSec(again) > durationSec(logged) || again.plannedRounds > logged.plannedRounds;
+
+/** When one session is logged twice, the fuller entry is kept, with the user's edits. */
 export const fullerAccount = (logged: Session, again: Session): Session =>
-    durationSec(again) > durationSec(logged)
-        ? { ...again, note: logged.note, category: logged.category }
-        : logged;
+    holdsMore(again, logged) ? { ...again, note: logged.note, category: logged.category } : logged;

@@ -21,9 +21,12 @@ const onTape = (preset, script) => {
         if (seconds > 0) tape.push({ phase, round, from, to: from + seconds * 1000, spent: 0 });
     };
     add('prep', 1, preset.prepSec);
-    for (let round = 1; round <= preset.rounds; round++) {
-        add('work', round, preset.workSec);
-        if (round < preset.rounds) add('rest', round, preset.restSec);
+    for (let set = 1, round = 1; set <= preset.sets; set++) {
+        for (let inSet = 1; inSet <= preset.rounds; inSet++, round++) {
+            add('work', round, preset.workSec);
+            if (inSet < preset.rounds) add('rest', round, preset.restSec);
+            else if (set < preset.sets) add('rest', round, preset.breakSec);
+        }
     }
 
     let [cursor, paused, ended, elapsed] = [0, false, false, 0];
@@ -114,8 +117,9 @@ test('a gap plays the one sound that is current, and leaves no backlog', () => {
                     onTape(preset, script.slice(0, count)),
                 );
                 let due = warns(is) && !warns(was) ? 'beep' : null;
+                const rest = is.round % preset.rounds === 0 ? 'break-gong' : 'rest-gong';
                 if (!samePosition(was, is))
-                    due = { work: 'gong', rest: 'rest-gong', done: 'double-gong' }[is.phase];
+                    due = { work: 'gong', rest, done: 'double-gong' }[is.phase];
                 expect(cue).toBe(due);
                 expect(step(run, { type: 'tick' }, run.savedAt, QUIET).cue).toBe(null);
             });
@@ -140,8 +144,11 @@ test('under clock changes, time left never grows and totals stay within the plan
                 expect(runSchema.safeParse(run).success).toBe(true);
             });
             const session = sessionOf(last);
-            expect(session.workSecDone).toBeLessThanOrEqual(preset.rounds * preset.workSec);
-            expect(session.restSecDone).toBeLessThanOrEqual((preset.rounds - 1) * preset.restSec);
+            const { sets, rounds, workSec, restSec, breakSec } = preset;
+            expect(session.workSecDone).toBeLessThanOrEqual(sets * rounds * workSec);
+            expect(session.restSecDone).toBeLessThanOrEqual(
+                sets * (rounds - 1) * restSec + (sets - 1) * breakSec,
+            );
             expect(session.endedAt >= session.startedAt).toBe(true);
         }),
     );

@@ -1,10 +1,10 @@
 import { describe, expect, test } from '@jest/globals';
 
 import { play } from '@test/play';
-import { aPreset, BUILT_INS, NOW, seededRandom } from '@test/samples';
+import { aPreset, BUILT_INS, NOW, seededRandom, TABATA_IN_SETS } from '@test/samples';
 
 import { isFlashDark, msUntilRefresh, secondsShown, sessionSecondsLeft } from './clock-face';
-import { inWarning, isLastPhase, remainingMs } from './run';
+import { inWarning, isLastPhase, placeOf, remainingMs, runSchema } from './run';
 import { sessionOf } from './session';
 
 const BOXING = aPreset(BUILT_INS.boxing);
@@ -35,6 +35,34 @@ test.each([
 ])('%i ms into Boxing, %i s are left (last phase: %s)', (ms, seconds, isLast) => {
     const { run } = play(BOXING, [[ms]]);
     expect([sessionSecondsLeft(run), isLastPhase(run)]).toEqual([seconds, isLast]);
+});
+
+describe('four Tabatas with a minute between them', () => {
+    const after = (ms) => play(aPreset(TABATA_IN_SETS), [[ms]]).run;
+
+    test.each([
+        [0, 'prep', 1, 1, 1110, false],
+        [239_999, 'work', 8, 1, 871, false],
+        [240_000, 'break', 8, 1, 870, false],
+        [300_000, 'work', 1, 2, 810, false],
+        [380_000, 'rest', 3, 2, 730, false],
+        [1_090_000, 'work', 8, 4, 20, true],
+    ])('%i ms in are at %s %i of set %i', (ms, stage, round, set, secondsLeft, isLast) => {
+        const run = after(ms);
+        expect(placeOf(run)).toEqual({ stage, round, rounds: 8, set, sets: 4 });
+        expect([sessionSecondsLeft(run), isLastPhase(run)]).toEqual([secondsLeft, isLast]);
+        expect(runSchema.parse(run)).toEqual(run);
+    });
+
+    test('are one entry, which counts every round and the breaks as rest', () => {
+        expect(sessionOf(after(9_000_000))).toMatchObject({
+            plannedRounds: 32,
+            roundsCompleted: 32,
+            workSecDone: 640,
+            restSecDone: 460,
+            endedAt: new Date(NOW + 1_110_000).toISOString(),
+        });
+    });
 });
 
 describe('the warning', () => {

@@ -1,3 +1,4 @@
+import { settleAddedRound } from './added-round';
 import { cueFor, type Cue, type SoundSwitches } from './cues';
 import { remainingMs, type Run } from './run';
 import { firstPhase, nextPhase, samePosition, type Position } from './schedule';
@@ -20,15 +21,16 @@ const withTimeLeft = (run: Run, ms: number): Run =>
         ? { ...run, phaseEndsAt: null, remainingMsWhenPaused: ms }
         : { ...run, phaseEndsAt: run.savedAt + ms, remainingMsWhenPaused: null };
 
-const finish = (run: Run, status: Run['status']): Run => ({
-    ...run,
-    phase: 'done',
-    phaseEndsAt: null,
-    remainingMsWhenPaused: null,
-    paused: false,
-    gongOwed: false,
-    status,
-});
+const finish = (run: Run, status: Run['status']): Run =>
+    settleAddedRound({
+        ...run,
+        phase: 'done',
+        phaseEndsAt: null,
+        remainingMsWhenPaused: null,
+        paused: false,
+        gongOwed: false,
+        status,
+    });
 
 const leavePhase = (run: Run, statusIfLast: Run['status']): Run => {
     const next = nextPhase(run.preset, run);
@@ -106,6 +108,7 @@ export const firstStep = (preset: Run['preset'], sessionId: string, now: number)
         restMs: 0,
         gongOwed: false,
         status: null,
+        beforeAddedRound: null,
     };
     return { run, cue: phase === 'work' ? 'gong' : null };
 };

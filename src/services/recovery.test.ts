@@ -2,10 +2,10 @@ import { describe, expect, jest, test } from '@jest/globals';
 
 import { boot, storeWith } from '@test/phone/boot';
 import { IPhone } from '@test/phone/iphone';
-import { aPreset, aSession, BUILT_INS, NOW } from '@test/samples';
+import { aPreset, aSession, BUILT_INS, NOW, TABATA_IN_SETS } from '@test/samples';
 
 import { NEW_DRAFT } from '@/domain/preset';
-import { remainingMs } from '@/domain/run';
+import { placeOf, remainingMs, unsavedDraftOf } from '@/domain/run';
 
 const HALF_HOUR = 1_800_000;
 const iso = (ms) => new Date(NOW + ms).toISOString();
@@ -31,7 +31,17 @@ test.each([false, true])('resuming carries on from the last save (paused: %s)', 
     expect(app.run()).toMatchObject({ phase: 'work', round: 1, paused, workMs: 60_000 });
     expect(remainingMs(app.run())).toBe(120_000);
     await app.phone.wait(100);
-    expect(app.phone).toMatchObject({ holdsScreen: true, heard: [] });
+    expect(app.phone.holdsScreen).toBe(true);
+    expect(app.phone.heard.map(({ name }) => name)).toEqual(paused ? [] : ['tick']);
+});
+
+test('a run in a break that is longer than its rests is offered', async () => {
+    const first = boot();
+    first.startRun(aPreset(TABATA_IN_SETS));
+    await first.phone.wait(245_000);
+    first.checkpoint();
+    const { interrupted } = relaunch(first.store, 300_000).useRun.getState();
+    expect([placeOf(interrupted).stage, remainingMs(interrupted)]).toEqual(['break', 55_000]);
 });
 
 test('a declined run is logged as ended early, at its last save', async () => {
@@ -58,6 +68,7 @@ test.each([
     { phaseEndsAt: null },
     { round: 13 },
     { phase: 'rest', round: 12 },
+    { phase: 'prep', round: 2, phaseEndsAt: NOW + 75_000 },
     { phaseEndsAt: NOW + 10 ** 9 },
     { phase: 'done' },
     { preset: {} },
@@ -230,6 +241,48 @@ test.each(['acceptInterruptedRun', 'declineInterruptedRun'])(
     },
 );
 
+test.each([
+    ['resumed', 5000, (app) => [app.acceptInterruptedRun(), app.endRun()]],
+    ['declined', 5000, (app) => app.declineInterruptedRun()],
+    ['stale', 2 * HALF_HOUR, () => {}],
+])('a draft can be had back from its run when that is killed and %s', (_how, awayMs, answer) => {
+    const first = boot();
+    const draft = { ...NEW_DRAFT, workSec: 20, name: ' ' };
+    first.startDraft({ ...draft, name: '3 × 0:20' }, { editedId: 'pads', typedName: ' ' });
+    const app = relaunch(first.store, awayMs);
+    answer(app);
+    expect(unsavedDraftOf(app.useRun.getState().finished)).toEqual({ draft, editedId: 'pads' });
+
+    app.startRun(aPreset());
+    expect(unsavedDraftOf(app.run())).toBe(null);
+});
+
+test('a run that could not be cleared after it was logged is dropped without a word', async () => {
+    const first = boot();
+    first.startRun(aPreset());
+    await first.phone.wait(7000);
+    first.store.failing = ['runState'];
+    await first.phone.wait(25_000);
+    first.editSession(first.loadSessions()[0].id, { note: 'Sharp' });
+    const logged = first.stored('sessions');
+    expect([logged.length, first.stored('runState').phase]).toEqual([1, 'work']);
+
+    const app = relaunch(Object.assign(first.store, { failing: false }), 40_000);
+    expect([app.useRun.getState().interrupted, app.useNotice.getState()]).toEqual([null, null]);
+    expect([app.stored('sessions'), app.stored('runState')]).toEqual([logged, null]);
+});
+
+test.each(['acceptInterruptedRun', 'declineInterruptedRun'])(
+    'a run that another tab has discarded does not come back by %s',
+    async (answer) => {
+        const app = relaunch(await killedMidRound(), 80_000);
+        app.store.delete('runState');
+        app[answer]();
+        expect(app.useRun.getState()).toMatchObject({ run: null, interrupted: null });
+        expect([app.store.getAllKeys(), app.useNotice.getState()]).toEqual([[], null]);
+    },
+);
+
 describe('while the log cannot be written', () => {
     /** Tabata is finished, and HIIT has run for 106 s. */
     const twoRuns = async () => {
@@ -254,6 +307,18 @@ describe('while the log cannot be written', () => {
             { presetName: 'HIIT', workSecDone: 75 },
         ]);
         expect(app.stored('runState')).toBe(null);
+    });
+
+    test('a note and a category outlive a kill with their session', async () => {
+        const app = await twoRuns();
+        app.store.failing = ['sessions'];
+        const [{ id }] = app.loadSessions();
+        app.editSession(id, { note: 'Sharp' });
+        app.editSession(id, { category: 'conditioning' });
+        app.store.failing = false;
+        expect(relaunch(app.store, 400_000).stored('sessions')).toMatchObject([
+            { ...TABATA, note: 'Sharp', category: 'conditioning' },
+        ]);
     });
 
     test('the earlier run leaves `runState` once it is logged, and the live one stays', async () => {

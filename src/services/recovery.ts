@@ -1,8 +1,10 @@
 import { endAtLastSave, isResumable } from '@/domain/recovery';
-import { isWorthLogging, type Run } from '@/domain/run';
+import { isWorthLogging, unsavedDraftOf, type Run } from '@/domain/run';
+import { holdsMore, sessionOf } from '@/domain/session';
+import { editSession, loadSessions } from '@/stores/log';
 import { showNotice } from '@/stores/notice';
 import { fileFinishedRun, useRun } from '@/stores/run';
-import { readSavedRuns } from '@/stores/saved-runs';
+import { onSavedRunsReadable, readSavedRuns, savedEditOf } from '@/stores/saved-runs';
 
 import { resumeInterruptedRun } from './run-driver';
 import { ignoreTouchesBriefly } from './touch-guard';
@@ -10,51 +12,83 @@ import { ignoreTouchesBriefly } from './touch-guard';
 /** One long timer would be late, because timers stand still while the phone sleeps. */
 const CHECK_STALE_EVERY_MS = 1000;
 
-const logAsSaved = (run: Run): void => {
-    fileFinishedRun(endAtLastSave(run));
-    if (run.phase !== 'done') showNotice(isWorthLogging(run) ? 'loggedEarly' : 'nothingLogged');
+/** A run that could not be cleared after it was logged holds no more than its entry. */
+const isUnlogged = (run: Run): boolean => {
+    const entry = loadSessions().find(({ id }) => id === run.sessionId);
+    return !entry || holdsMore(sessionOf(run), entry);
 };
 
-export const declineInterruptedRun = (): void => {
+const logAsSaved = (run: Run): void => {
+    const ended = endAtLastSave(run);
+    // An added round that is given up leaves its session completed, which is no news.
+    const isNews = run.phase !== 'done' && ended.status === 'ended_early' && isUnlogged(run);
+    fileFinishedRun(ended);
+    if (!isNews) return;
+    showNotice(isWorthLogging(run) ? 'loggedEarly' : 'nothingLogged');
+    // The run was the only copy of its draft, so the screen that follows a run offers it back.
+    if (unsavedDraftOf(run) && !useRun.getState().run) useRun.setState({ finished: ended });
+};
+
+/** The offered run as it is stored now. Another browser tab may have ended or discarded it. */
+const offeredRun = (): Run | undefined => {
     const { interrupted } = useRun.getState();
-    if (interrupted) logAsSaved(interrupted);
+    return interrupted
+        ? readSavedRuns().find(({ sessionId }) => sessionId === interrupted.sessionId)
+        : undefined;
+};
+
+const closeOffer = (run: Run | undefined): void => {
+    if (run) logAsSaved(run);
     useRun.setState({ interrupted: null });
 };
 
-const withdrawOfferIfStale = (): void => {
-    const { interrupted } = useRun.getState();
-    if (!interrupted || isResumable(interrupted, Date.now())) return;
+export const declineInterruptedRun = (): void => closeOffer(offeredRun());
+
+/** Tells whether the offer still stands. */
+const recheckOffer = (): boolean => {
+    if (!useRun.getState().interrupted) return false;
+    const run = offeredRun();
+    if (run && isResumable(run, Date.now())) {
+        useRun.setState({ interrupted: run });
+        return true;
+    }
     ignoreTouchesBriefly();
-    declineInterruptedRun();
+    closeOffer(run);
+    return false;
 };
 
 const watchOffer = (): void => {
-    withdrawOfferIfStale();
-    if (useRun.getState().interrupted) setTimeout(watchOffer, CHECK_STALE_EVERY_MS);
+    if (recheckOffer()) setTimeout(watchOffer, CHECK_STALE_EVERY_MS);
 };
 
-/** The answer "Resume". The offer may have gone stale since it was last checked. */
+/** The answer "Resume". */
 export const acceptInterruptedRun = (): void => {
-    withdrawOfferIfStale();
-    resumeInterruptedRun();
+    if (recheckOffer()) resumeInterruptedRun();
 };
 
 /** Offers the newest run that a kill cut short, and logs those that are finished or stale. */
-export const recoverSavedRun = (): void => {
+const sortOutSavedRuns = (): void => {
     // A run can be live already, if the saved ones could not be read at launch.
     const { run: live } = useRun.getState();
-    const saved = readSavedRuns(recoverLate).filter(
-        ({ sessionId }) => sessionId !== live?.sessionId,
-    );
-    const offered = live ? null : (saved.findLast((run) => isResumable(run, Date.now())) ?? null);
+    const saved = readSavedRuns().filter(({ sessionId }) => sessionId !== live?.sessionId);
+    const canOffer = (run: Run): boolean =>
+        !live && isResumable(run, Date.now()) && isUnlogged(run);
+    const offered = saved.findLast(canOffer) ?? null;
 
+    for (const { sessionId } of saved) {
+        const edit = savedEditOf(sessionId);
+        if (edit) editSession(sessionId, edit);
+    }
     for (const run of saved) if (run !== offered) logAsSaved(run);
     useRun.setState({ interrupted: offered });
     watchOffer();
 };
 
-/** The prompt may now open under a finger that was meant for something else. */
-const recoverLate = (): void => {
-    recoverSavedRun();
-    if (useRun.getState().interrupted) ignoreTouchesBriefly();
+export const recoverSavedRun = (): void => {
+    onSavedRunsReadable(() => {
+        sortOutSavedRuns();
+        // The prompt may have opened under a finger that was meant for something else.
+        if (useRun.getState().interrupted) ignoreTouchesBriefly();
+    });
+    sortOutSavedRuns();
 };

@@ -1,7 +1,8 @@
 import { nanoid } from 'nanoid';
 
+import { canAddRound, withOneMoreRound } from '@/domain/added-round';
 import { msUntilRefresh } from '@/domain/clock-face';
-import type { Draft } from '@/domain/preset';
+import type { Draft, DraftOrigin } from '@/domain/preset';
 import { isWorthLogging, type Run } from '@/domain/run';
 import { samePosition, type Position } from '@/domain/schedule';
 import { carryOver, firstStep, type Step } from '@/domain/step';
@@ -10,6 +11,7 @@ import {
     undoableStep,
     type UndoableEvent,
     type UndoableRun,
+    type Unskipped,
 } from '@/domain/undo';
 import { showNotice } from '@/stores/notice';
 import { fileFinishedRun, useRun } from '@/stores/run';
@@ -79,25 +81,39 @@ export const tick = (): void => {
     if (!run?.paused || unskipped) send({ type: 'tick' });
 };
 
-export const startRun = (preset: Run['preset']): void => {
+const isFree = (): boolean => {
     const { run, interrupted } = useRun.getState();
-    if (!run && !interrupted) begin(firstStep(preset, nanoid(), Date.now()));
+    return !run && !interrupted;
+};
+
+export const startRun = (preset: Run['preset']): void => {
+    if (isFree()) begin(firstStep(preset, nanoid(), Date.now()));
 };
 
 /** Runs a draft from the Editor without saving it as a preset. */
-export const startDraft = (draft: Draft): void => {
+export const startDraft = (draft: Draft, draftOrigin?: DraftOrigin): void => {
     const now = new Date().toISOString();
-    startRun({ ...draft, id: null, builtIn: false, createdAt: now, updatedAt: now });
+    startRun({ ...draft, id: null, builtIn: false, createdAt: now, updatedAt: now, draftOrigin });
+};
+
+/** "One more round", for the session that has just ended. */
+export const addRound = (): void => {
+    const { finished } = useRun.getState();
+    const now = Date.now();
+    if (isFree() && finished && canAddRound(finished, now)) {
+        begin({ run: withOneMoreRound(finished, now), cue: null });
+    }
 };
 
 export const resumeInterruptedRun = (): void => {
     const { interrupted } = useRun.getState();
-    if (interrupted) begin({ run: carryOver(interrupted, Date.now()), cue: null });
+    if (!interrupted) return;
+    begin({ run: carryOver(interrupted, Date.now()), cue: interrupted.paused ? null : 'tick' });
 };
 
 export const pauseRun = (): void => send({ type: 'pause' });
 
-/** For when leaving the app, or Android's media control, is what pauses the run. */
+/** For when leaving the app, or swiping it from Android's Recents, is what pauses the run. */
 export const pauseRunSilently = (): void => send({ type: 'pause', silent: true });
 
 export const resumeRun = (): void => send({ type: 'resume' });
@@ -106,7 +122,7 @@ export const togglePause = (): void => (useRun.getState().run?.paused ? resumeRu
 
 export const skipPhase = (from: Position): void => send({ type: 'skip', from });
 
-export const undoSkip = (): void => send({ type: 'undo' });
+export const undoSkip = (offer?: Unskipped | null): void => send({ type: 'undo', offer });
 
 export const endRun = (): void => send({ type: 'end' });
 

@@ -1,17 +1,17 @@
-import type { Draft, Preset } from '@/domain/preset';
+import { PLAIN_FIELDS, type Draft, type Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
 const RELEASED_AT = '2027-01-01T00:00:00.000Z';
 
 const builtIn = (
     id: 'boxing' | 'mma' | 'tabata' | 'hiit',
-    draft: Omit<Draft, 'name' | 'prepSec' | 'signalSec'>,
+    draft: Omit<Draft, 'name' | 'prepSec' | keyof typeof PLAIN_FIELDS>,
 ): Preset => ({
     id,
     name: t(`presets.builtIn.${id}`),
     ...draft,
     prepSec: 10,
-    signalSec: 0,
+    ...PLAIN_FIELDS,
     builtIn: true,
     createdAt: RELEASED_AT,
     updatedAt: RELEASED_AT,

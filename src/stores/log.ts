@@ -4,8 +4,8 @@ import { fullerAccount, sessionSchema, type Session, type SessionEdit } from '@/
 import { readableRecords, readerFor, reviseRecord, type Revision } from '@/storage/records';
 import { sessionsSlot } from '@/storage/slots';
 
-import { forgetRun } from './saved-runs';
-import { follow, vault } from './saving';
+import { forgetLoggedRun, forgetRun, savedEditOf, saveEditWithRun } from './saved-runs';
+import { follow, useSaveFailed, vault } from './saving';
 
 /** Null until a screen asks for the log, so that launching never pays for a long history. */
 export const useLog = create<{ sessions: Session[] | null }>(() => ({ sessions: null }));
@@ -34,10 +34,11 @@ const queueRevision = (id: string, revision: Revision<Session>, onStored?: () =>
 
 /** The session's saved run is its only stored copy, and stays until the log has been written. */
 export const logSession = (session: Session): void => {
+    const edit = savedEditOf(session.id);
     queueRevision(
         session.id,
-        (logged) => (logged ? fullerAccount(logged, session) : session),
-        () => forgetRun(session.id),
+        (logged) => (logged ? fullerAccount(logged, session) : { ...session, ...edit }),
+        () => forgetLoggedRun(session),
     );
     vault.flush();
 };
@@ -45,6 +46,7 @@ export const logSession = (session: Session): void => {
 export const editSession = (id: string, edit: SessionEdit): void => {
     queueRevision(id, (logged) => logged && { ...logged, ...edit });
     vault.flush();
+    if (useSaveFailed.getState()) saveEditWithRun(id, edit);
 };
 
 export const deleteSession = (id: string): void => {
