@@ -33,7 +33,8 @@ module.exports = defineConfig([
     { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts'] },
     expo,
     {
-        settings: { 'import/resolver': { typescript: true } },
+        // tsc checks what is imported from a library, and parsing each one again is slow.
+        settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     },
     {
         files: ['*.config.js'],

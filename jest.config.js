@@ -8,6 +8,14 @@ const moduleNameMapper = {
 };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
+/** As for a phone, whose engine needs little rewritten. */
+const babelFor = (platform) => [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+];
+/** Every library but React Native's own, which are written in Flow. */
+const LIBRARY = '/node_modules/(?!react-native/|@react-native/).*\\.[jt]sx?$';
+
 /** Screens are rendered under each phone's preset. */
 const screensOn = (platform) => {
     const { transformIgnorePatterns } = require('jest-expo/jest-preset');
@@ -17,6 +25,10 @@ const screensOn = (platform) => {
         roots,
         moduleNameMapper,
         testMatch: ['**/*.test.tsx'],
+        transform: {
+            [LIBRARY]: ['<rootDir>/test/compile-library.js', { platform }],
+            '\\.[jt]sx?$': babelFor(platform),
+        },
         resolver: 'react-native-worklets/jest/resolver',
         setupFiles: ['react-native-unistyles/mocks', '<rootDir>/src/theme/register.ts'],
         transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
@@ -33,7 +45,7 @@ module.exports = {
             displayName: 'logic',
             roots,
             moduleNameMapper,
-            transform: { '\\.[jt]s$': 'babel-jest' },
+            transform: { '\\.[jt]s$': babelFor('ios') },
             testMatch: ['**/*.test.ts'],
             testEnvironment: '<rootDir>/test/time-zone-environment.js',
             transformIgnorePatterns: ['/node_modules/(?!nanoid|expo/)'],
