@@ -10,7 +10,8 @@ export class Player {
     playing = false;
     loop = false;
     volume = 1;
-    listeners = [];
+    isLoaded = true;
+    listeners = new Set();
     #positionMs = 0;
     #startedAt = 0;
     /** Counts starts and stops, so that events planned for an earlier stretch of playing lapse. */
@@ -34,7 +35,8 @@ export class Player {
     }
 
     addListener(_event, listener) {
-        this.listeners.push(listener);
+        this.listeners.add(listener);
+        return { remove: () => this.listeners.delete(listener) };
     }
 
     emit(status) {

@@ -48,6 +48,29 @@ test('priming leaves a gong at the tap ringing', async () => {
     expect(app.phone.heard).toMatchObject([{ name: 'gong', toMs: 3000 }]);
 });
 
+test('no player is paused while its file is on its way, which would reject its play()', async () => {
+    const { app } = await browse();
+    const { phone } = app;
+    const aborted = [];
+    for (const player of phone.players) {
+        const { start, pause } = Object.getPrototypeOf(player);
+        let isWaiting = false;
+        Object.defineProperty(player, 'paused', { get: () => !isWaiting && !player.playing });
+        player.isLoaded = false;
+        player.start = () => (player.isLoaded ? start.call(player) : (isWaiting = true));
+        player.pause = () => (isWaiting ? aborted.push(player.name) : pause.call(player));
+        phone.after(5200, () => {
+            player.isLoaded = true;
+            if (isWaiting) player.start();
+            isWaiting = false;
+        });
+    }
+    await watch(app, { ...SHORT, prepSec: 5 }, 5300);
+    expect(aborted).toEqual([]);
+    expect(phone.playing.map(({ name }) => name)).toContain('gong');
+    expect(phone.playing.filter(({ muted }) => muted)).toEqual([]);
+});
+
 test('a blocked sound raises the banner', async () => {
     const { app } = await browse();
     app.phone.blocksAudio = true;

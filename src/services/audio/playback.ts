@@ -8,3 +8,5 @@ export const startPlayback = (player: AudioPlayer, volume: number): void => {
     player.volume = volume;
     player.play();
 };
+
+export const stopPlayback = (player: AudioPlayer): void => player.pause();

@@ -18,3 +18,14 @@ export const startPlayback = (player: AudioPlayer, volume: number): void => {
     player.play();
     if (player.paused) throw new Error('The browser blocked the sound');
 };
+
+/** A pause before the file has come would reject the pending `play()`, so until then it is muted. */
+export const stopPlayback = (player: AudioPlayer): void => {
+    if (player.isLoaded || player.paused) return player.pause();
+    player.muted = true;
+    const loading = player.addListener('playbackStatusUpdate', () => {
+        if (!player.isLoaded) return;
+        loading.remove();
+        if (player.muted) player.pause();
+    });
+};

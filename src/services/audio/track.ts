@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
 
-import { startPlayback } from './playback';
+import { startPlayback, stopPlayback } from './playback';
 import { soundFile, type SoundName } from './sound-files';
 import { reportRefusal, reportTrouble } from './trouble';
 
@@ -60,7 +60,7 @@ export class Track {
 
     pause(): void {
         this.isOn = false;
-        this.player?.pause();
+        if (this.player) stopPlayback(this.player);
     }
 
     /** A player that cannot be moved counts as failed, so a new source brings it to its start. */
