@@ -53,16 +53,18 @@ export const expectAllLetGo = ({ phone }) => {
     expect(phone.music.at(-1).level).toBe('full');
 };
 
-/** The music dipped while cues rang, and from a countdown's first tick to the end of its gong. */
+/** The music dipped while cues rang, and from a countdown's first sound to the end of its gong. */
 export const expectDipsAroundCues = ({ phone }, startedAt = NOW) => {
     const dips = [];
     let last;
     for (const cue of phone.heard.filter(({ at }) => at >= startedAt)) {
         const until = cue.at + phone.playersOf(cue.name)[0].lengthMs;
         const dip = dips.at(-1);
-        if (dip && (cue.at <= dip.until || last === 'tick')) dip.until = Math.max(dip.until, until);
+        const leadsIntoTick = cue.name === 'tick' && cue.at < last?.at + 1200;
+        const countsDown = last?.name === 'tick' || (leadsIntoTick && last.name !== 'pause');
+        if (dip && (cue.at <= dip.until || countsDown)) dip.until = Math.max(dip.until, until);
         else dips.push({ from: cue.at, until });
-        last = cue.name;
+        last = cue;
     }
     const music = phone.music.slice(1).filter(({ at }) => at >= startedAt);
     expect(music.map(({ level }) => level)).toEqual(dips.flatMap(() => ['ducked', 'full']));
@@ -83,7 +85,7 @@ export const expectWholeLockedSession = async (app, preset) => {
     expect(app.stored('sessions')).toContainEqual(
         expect.objectContaining({
             status: 'completed',
-            workSecDone: preset.rounds * preset.workSec,
+            workSecDone: preset.sets * preset.rounds * preset.workSec,
         }),
     );
 };

@@ -265,6 +265,20 @@ test('the media control names the preset, the phase and the round', async () => 
     expect(app.phone.titleChanges).toBe(3);
 });
 
+test('in a session of sets, it also names the set and the break', async () => {
+    const app = await watch(android(), { ...SHORT, rounds: 1, sets: 2, breakSec: 20 }, 0);
+    const titles = [];
+    for (const ms of [6000, 15_000, 20_000]) {
+        await app.phone.wait(ms);
+        titles.push(app.phone.mediaControl.title);
+    }
+    expect(titles).toEqual([
+        'Pads · Work · Round 1/1 · Set 1/2',
+        'Pads · Break · Set 2 next',
+        'Pads · Work · Round 1/1 · Set 2/2',
+    ]);
+});
+
 test('the title follows an Undo, which has no sound', async () => {
     const app = await watch(android(), SHORT, 10_000);
     app.skipPhase(app.run());

@@ -13,8 +13,7 @@ const mute = (player: AudioPlayer): void => {
 };
 
 /** One sound. It is rewound as soon as it ends, so that striking it needs no wait. */
-export class CuePlayer {
-    private readonly track: Track;
+export class CuePlayer extends Track {
     private atStart = true;
     private isDue = false;
     private ringTimer?: ReturnType<typeof setTimeout>;
@@ -23,40 +22,36 @@ export class CuePlayer {
         cue: Cue,
         private readonly onOver: () => void,
     ) {
-        this.track = new Track(cue, { setUp: mute, onChange: () => this.comeToRest() });
+        super(cue, { setUp: mute, onChange: () => this.finish() });
     }
 
     get isRinging(): boolean {
-        return this.isDue || this.track.isOn;
-    }
-
-    load(): void {
-        this.track.load();
+        return this.isDue || this.isOn;
     }
 
     /** Starts the player silently and stops it, after which a browser lets it play unasked. */
     prime(): void {
-        if (this.track.isOn) return;
-        this.track.play(0);
-        this.track.pause();
+        if (this.isOn) return;
+        this.play(0);
+        this.pause();
     }
 
     /** Counts the cue as ringing from now, so that the music ducks and the loop stays on for it. */
-    expectStrike(): void {
+    markDue(): void {
         this.isDue = true;
     }
 
     async strike(volume: number): Promise<void> {
         if (!this.atStart) await this.rewind();
-        this.track.play(volume);
+        this.play(volume);
         this.isDue = false;
         this.atStart = false;
-        if (this.track.isOn) this.ringTimer = setTimeout(() => this.comeToRest(), LONGEST_RING_MS);
-        else this.comeToRest();
+        if (this.isOn) this.ringTimer = setTimeout(() => this.finish(), LONGEST_RING_MS);
+        else this.finish();
     }
 
     /** For a cue that has ended or failed, or that was started or stopped from outside. */
-    private comeToRest(): void {
+    private finish(): void {
         void this.rewind();
         this.onOver();
     }
@@ -64,9 +59,9 @@ export class CuePlayer {
     private async rewind(): Promise<void> {
         clearTimeout(this.ringTimer);
         // Android would replay an ended player as soon as it is moved back.
-        this.track.pause();
-        if (this.track.player) mute(this.track.player);
-        await this.track.seekToStart();
+        this.pause();
+        if (this.player) mute(this.player);
+        await this.seekToStart();
         this.atStart = true;
     }
 }

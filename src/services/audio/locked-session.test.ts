@@ -10,7 +10,7 @@ import {
     pocket,
     SHORT,
 } from '@test/phone/listening';
-import { cueSheet, NOW, seededRandom } from '@test/samples';
+import { aPreset, cueSheet, NOW, seededRandom, TABATA_IN_SETS } from '@test/samples';
 
 const NO_LOOP = {
     '@/services/audio/keep-alive': {
@@ -18,8 +18,6 @@ const NO_LOOP = {
             load = () => true;
             play() {}
             pause() {}
-            showControl() {}
-            hideControl() {}
         },
     },
 };
@@ -32,6 +30,12 @@ describe.each(['ios', 'android'])('on a double of %s', (os) => {
         expect(app.stored('audioWarning')).toBe(null);
         // Each change of mode re-routes Android's speaker, so there it is set once for a session.
         if (os === 'android') expect(app.phone.modeChanges).toBe(2);
+    });
+
+    test('a locked Tabata in four sets sounds every cue on time', async () => {
+        const app = open(os);
+        await expectWholeLockedSession(app, aPreset(TABATA_IN_SETS));
+        expect(namesHeard(app).filter((name) => name === 'break-gong')).toHaveLength(3);
     });
 
     test('without the loop nothing sounds, and on return one gong does, with the banner', async () => {

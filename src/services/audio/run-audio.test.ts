@@ -118,6 +118,37 @@ describe.each(['ios', 'android'])('on a double of %s', (os) => {
         });
     });
 
+    test('Resume from the prompt ticks, over the music and not instead of it', async () => {
+        const { store } = await watch(open(os), SHORT, 10_000);
+        const app = boot({ phone: new PHONES[os](), store });
+        app.acceptInterruptedRun();
+        await app.phone.wait(1000);
+        expect(app.phone.heard).toMatchObject([{ name: 'tick', volume: 1, fromMs: 0, toMs: 100 }]);
+        expect(musicLevels(app)).toEqual(['full', 'ducked', 'full']);
+    });
+
+    // The double gong rings for 3.6 s, and the loop and Android's service go just after it.
+    test.each([500, 3600, 3625, 3650])(
+        'one more round, %i ms after the end, sounds locked',
+        async (ms) => {
+            const app = await watch(open(os), { ...SHORT, restSec: 15 }, 50_000 + ms);
+            app.addRound();
+            await app.phone.wait(200);
+            app.phone.lock();
+            await app.phone.wait(20_000);
+            if (os === 'android')
+                expect(app.phone.mediaControl.title).toBe('Pads · Work · Round 3/3');
+            await app.phone.wait(15_000);
+
+            const sheet = cueSheet({ ...SHORT, restSec: 15, rounds: 3 });
+            expectOnTime(app, sheet, { fromMs: 51_000 });
+            expect(app.phone.heard.find(({ name }) => name === 'double-gong').toMs).toBe(3600);
+            expectDipsAroundCues(app);
+            expectAllLetGo(app);
+            expect(app.stored('audioWarning')).toBe(null);
+        },
+    );
+
     describe('the music', () => {
         test.each([{ duckOthers: false }, { gongVolume: 0 }])(
             'is untouched with %j',
@@ -133,6 +164,23 @@ describe.each(['ios', 'android'])('on a double of %s', (os) => {
 
         test('is never stopped by a gong at the tap, which waits for the mode', () =>
             expectWholeLockedSession(open(os), { ...SHORT, prepSec: 0, restSec: 0 }));
+
+        test.each([0, 3])(
+            'with no rest, dips once for the ticks and their gong (warning %i)',
+            async (warningSec) => {
+                const app = await watch(open(os), { ...SHORT, restSec: 0, warningSec }, 10_000);
+                const [heard, levels] = [namesHeard(app).length, musicLevels(app).length];
+                app.phone.lock();
+                await app.phone.wait(15_000);
+                expect(namesHeard(app).slice(heard)).toEqual([
+                    warningSec ? 'beep' : 'tick',
+                    'tick',
+                    'tick',
+                    'gong',
+                ]);
+                expect(musicLevels(app).slice(levels)).toEqual(['ducked', 'full']);
+            },
+        );
 
         test('dips for the volume slider’s gong, and comes back', async () => {
             const app = open(os, { gongVolume: 0.25 });

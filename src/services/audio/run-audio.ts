@@ -2,10 +2,8 @@ import { setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { CUES, type Cue } from '@/domain/cues';
-import { drawnText } from '@/domain/drawn-text';
 import type { Run } from '@/domain/run';
-import { samePosition, type LivePhase } from '@/domain/schedule';
-import { t } from '@/locale/i18n';
+import { samePosition } from '@/domain/schedule';
 import { useSettings } from '@/stores/settings';
 
 import { createCallQueue } from '../call-queue';
@@ -13,23 +11,23 @@ import { isInMode, switchMode, type Mixing } from './audio-mode';
 import { CountdownDip } from './countdown-dip';
 import { CuePlayer } from './cue-player';
 import { KeepAlive, type LoopListeners } from './keep-alive';
+import { hideControl, showControl } from './media-control';
 import { NEEDS_PRIMING } from './playback';
+import type { Track } from './track';
 import { reportTrouble } from './trouble';
 
-/** iOS can pause the loop without a word, so it is also looked at this often. */
-const INSPECT_EVERY_MS = 1000;
+/** iOS can pause the loop unreported, so a run reconciles this often even if nothing changed. */
+const RECONCILE_EVERY_MS = 1000;
 /** Time for a screen to open. Safari counts a timer as part of the tap for up to a second. */
 const AFTER_OPENING_MS = 500;
 
 const IS_ANDROID = Platform.OS === 'android';
 const enqueue = createCallQueue(reportTrouble);
 
-type LiveRun = Run & { phase: LivePhase };
-
 let loop: KeepAlive;
 /** The live run, paused or not. */
-let run: LiveRun | null = null;
-let inspectedAt = -Infinity;
+let run: Run | null = null;
+let reconciledAt = -Infinity;
 
 const isRunning = (): boolean => run !== null && !run.paused;
 const isRinging = (): boolean => cuePlayers.some((cue) => cue.isRinging);
@@ -48,19 +46,11 @@ const wantedMixing = (): Mixing => {
     return ducks ? 'duckOthers' : 'mixWithOthers';
 };
 
-const titleOf = ({ preset: { name, rounds }, phase, round }: LiveRun): string =>
-    t('mediaControl.title', {
-        name: drawnText(name),
-        phase: t(`mediaControl.${phase}`),
-        round,
-        rounds,
-    });
-
 /** Brings the loop, the mode and the dip to what is wanted now, from whatever state they are in. */
 const reconcile = async (): Promise<void> => {
     if (!wantsLoop()) {
-        loop.pause();
-        if (!run) loop.hideControl();
+        if (loop.isOn) loop.pause();
+        if (!run && loop.player) hideControl(loop.player);
     } else if (loop.needsStarting && loop.load()) {
         // Started in any other mode, the loop would hold the music down for the whole session.
         await switchMode('mixWithOthers');
@@ -68,9 +58,8 @@ const reconcile = async (): Promise<void> => {
         // iOS refuses during a call, and resumes the loop afterwards only if the mode is still mix.
         if (!loop.isOn) return;
     }
-    if (IS_ANDROID && run && useSettings.getState().backgroundAudio) {
-        loop.showControl(titleOf(run), run.paused);
-    }
+    const hasControl = IS_ANDROID && useSettings.getState().backgroundAudio;
+    if (hasControl && run && loop.player) showControl(loop.player, run);
 
     const switched = await switchMode(wantedMixing());
     // iOS applies a mode when the session is activated, which `play` does.
@@ -78,24 +67,17 @@ const reconcile = async (): Promise<void> => {
     countdownDip.reconcile();
 };
 
-const settle = (): void => {
-    inspectedAt = performance.now();
+const queueReconcile = (): void => {
+    reconciledAt = performance.now();
     enqueue(reconcile);
 };
 
-const inspect = (): void => {
-    if (performance.now() - inspectedAt >= INSPECT_EVERY_MS) settle();
-};
-
-const cues = Object.fromEntries(CUES.map((cue) => [cue, new CuePlayer(cue, settle)])) as Record<
-    Cue,
-    CuePlayer
->;
-const cuePlayers = Object.values(cues);
-const countdownDip = new CountdownDip(settle);
+const cuePlayers = CUES.map((cue) => new CuePlayer(cue, queueReconcile));
+const playerOf = (cue: Cue): CuePlayer => cuePlayers[CUES.indexOf(cue)]!;
+const countdownDip = new CountdownDip(queueReconcile);
 
 /** Each player blocks the screen while it is made, so they take turns. */
-const loadInTurn = ([next, ...rest]: { load: () => unknown }[], afterMs: number): void => {
+const loadInTurn = ([next, ...rest]: Track[], afterMs: number): void => {
     if (!next) return;
     setTimeout(() => {
         next.load();
@@ -103,29 +85,24 @@ const loadInTurn = ([next, ...rest]: { load: () => unknown }[], afterMs: number)
     }, afterMs);
 };
 
-/** Mends any cue that has died since the last run, and in a browser, primes them all. */
-const readyCues = (): void =>
-    cuePlayers.forEach((cue) => (NEEDS_PRIMING ? cue.prime() : cue.load()));
-
 /**
  * Makes the players: at once the gong, which a run may open with, and the rest when the first
  * screen is up. It plays nothing and takes no audio focus.
  */
 export const loadSounds = (listeners: Omit<LoopListeners, 'onChange'>): void => {
-    loop = new KeepAlive({ ...listeners, onChange: settle });
-    cues.gong.load();
+    loop = new KeepAlive({ ...listeners, onChange: queueReconcile });
+    playerOf('gong').load();
     loadInTurn([loop, ...cuePlayers, countdownDip], AFTER_OPENING_MS);
 };
 
 export const playCue = (cue: Cue): void => {
-    const strike = (): void => void cues[cue].strike(useSettings.getState().gongVolume);
-    cues[cue].expectStrike();
-    // A cue in the wrong mode could stop the music, or fail to duck it. Under the loop, iOS is in a
-    // safe mode and ducks a cue that has already begun.
+    playerOf(cue).markDue();
+    // In the wrong mode, a cue would stop the music or fail to duck it. On iOS the loop's mode is
+    // safe to start in, and the music still dips when the mode changes after the cue has begun.
     const needsModeFirst = !isInMode(wantedMixing()) && (IS_ANDROID || !loop.isOn);
-    if (needsModeFirst) settle();
-    enqueue(strike);
-    settle();
+    if (needsModeFirst) queueReconcile();
+    enqueue(() => void playerOf(cue).strike(useSettings.getState().gongVolume));
+    queueReconcile();
 };
 
 /**
@@ -138,15 +115,20 @@ export const releaseLateFocus = (): void =>
         await setIsAudioActiveAsync(false).finally(() => setIsAudioActiveAsync(true));
     });
 
+/** Reloads any cue that has failed since the last run, and in a browser, primes them all. */
+const prepareCues = (): void =>
+    cuePlayers.forEach((cue) => (NEEDS_PRIMING ? cue.prime() : cue.load()));
+
 /** Called at every step of a run, with the run as it now is and the sound that is due. */
 export const soundRun = (next: Run, cue: Cue | null): void => {
     const before = run;
-    run = next.phase === 'done' ? null : (next as LiveRun);
+    run = next.phase === 'done' ? null : next;
     countdownDip.follow(next, cue);
 
+    const isUnchanged = before?.paused === next.paused && samePosition(before, next);
     if (cue) playCue(cue);
-    else if (before?.paused === next.paused && samePosition(before, next)) inspect();
-    else settle();
+    else if (!isUnchanged || performance.now() - reconciledAt >= RECONCILE_EVERY_MS)
+        queueReconcile();
 
-    if (!before) setTimeout(readyCues, AFTER_OPENING_MS);
+    if (!before) setTimeout(prepareCues, AFTER_OPENING_MS);
 };

@@ -5,7 +5,7 @@ import { soundFile, type SoundName } from './sound-files';
 import { reportRefusal, reportTrouble } from './trouble';
 
 /** What a player did without the app asking: by reaching its end, or for the OS or a headset. */
-export type TrackChange = 'started' | 'stopped' | 'failed';
+type TrackChange = 'started' | 'stopped' | 'failed';
 
 interface TrackOptions {
     /** Runs whenever the player has been given its source. */
@@ -15,7 +15,7 @@ interface TrackOptions {
     updateInterval?: number;
 }
 
-/** One file's native player. It is made when first needed, and mended when it has died. */
+/** One file's native player. It is made when first needed, and reloaded after a failure. */
 export class Track {
     /** Missing until `load` has worked. */
     player?: AudioPlayer;
@@ -46,7 +46,7 @@ export class Track {
         }
     }
 
-    play(volume: number): void {
+    play(volume = 1): void {
         const player = this.load();
         if (!player) return;
         try {
@@ -74,12 +74,16 @@ export class Track {
     }
 
     private createPlayer(): AudioPlayer {
-        const { updateInterval, onStatus } = this.options;
+        const { updateInterval, onChange, onStatus } = this.options;
         const player = createAudioPlayer(soundFile(this.name), { updateInterval });
         player.addListener('playbackStatusUpdate', (status) => {
             const change = this.changeIn(status, player);
             this.isIdle = status.playbackState === 'idle';
-            if (change) this.follow(change);
+            if (change) {
+                this.isOn = change === 'started';
+                if (change === 'failed') this.fail();
+                onChange(change);
+            }
             onStatus?.(status);
         });
         return player;
@@ -94,11 +98,5 @@ export class Track {
         if (playing) return 'started';
         // Android counts a player that is still loading as paused.
         return player.isBuffering ? null : 'stopped';
-    }
-
-    private follow(change: TrackChange): void {
-        this.isOn = change === 'started';
-        if (change === 'failed') this.fail();
-        this.options.onChange(change);
     }
 }
