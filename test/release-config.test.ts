@@ -1,19 +1,18 @@
-import { execSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
 import { describe, expect, test } from '@jest/globals';
 
-const expo = (command, variant = '') =>
-    JSON.parse(
-        execSync(`npx ${command} --json`, {
-            encoding: 'utf8',
-            maxBuffer: 2 ** 26,
-            env: { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1' },
-        }),
+/** The app's config, with the manifest and the plist as the config plugins generate them. */
+const introspect = (variant) => {
+    const output = execFileSync(
+        process.execPath,
+        [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+        { maxBuffer: 2 ** 26, env: { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1' } },
     );
-
-/** The manifest and the plist as the config plugins generate them. */
-const generated = (variant) => expo('expo config --type introspect', variant)._internal.modResults;
+    const { version, android, _internal } = JSON.parse(output);
+    return { version, versionCode: android.versionCode, ..._internal.modResults };
+};
 
 const permissions = ({ android }, removed) =>
     android.manifest.manifest['uses-permission']
@@ -28,13 +27,13 @@ const PLAYBACK = [
 ];
 
 describe('the release build', () => {
-    const config = generated();
+    const config = introspect('');
 
     test('has a build number that grows with the version', () => {
-        const { version, android } = expo('expo config');
+        const { version, versionCode } = config;
         const [major, minor, patch] = version.split('.').map(Number);
-        expect(android.versionCode).toBe(major * 10_000 + minor * 100 + patch);
-        expect(config.ios.infoPlist.CFBundleVersion).toBe(String(android.versionCode));
+        expect(versionCode).toBe(major * 10_000 + minor * 100 + patch);
+        expect(config.ios.infoPlist.CFBundleVersion).toBe(String(versionCode));
     });
 
     test('asks Android only for playback', () => {
@@ -91,5 +90,5 @@ describe('the release build', () => {
 });
 
 test('the development build can reach its dev server', () => {
-    expect(permissions(generated('development'), false)).toContain('INTERNET');
+    expect(permissions(introspect('development'), false)).toContain('INTERNET');
 });

@@ -35,6 +35,7 @@ export class Phone {
     };
     #lastDeliveryAt = 0;
     #hasWakeTag = false;
+    #hasRunJs = false;
     #random = seededRandom(4);
 
     latency() {
@@ -49,8 +50,9 @@ export class Phone {
 
     /** Runs JS now, or as soon as the OS lets it. */
     runJs(act, isAllowed = () => !this.isSuspended()) {
-        if (isAllowed()) act();
-        else this.#held.push({ act, isAllowed });
+        if (!isAllowed()) return void this.#held.push({ act, isAllowed });
+        this.#hasRunJs = true;
+        act();
     }
 
     /** Events and the results of native calls reach JS late, but in the order of their making. */
@@ -89,9 +91,11 @@ export class Phone {
         while (this.#events[0]?.at <= until) {
             const { at, act } = this.#events.shift();
             this.now = at;
+            this.#hasRunJs = false;
             act();
             for (const held of this.#held.splice(0)) this.runJs(held.act, held.isAllowed);
-            await nextTurn();
+            // Only JS leaves promises to settle, and a turn for each native event is slow.
+            if (this.#hasRunJs) await nextTurn();
         }
         this.now = until;
     }

@@ -53,14 +53,15 @@ test('on Android, a locked Boxing session sounds every cue through headset press
     const app = await pocket(open('android'), BOXING, 1000);
     const random = seededRandom(1);
     const reached = new Set();
-    while (app.phone.now < NOW + cueSheet(BOXING).at(-1)[0]) {
+    const sheet = cueSheet(BOXING);
+    while (app.phone.now < NOW + sheet.at(-1)[0]) {
         const button = ['toggle', 'toggle', 'play', 'pause', 'stop'][Math.floor(random() * 5)];
         reached.add(app.phone.pressHeadsetButton(button));
         await app.phone.wait(Math.floor(random() ** 2 * 6000));
         expect(app.run()?.paused).not.toBe(true);
     }
     await app.phone.wait(5000);
-    expectOnTime(app, cueSheet(BOXING));
+    expectOnTime(app, sheet);
     expect([...reached]).toEqual(expect.arrayContaining(['keep-alive', 'gong', 'beep']));
     expect(app.stored('audioWarning')).toBe(null);
     expectAllLetGo(app);
