@@ -125,10 +125,10 @@ export const soundRun = (next: Run, cue: Cue | null): void => {
     run = next.phase === 'done' ? null : next;
     countdownDip.follow(next, cue);
 
-    const isUnchanged = before?.paused === next.paused && samePosition(before, next);
+    const hasChanged = before?.paused !== next.paused || !samePosition(before, next);
+    const isOverdue = performance.now() - reconciledAt >= RECONCILE_EVERY_MS;
     if (cue) playCue(cue);
-    else if (!isUnchanged || performance.now() - reconciledAt >= RECONCILE_EVERY_MS)
-        queueReconcile();
+    else if (hasChanged || isOverdue) queueReconcile();
 
     if (!before) setTimeout(prepareCues, AFTER_OPENING_MS);
 };
