@@ -8,6 +8,8 @@ export interface SlotStore {
     read<Value>(slot: Slot<Value>): Value;
     /** Changes what is stored at this moment, so that another browser tab's records survive. */
     update<Value>(slot: Slot<Value>, change: SlotChange<Value>): void;
+    /** Whether the text that was last read or written could not be used, in part or at all. */
+    isDamaged(slot: Slot<unknown>): boolean;
     /** Deletes every key, whether or not it is a slot's. */
     clear(): void;
 }
@@ -69,6 +71,7 @@ export const createSlotStore = (store: Store): SlotStore => {
             store.set(slot.key, text);
             lastSeen.set(slot.key, { text, value });
         },
+        isDamaged: ({ key }) => lastSeen.get(key)?.isDamaged ?? false,
         clear: () => {
             lastSeen.clear();
             for (const key of store.getAllKeys()) store.delete(key);

@@ -2,13 +2,18 @@ import { createSlotStore, type SlotChange } from './slot-store';
 import type { Slot } from './slots';
 import type { Store } from './store';
 
+/** A damaged value was read, and breaks the rules. An unreadable one could not be read at all. */
+export type Health = 'sound' | 'damaged' | 'unreadable';
+
 /** Reads and changes slots, and never throws. What fails waits in memory for the next `flush`. */
 export interface Vault {
     /**
      * What is stored now, with the waiting changes applied. Never writes. If the read fails, the
      * slot counts as empty for now, and `onReadable` is called once it can be read.
      */
-    read<Value>(slot: Slot<Value>, onReadable: () => void): Value;
+    read<Value>(slot: Slot<Value>, onReadable?: () => void): Value;
+    /** What the slot's last read or write found. */
+    healthOf(slot: Slot<unknown>): Health;
     /** Adds a change to those that wait. `onStored` is called once it is safely stored. */
     queue<Value>(slot: Slot<Value>, change: SlotChange<Value>, onStored?: () => void): void;
     /** `queue`, then `flush`. */
@@ -42,7 +47,7 @@ export const createVault = (store: Store, { onReadFailed, onFlushed }: VaultList
     const slots = createSlotStore(store);
     const waiting = new Map<Slot<unknown>, Write[]>();
     /** The slots whose read failed, each with what to call once it can be read. */
-    const unread = new Map<Slot<unknown>, () => void>();
+    const unread = new Map<Slot<unknown>, (() => void) | undefined>();
     /** Until an erase has gone through, every slot reads as empty and every change waits. */
     let isErasing = false;
 
@@ -84,10 +89,14 @@ export const createVault = (store: Store, { onReadFailed, onFlushed }: VaultList
         read: (slot, onReadable) => {
             let stored = slot.empty;
             if (!isErasing && !succeeds(() => (stored = slots.read(slot)))) {
-                unread.set(slot, onReadable);
+                unread.set(slot, onReadable ?? unread.get(slot));
                 onReadFailed();
             }
             return withWaiting(slot, stored);
+        },
+        healthOf: (slot) => {
+            if (unread.has(slot)) return 'unreadable';
+            return slots.isDamaged(slot) ? 'damaged' : 'sound';
         },
         queue,
         change: (slot, change) => {

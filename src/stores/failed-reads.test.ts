@@ -104,3 +104,22 @@ test('a key is tried every 2 s, however many saves have happened meanwhile', asy
     await app.phone.wait(5000);
     expect(read.mock.calls).toEqual([['presets'], ['presets']]);
 });
+
+test.each([
+    ['missing', undefined, 'sound'],
+    ['whole', [aSession()], 'sound'],
+    ['cut off', '[{"id":', 'damaged'],
+    ['not a list', {}, 'damaged'],
+    ['holding one bad record', [aSession(), { id: 'bad' }], 'damaged'],
+])('a log that is %s says so once it can be read', async (_, sessions, health) => {
+    const store = Object.assign(storeWith(sessions && { sessions }), { failingReads: true });
+    const app = boot({ store });
+    app.loadSessions();
+    expect(app.useLog.getState().health).toBe('unreadable');
+
+    store.failingReads = false;
+    await app.phone.wait(100);
+    expect(app.useLog.getState().health).toBe(health);
+    app.eraseAllData();
+    expect(app.useLog.getState().health).toBe('sound');
+});

@@ -3,17 +3,27 @@ import { create } from 'zustand';
 import { fullerAccount, sessionSchema, type Session, type SessionEdit } from '@/domain/session';
 import { readableRecords, readerFor, reviseRecord, type Revision } from '@/storage/records';
 import { sessionsSlot } from '@/storage/slots';
+import type { Health } from '@/storage/vault';
 
 import { forgetLoggedRun, forgetRun, savedEditOf, saveEditWithRun } from './saved-runs';
 import { follow, useSaveFailed, vault } from './saving';
 
-/** Null until a screen asks for the log, so that launching never pays for a long history. */
-export const useLog = create<{ sessions: Session[] | null }>(() => ({ sessions: null }));
+interface Log {
+    /** Null until a screen asks for the log, so that launching never pays for a long history. */
+    sessions: Session[] | null;
+    /** As it was read. One bad record makes it damaged. */
+    health: Health;
+}
+
+export const useLog = create<Log>(() => ({ sessions: null, health: 'sound' }));
 
 const readSession = readerFor(sessionSchema);
 
-const showLog = (list: unknown[]): void =>
-    useLog.setState({ sessions: readableRecords(list, readSession) });
+const showLog = (list: unknown[]): void => {
+    const sessions = readableRecords(list, readSession);
+    const health = sessions.length < list.length ? 'damaged' : vault.healthOf(sessionsSlot);
+    useLog.setState({ sessions, health });
+};
 
 export const loadSessions = (): Session[] => {
     if (!useLog.getState().sessions) follow(sessionsSlot, showLog);
@@ -21,6 +31,11 @@ export const loadSessions = (): Session[] => {
 };
 
 export const useSessions = (): Session[] => useLog((log) => log.sessions) ?? loadSessions();
+
+export const useLogHealth = (): Health => {
+    useSessions();
+    return useLog((log) => log.health);
+};
 
 export const useSession = (id: string | null | undefined): Session | undefined =>
     useSessions().find((session) => session.id === id);
