@@ -18,6 +18,19 @@ export const readerFor = <Item>(schema: z.ZodType<Item>): RecordReader<Item> => 
 export const readableRecords = <Item>(list: unknown[], read: RecordReader<Item>): Item[] =>
     list.map(read).filter((record) => record !== undefined);
 
+/** The readable entries of `offered`, as they are and one for each id, that `list` has no record of. */
+export const lackingFrom = (
+    list: unknown[],
+    read: RecordReader<{ id: string }>,
+    offered: unknown[],
+): unknown[] => {
+    const ids = new Set(readableRecords(list, read).map(({ id }) => id));
+    return offered.filter((entry) => {
+        const id = read(entry)?.id;
+        return id !== undefined && !ids.has(id) && ids.add(id);
+    });
+};
+
 export const withRecordFirst = <Entry>(list: readonly Entry[], id: string): Entry[] => [
     ...list.filter((entry) => hasId(entry, id)),
     ...list.filter((entry) => !hasId(entry, id)),

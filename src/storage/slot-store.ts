@@ -29,13 +29,17 @@ const parseJson = (text: string): unknown => {
     }
 };
 
-const parse = <Value>(slot: Slot<Value>, text: string | undefined): Parsed<Value> => {
-    if (text === undefined) return { text, value: slot.empty };
-    const json = parseJson(text);
+/** What the slot makes of this JSON, whether it comes from the store or from a backup. */
+export const interpret = <Value>(slot: Slot<Value>, json: unknown): Omit<Parsed<Value>, 'text'> => {
     const result = slot.schema.safeParse(json);
-    if (result.success) return { text, value: result.data };
-    return { text, value: slot.salvage?.(json) ?? slot.empty, isDamaged: true };
+    if (result.success) return { value: result.data };
+    return { value: slot.salvage?.(json) ?? slot.empty, isDamaged: true };
 };
+
+const parse = <Value>(slot: Slot<Value>, text: string | undefined): Parsed<Value> =>
+    text === undefined
+        ? { text, value: slot.empty }
+        : { text, ...interpret(slot, parseJson(text)) };
 
 export const createSlotStore = (store: Store): SlotStore => {
     /** What was last read or written under each key. The same text is never parsed twice. */

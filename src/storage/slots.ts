@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
+import { presetSchema } from '@/domain/preset';
 import { runSchema } from '@/domain/run';
+import { sessionSchema } from '@/domain/session';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
+
+import { readerFor } from './records';
 
 /** One stored key, and how to read the JSON under it. A value keeps its unknown fields. */
 export interface Slot<Value> {
@@ -26,7 +30,10 @@ const listSlot = (key: string): Slot<unknown[]> => ({
 });
 
 export const presetsSlot = listSlot('presets');
+export const readPreset = readerFor(presetSchema);
+
 export const sessionsSlot = listSlot('sessions');
+export const readSession = readerFor(sessionSchema);
 
 export const settingsSlot: Slot<Settings> = {
     key: 'settings',

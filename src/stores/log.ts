@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { fullerAccount, sessionSchema, type Session, type SessionEdit } from '@/domain/session';
-import { readableRecords, readerFor, reviseRecord, type Revision } from '@/storage/records';
-import { sessionsSlot } from '@/storage/slots';
+import { fullerAccount, type Session, type SessionEdit } from '@/domain/session';
+import { readableRecords, reviseRecord, type Revision } from '@/storage/records';
+import { readSession, sessionsSlot } from '@/storage/slots';
 import type { Health } from '@/storage/vault';
 
 import { forgetLoggedRun, forgetRun, savedEditOf, saveEditWithRun } from './saved-runs';
@@ -16,8 +16,6 @@ interface Log {
 }
 
 export const useLog = create<Log>(() => ({ sessions: null, health: 'sound' }));
-
-const readSession = readerFor(sessionSchema);
 
 const showLog = (list: unknown[]): void => {
     const sessions = readableRecords(list, readSession);

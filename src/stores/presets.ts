@@ -1,19 +1,11 @@
 import { nanoid } from 'nanoid';
 import { create } from 'zustand';
 
-import { presetSchema, type Draft, type Preset } from '@/domain/preset';
-import {
-    readableRecords,
-    readerFor,
-    reviseRecord,
-    withRecordFirst,
-    type Revision,
-} from '@/storage/records';
-import { presetsSlot } from '@/storage/slots';
+import type { Draft, Preset } from '@/domain/preset';
+import { readableRecords, reviseRecord, withRecordFirst, type Revision } from '@/storage/records';
+import { presetsSlot, readPreset } from '@/storage/slots';
 
 import { follow, vault } from './saving';
-
-const readPreset = readerFor(presetSchema);
 
 /** The user's own presets, in their order on screen. A new one comes last. */
 export const usePresets = create<{ presets: Preset[] }>(() => ({ presets: [] }));

@@ -9,10 +9,9 @@ export const PHONES = { ios: IPhone, android: AndroidPhone };
 
 /** These keep no state of the app's, and are slow to load again. */
 const SHARED = Object.fromEntries(
-    ['zod', 'zustand', 'i18next', 'unicode-segmenter/grapheme'].map((name) => [
-        name,
-        jest.requireActual(name),
-    ]),
+    ['zod', 'zustand', 'dayjs', 'papaparse', 'i18next', 'unicode-segmenter/grapheme'].map(
+        (name) => [name, jest.requireActual(name)],
+    ),
 );
 
 export const storeWith = (values = {}) => {

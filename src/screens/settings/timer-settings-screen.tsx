@@ -1,7 +1,10 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import Music from 'lucide-react-native/icons/music';
+import Save from 'lucide-react-native/icons/save';
+import Sheet from 'lucide-react-native/icons/sheet';
 import Sun from 'lucide-react-native/icons/sun';
 import type { FC } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -10,8 +13,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Page } from '@/components/layout/page';
 import { usePageWidth } from '@/components/layout/use-page-width';
 import { t } from '@/locale/i18n';
+import { exportLog, restoreBackup, saveBackup } from '@/services/backup';
 
 import { EraseRow } from './components/erase-row';
+import { FileRow } from './components/file-row';
 import { SettingsGroup } from './components/settings-group';
 import { ToggleRow } from './components/toggle-row';
 import { VolumeRow } from './components/volume-row';
@@ -46,6 +51,9 @@ export const TimerSettingsScreen: FC = () => {
                             <ToggleRow setting="keepAwake" icon={Sun} />
                         </SettingsGroup>
                         <SettingsGroup title={t('settings.data')}>
+                            <FileRow name="backup" icon={Save} errand={saveBackup} />
+                            <FileRow name="restore" icon={ArchiveRestore} errand={restoreBackup} />
+                            <FileRow name="export" icon={Sheet} errand={exportLog} />
                             <EraseRow />
                         </SettingsGroup>
                     </View>
