@@ -107,7 +107,7 @@ test('the slider follows a slide, a tap and a key but not a scroll, and sets eve
     });
 
     await test.step('in a wide window the groups stand in two columns', async () => {
-        await page.setViewportSize({ width: 1440, height: 800 });
+        await gym.resize(1440, 800);
         await expect(async () => {
             const [title, sound, screen] = await Promise.all(
                 ['Settings', 'Sound', 'Screen'].map((name) =>

@@ -13,7 +13,7 @@ export class PhoneFiles {
     async #sheet(outcome) {
         if (this.#isOpen) throw new Error('Another sheet is open');
         this.#isOpen = true;
-        await new Promise(setImmediate);
+        await Promise.resolve();
         this.#isOpen = false;
         return outcome();
     }

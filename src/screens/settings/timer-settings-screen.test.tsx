@@ -1,16 +1,23 @@
 // Runs twice: under Jest's iOS preset, and under its Android preset.
 import { activate, open, played, press, store, wait } from '@test/screens/app';
 
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { PhoneFiles } from '@test/phone/files';
+import { aSession } from '@test/samples';
+
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { t } from '@/locale/i18n';
 import { ignoreTouchesBriefly, noteDown } from '@/services/touch-guard';
+import { logSession } from '@/stores/log';
 import { useSettings } from '@/stores/settings';
+
+const files = new PhoneFiles();
+for (const [name, module] of Object.entries(files.modules)) jest.doMock(name, () => module);
 
 const SWITCHES = Object.entries(DEFAULT_SETTINGS).filter(([, on]) => typeof on === 'boolean');
 
@@ -82,4 +89,18 @@ test(`${Platform.OS}: a slide is stored and heard, unless it is stray or is take
 
     await slideTo(94);
     expect([useSettings.getState().gongVolume, played]).toEqual([0.4, ['gong']]);
+});
+
+test(`${Platform.OS}: a backup goes to the share sheet, and comes back from the picker`, async () => {
+    await open('/settings');
+    await act(async () => logSession(aSession()));
+    await press('setting-backup');
+    files.picked = files.shared[0].bytes;
+    await press('setting-erase');
+    await press('confirm-yes');
+
+    await press('setting-restore');
+    expect(screen.getByText('Add 1 session?')).toBeTruthy();
+    await press('confirm-yes');
+    expect(JSON.parse(store.getString('sessions'))).toEqual([aSession()]);
 });
