@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, jest, test } from '@jest/globals';
 import * as fc from 'fast-check';
 
@@ -99,6 +101,24 @@ test('backup, erase and restore gives equal data, and a restore only ever adds',
     });
     await fc.assert(property, { seed: 20_270_106, numRuns: 100 });
 });
+
+const FORMATS_WITH_BACKUPS = Array.from({ length: FORMAT - 2 }, (_, index) => index + 3);
+
+test.each(FORMATS_WITH_BACKUPS)(
+    'a backup of format %i, as the app wrote it, restores whole',
+    async (format) => {
+        const file = readFileSync(`test/fixtures/backup-${format}.json`);
+        const { presets, sessions, settings } = JSON.parse(file);
+        const app = open();
+        const question = await app.pick(file);
+        expect(question.title).toBe(
+            `Add ${sessions.length} sessions and ${presets.length} presets?`,
+        );
+        question.onAccept();
+        expect(app.shown()).toMatchObject({ presets, sessions, settings });
+        expect([app.stored('presets'), app.stored('sessions')]).toEqual([presets, sessions]);
+    },
+);
 
 describe('saving', () => {
     test('a backup holds the records as they are stored, and the changes that wait', async () => {

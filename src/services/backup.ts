@@ -8,7 +8,7 @@ import { presetsSlot, readSession, sessionsSlot } from '@/storage/slots';
 import { makeSpreadsheet } from '@/storage/spreadsheet';
 import { planRestore, readContents, type Restore } from '@/stores/backup';
 import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
-import { showNotice } from '@/stores/notice';
+import { hideNotice, showNotice } from '@/stores/notice';
 import { useSaveFailed, vault } from '@/stores/saving';
 
 import { pickFile, shareFile } from './files';
@@ -91,6 +91,7 @@ const offerRestore = ({ contents, leftOut }: Backup): Reply => {
 
 export const restoreBackup: Errand = () =>
     pickFile(async (file) => {
+        hideNotice('restored');
         if (file.size > LARGEST_BACKUP_BYTES) return problem('tooLarge');
         const builtInIds = BUILT_IN_PRESETS.map(({ id }) => id);
         const backup = readBackup(new Uint8Array(await file.arrayBuffer()), builtInIds);
