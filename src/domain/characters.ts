@@ -22,14 +22,21 @@ export const excessOf = (text: string, limit: number): Excess | undefined => {
 export const outgrowsSize = (before: string, after: string, limit: number): boolean =>
     after.length > Math.max(sizeLimit(limit), before.length);
 
+/** Takes what is over the limit from just before the cursor, where the inserted text ends. */
+const cutAtCursor = (before: string, after: string, cursor: number, limit: number): string => {
+    const tail = after.slice(cursor);
+    const room = Math.max(0, limit - countGraphemes(tail));
+    const cut = collectGraphemes(after.slice(0, cursor)).slice(0, room).join('') + tail;
+    // A keyboard can report the cursor before it has moved, and the wrong text would be cut.
+    return before.endsWith(tail) && fitsInCharacters(cut, limit) ? cut : before;
+};
+
 /**
- * An edit held to both limits. What is added at the end is cut between characters; an edit anywhere
- * else is refused whole, because cutting the end would drop text that was already there.
+ * An edit, which left the cursor at `cursor`, held to both limits. Too many characters are cut from
+ * what was inserted, and never from what was there. Too large a text is refused whole.
  */
-export const limitEdit = (before: string, after: string, limit: number): string => {
-    const fits = fitsInCharacters(after, limit);
-    if (!fits && !after.startsWith(before)) return before;
-    const kept = fits ? after : collectGraphemes(after).slice(0, limit).join('');
+export const limitEdit = (before: string, after: string, cursor: number, limit: number): string => {
+    const kept = fitsInCharacters(after, limit) ? after : cutAtCursor(before, after, cursor, limit);
     return outgrowsSize(before, kept, limit) ? before : kept;
 };
 

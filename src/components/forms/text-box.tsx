@@ -15,8 +15,8 @@ interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'>
     value: string;
     /** The most characters that the field takes. `onEdit` holds the text to it. */
     limit: number;
-    /** Is offered the edited text, and returns the text to keep. */
-    onEdit: (text: string) => string;
+    /** Is offered the edited text and the cursor's place in it, and returns the text to keep. */
+    onEdit: (text: string, cursor: number) => string;
 }
 
 /** Both phones send the selection with a change, though React Native's types leave it out. */
@@ -39,7 +39,7 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-/** A text input whose cursor stays where it was when an edit is refused. */
+/** A text input whose cursor stays at the edit when that is cut or refused. */
 export const TextBox: FC<TextBoxProps> = ({
     label,
     value,
@@ -60,8 +60,10 @@ export const TextBox: FC<TextBoxProps> = ({
 
     const change = (event: TextInputChangeEvent): void => {
         const { text } = event.nativeEvent;
-        if (onEdit(text) !== value) return;
-        const cursor = Math.max(0, cursorAfter(event) - (text.length - value.length));
+        const typedTo = cursorAfter(event);
+        const kept = onEdit(text, typedTo);
+        if (kept === text) return;
+        const cursor = Math.max(0, typedTo - (text.length - kept.length));
         setPutBack({ start: cursor, end: cursor });
     };
 

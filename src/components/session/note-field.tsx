@@ -50,8 +50,8 @@ export const NoteField: FC<{ session: Session; testID: string }> = ({ session, t
         };
     }, [save]);
 
-    const edit = (text: string): string => {
-        const kept = limitEdit(note, text, NOTE_LIMIT);
+    const edit = (text: string, cursor: number): string => {
+        const kept = limitEdit(note, text, cursor, NOTE_LIMIT);
         unsaved.current = kept;
         setNote(kept);
         setExcess(kept === text ? undefined : excessOf(text, NOTE_LIMIT));
