@@ -1,9 +1,10 @@
 import { aPreset, aSession } from '../test/samples';
-import { createPreset, fillEditor, shownSeconds } from './support/editor';
+import { choose, fillEditor, shownSeconds, tapTimes } from './support/editor';
 import { expect, test } from './support/test';
 
 const WARNING_PROBLEM = 'Warning must be shorter than work';
 const SIGNAL_PROBLEM = 'Signal must be shorter than work';
+const ROUNDS_PROBLEM = 'A session can have at most 99 rounds';
 const ACCENTED = 'a'.padEnd(50_001, '\u0301');
 
 const openToEdit = (gym, fields) =>
@@ -16,17 +17,22 @@ const places = (gym) =>
         .locator('button, input, [role=radio]')
         .evaluateAll((controls) => controls.map((one) => one.getBoundingClientRect().toJSON()));
 
-/** A deliberate tap: one that the touch guard does not take for a bounce. */
-const choose = async (gym, target) => {
-    await gym.wait(400);
-    await gym.tap(target);
-};
+const duplicateOf = (gym) => gym.page.getByRole('button', { name: 'Duplicate' });
 
-const expectInView = (gym, locator) =>
-    expect(async () => {
-        await gym.wait(50);
-        await expect(locator).toBeInViewport({ ratio: 1, timeout: 200 });
-    }).toPass({ timeout: 5000 });
+const boxOf = (locator) => locator.evaluate((one) => one.getBoundingClientRect().toJSON());
+const overlap = (a, b) =>
+    a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+const expectInView = (locator) => expect(locator).toBeInViewport({ ratio: 1 });
+const expectSeconds = (gym, field, seconds) =>
+    expect.poll(() => shownSeconds(gym, field)).toBe(seconds);
+
+/** The app hears of a scroll at the next frame, and of its end on its own clock. */
+const scrollTo = async (gym, testId) => {
+    await gym.byId(testId).evaluate((one) => one.scrollIntoView({ block: 'center' }));
+    await gym.settle();
+    await gym.wait(200);
+};
 
 test('a new preset opens with the defaults, and the total follows each step', async ({ gym }) => {
     await gym.open();
@@ -45,202 +51,269 @@ test('a new preset opens with the defaults, and the total follows each step', as
 
     const before = await places(gym);
     await gym.tap('editor-workSec-seconds-minus');
-    expect(await shownSeconds(gym, 'workSec')).toBe(179);
+    await expectSeconds(gym, 'workSec', 179);
     await expect(gym.byId('editor-workSec-180')).not.toBeChecked();
     await fillEditor(gym, { rounds: 16 });
     await expect(gym.byId('editor-total')).toHaveText('1:02:54');
     expect(await places(gym)).toEqual(before);
+
+    await choose(gym, 'editor-workSec-30');
+    await choose(gym, 'editor-workSec-minutes-minus');
+    await choose(gym, 'editor-workSec-minutes-plus');
+    await expectSeconds(gym, 'workSec', 90);
+    await expect(gym.byId('editor').locator('[aria-live]', { hasText: '1 min' })).toHaveCount(2);
 });
 
-test('a held stepper repeats, and seconds then move by 5', async ({ gym }) => {
-    await gym.open({ path: '/editor' });
-    await gym.tap('editor-restSec-seconds-plus');
+test('a held stepper repeats by 5 seconds until it is lifted, or is at its limit', async ({
+    gym,
+}) => {
+    await openToEdit(gym, { workSec: 60, restSec: 61, prepSec: 52 });
     await gym.touch('touchStart', await gym.centre('editor-restSec-seconds-plus'));
+    await gym.settle();
     const seen = new Set();
     while (seen.size < 5) {
         seen.add(await shownSeconds(gym, 'restSec'));
         await gym.wait(60);
+        await gym.settle();
     }
     expect([...seen]).toEqual([61, 65, 70, 75, 80]);
     await gym.lift();
-    const atLift = await shownSeconds(gym, 'restSec');
+    const restSec = await shownSeconds(gym, 'restSec');
     await gym.wait(1000);
-    expect(await shownSeconds(gym, 'restSec')).toBe(atLift);
-    expect(atLift % 5).toBe(0);
+
+    await gym.touch('touchStart', await gym.centre('editor-prepSec-seconds-plus'));
+    // In small parts, so that the screen is drawn between one repeat and the next.
+    for (let part = 0; part < 5; part++) await gym.wait(200).then(() => gym.settle());
+    await gym.lift();
+    await choose(gym, 'editor-save');
+    await expect.poll(() => gym.stored('presets')).toMatchObject([{ restSec, prepSec: 60 }]);
 });
 
-for (const [sign, from, limits] of [
-    [
-        'plus',
-        { rounds: 97, workSec: 3530, restSec: 1793, warningSec: 52, prepSec: 52 },
-        { rounds: 99, workSec: 3600, restSec: 1800, warningSec: 60, prepSec: 60 },
-    ],
-    [
-        'minus',
-        { rounds: 3, workSec: 60, restSec: 8, warningSec: 8, prepSec: 8 },
-        { rounds: 1, workSec: 5, restSec: 0, warningSec: 0, prepSec: 0 },
-    ],
-]) {
-    test(`every held ${sign} stops at its field's limit, which is saved`, async ({ gym }) => {
-        await openToEdit(gym, from);
-        for (const stepper of [
-            'rounds',
-            'workSec-minutes',
-            'workSec-seconds',
-            'restSec-seconds',
-            'restSec-minutes',
-            'warningSec-seconds',
-            'prepSec-seconds',
-        ]) {
-            await gym.wait(400);
-            await gym.touch('touchStart', await gym.centre(`editor-${stepper}-${sign}`));
-            // In small parts, so that the screen is drawn between one repeat and the next.
-            for (let part = 0; part < 6; part++) await gym.wait(200);
-            await gym.lift();
-        }
-        await choose(gym, 'editor-save');
-        await expect.poll(() => gym.stored('presets')).toMatchObject([limits]);
-    });
-}
-
-test('twenty taps on one spot are twenty steps, while a message comes and goes', async ({
-    gym,
-    page,
-}) => {
+test('twenty taps on one spot are twenty steps, while a message goes', async ({ gym, page }) => {
     await page.setViewportSize({ width: 375, height: 667 });
     await gym.open({ path: '/editor' });
-    for (let taps = 0; taps < 3; taps++) await gym.tap('editor-workSec-minutes-minus');
+    await tapTimes(gym, 'editor-workSec-minutes-minus', 3);
     await expect(gym.text(WARNING_PROBLEM)).toBeVisible();
-    await gym.byId('editor-signalSec-0').scrollIntoViewIfNeeded();
-    const { x, y } = await gym.centre('editor-workSec-seconds-plus');
-    await gym.wait(400);
-    for (let taps = 0; taps < 20; taps++) await page.touchscreen.tap(x, y);
-    await expect.poll(() => shownSeconds(gym, 'workSec')).toBe(25);
+    await scrollTo(gym, 'editor-signalSec-0');
+    await tapTimes(gym, 'editor-workSec-seconds-plus', 20);
+    await expectSeconds(gym, 'workSec', 25);
     await expect(gym.text(WARNING_PROBLEM)).toBeHidden();
 });
 
-for (const [width, height] of [
-    [320, 568],
-    [375, 667],
-    [844, 390],
-]) {
-    test(`with Name focused, no message moves or covers a control (${width}×${height})`, async ({
-        gym,
-        page,
-    }) => {
-        await page.setViewportSize({ width, height });
-        await openToEdit(gym, { workSec: 75, warningSec: 20, signalSec: 30 });
-        await gym.tap('editor-name');
-        await gym.byId('editor-signalSec-0').scrollIntoViewIfNeeded();
-        const { x, y } = await gym.centre('editor-workSec-minutes-minus');
-        const before = await places(gym);
+test('the break comes and goes with the second set, and Sets stays under the finger', async ({
+    gym,
+}) => {
+    await gym.open({ path: '/editor?copy=tabata' });
+    const [sets, minutes] = [gym.byId('editor-sets-minus'), gym.byId('editor-breakSec-minutes')];
+    const place = await boxOf(sets);
+    expect((await boxOf(gym.byId('editor-rounds-minus'))).top).toBe(place.top);
+    await expect(minutes).toBeHidden();
+    await tapTimes(gym, 'editor-sets-plus', 2);
+    await expect(gym.byId('editor-total')).toHaveText('13:40');
+    expect(await boxOf(sets)).toEqual(place);
+    expect((await boxOf(minutes)).top).toBeGreaterThan(
+        (await boxOf(gym.byId('editor-restSec-0'))).bottom,
+    );
 
-        // A phone keeps Name focused through a tap on a stepper. A browser has to be told to.
-        await page.evaluate(() => addEventListener('mousedown', (event) => event.preventDefault()));
-        await gym.wait(400);
-        await page.touchscreen.tap(x, y);
-        await expect(gym.byId('editor').getByRole('alert')).toHaveText([
-            WARNING_PROBLEM,
-            SIGNAL_PROBLEM,
-        ]);
+    await scrollTo(gym, 'editor-signalSec-0');
+    const scrolled = await boxOf(sets);
+    expect(scrolled.top).toBeLessThan(place.top - 48);
+    await tapTimes(gym, sets, 2);
+    await expect(minutes).toBeHidden();
+    expect(await boxOf(sets)).toEqual(scrolled);
+    await scrollTo(gym, 'editor-name');
+    await expect(gym.text('Scroll for more')).toBeHidden();
+});
+
+test('with Name focused, no message moves or covers a control, or is covered', async ({
+    gym,
+    page,
+}) => {
+    await openToEdit(gym, { rounds: 9, sets: 11, workSec: 75, warningSec: 20, signalSec: 30 });
+    await gym.tap('editor-name');
+    // A phone keeps Name focused through a tap on a stepper. A browser has to be told to.
+    await page.evaluate(() => addEventListener('mousedown', (event) => event.preventDefault()));
+    const alerts = gym.byId('editor').getByRole('alert');
+    const step = async (...steppers) => {
+        for (const stepper of steppers) await gym.byId(`editor-${stepper}`).dispatchEvent('click');
+    };
+
+    for (const size of [
+        [320, 568],
+        [375, 667],
+        [844, 390],
+    ]) {
+        await gym.resize(...size);
+        await scrollTo(gym, 'editor-workSec-minutes-minus');
+        const before = await places(gym);
+        await step('rounds-plus', 'workSec-minutes-minus');
+        await expect(alerts).toHaveText([ROUNDS_PROBLEM, WARNING_PROBLEM, SIGNAL_PROBLEM]);
         await gym.wait(500);
         await expect(gym.byId('editor-name')).toBeFocused();
         expect(await places(gym)).toEqual(before);
-
-        for (const problem of [WARNING_PROBLEM, SIGNAL_PROBLEM]) {
-            const box = await gym.text(problem).boundingBox();
-            const covers = ({ left, right, top, bottom }) =>
-                left < box.x + box.width &&
-                box.x < right &&
-                top < box.y + box.height &&
-                box.y < bottom;
-            // The last two are Start and Save, which what scrolls passes under.
-            expect(before.slice(0, -2).filter(covers)).toEqual([]);
+        for (const alert of await alerts.all()) {
+            const box = await boxOf(alert);
+            // What scrolls passes under the first and the last two: Cancel, Start once and Save.
+            expect(before.slice(1, -2).filter((control) => overlap(control, box))).toEqual([]);
         }
-    });
-}
 
-test('Save and Start refuse what is wrong, and bring its message into view', async ({
+        await alerts.nth(1).evaluate((alert) => alert.scrollIntoView({ block: 'end' }));
+        const hint = await boxOf(gym.text('Scroll for more'));
+        expect(hint.top).toBeGreaterThanOrEqual((await boxOf(alerts.nth(1))).bottom);
+        await step('rounds-minus', 'workSec-minutes-plus');
+        await expect(alerts).toHaveCount(0);
+    }
+});
+
+test('Save and Start once refuse what is wrong, and bring its message into view', async ({
     gym,
     page,
 }) => {
     await page.setViewportSize({ width: 375, height: 560 });
-    await openToEdit(gym, { workSec: 60, warningSec: 25, signalSec: 30 });
+    await openToEdit(gym, { rounds: 50, workSec: 60, warningSec: 25, signalSec: 30 });
     const stored = await gym.stored('presets');
 
-    for (const [chip, button, problem] of [
-        ['editor-workSec-30', 'editor-save', SIGNAL_PROBLEM],
-        ['editor-workSec-20', 'editor-start', WARNING_PROBLEM],
+    for (const [control, scrolledTo, button, problem] of [
+        ['editor-workSec-30', 'editor-name', 'editor-save', SIGNAL_PROBLEM],
+        ['editor-workSec-20', 'editor-name', 'editor-start', WARNING_PROBLEM],
+        ['editor-sets-plus', 'editor-signalSec-0', 'editor-start', ROUNDS_PROBLEM],
     ]) {
-        await choose(gym, chip);
-        await gym.byId('editor-name').scrollIntoViewIfNeeded();
+        await scrollTo(gym, control);
+        await choose(gym, control);
+        await scrollTo(gym, scrolledTo);
         await expect(gym.text(problem)).not.toBeInViewport();
         await choose(gym, button);
-        await expectInView(gym, gym.text(problem));
+        await gym.wait(50);
+        await expectInView(gym.text(problem));
     }
     expect(await gym.stored('presets')).toEqual(stored);
     expect(await gym.stored('runState')).toBe(null);
 });
 
-test('the form fits a phone, and says so where it does not', async ({ gym, page }) => {
+test('the form fits a phone, says so where it does not, and keeps its order', async ({ gym }) => {
     await gym.open({ path: '/editor' });
-    await expectInView(gym, gym.byId('editor-signalSec-90'));
+    await expectInView(gym.byId('editor-signalSec-90'));
     await expect(gym.text('Scroll for more')).toBeHidden();
+    const order = () =>
+        gym
+            .byId('editor')
+            .locator('[data-testid]')
+            .evaluateAll((all) => all.map((one) => one.dataset.testid));
+    const upright = await order();
 
-    await page.setViewportSize({ width: 844, height: 390 });
-    await expectInView(gym, gym.text('Scroll for more'));
-    for (const stepper of ['rounds', 'workSec-seconds', 'restSec-seconds', 'prepSec-seconds']) {
-        await expectInView(gym, gym.byId(`editor-${stepper}-plus`));
+    await gym.resize(844, 390);
+    expect(await order()).toEqual(upright);
+    await expectInView(gym.text('Scroll for more'));
+    for (const stepper of ['rounds', 'sets', 'workSec-seconds', 'restSec-seconds']) {
+        await expectInView(gym.byId(`editor-${stepper}-plus`));
     }
-    await gym.byId('editor-signalSec-90').scrollIntoViewIfNeeded();
-    await expect(async () => {
-        await gym.wait(200);
-        await expect(gym.text('Scroll for more')).toBeHidden({ timeout: 200 });
-    }).toPass({ timeout: 5000 });
-    await expectInView(gym, gym.byId('editor-close'));
+    await scrollTo(gym, 'editor-signalSec-90');
+    await expect(gym.text('Scroll for more')).toBeHidden();
+    await expectInView(gym.byId('editor-close'));
+
+    // A browser enlarges a page by making its window narrower: these are 150% and 200%.
+    for (const width of [260, 195]) {
+        await gym.resize(width, 560);
+        const boxes = await places(gym);
+        const isCut = ({ left, right, width: size }) => left < 0 || right > width || size < 48;
+        expect(boxes.filter(isCut)).toEqual([]);
+        const form = boxes.slice(1, -2);
+        expect(form.filter((a) => form.some((b) => a !== b && overlap(a, b)))).toEqual([]);
+        await expectInView(gym.byId('editor-save'));
+    }
 });
 
-test('five taps run Boxing at 2:00 / 0:30, and nothing leads back to the Editor', async ({
+test('six taps run four sets of Tabata with a 1:00 break, and nothing leads back', async ({
     gym,
     page,
 }) => {
     await gym.open();
     const cards = await gym.byId('presets').textContent();
-    await gym.tap('preset-menu-boxing');
-    await expectInView(gym, gym.button('Duplicate'));
-    for (const target of [gym.button('Duplicate'), 'editor-workSec-120', 'editor-restSec-30']) {
-        await choose(gym, target);
-    }
-    await choose(gym, 'editor-start');
+    await gym.tap('preset-menu-tabata');
+    await gym.menuOpens();
+    await gym.tap(duplicateOf(gym));
+    await tapTimes(gym, 'editor-sets-plus', 3);
+    await expect(gym.byId('editor-total')).toHaveText('18:30');
+    await choose(gym, gym.button('Start once'));
     await expect(gym.byId('run')).toBeVisible();
     await expect(gym.byId('editor')).not.toBeAttached();
+
+    await page.clock.fastForward('04:00');
+    await gym.expectRun('BREAK', '1:00');
+    await page.clock.fastForward('14:30');
+    await expect(gym.text('32/32')).toBeVisible();
+    await gym.back();
+    await expect(gym.byId('presets')).toHaveText(cards);
+    await expect(page).toHaveURL(`${gym.origin}/`);
+    expect(await gym.stored('presets')).toBe(null);
+    expect(await gym.stored('sessions')).toMatchObject([
+        { presetId: null, presetName: 'Tabata', workSecDone: 640, restSecDone: 460 },
+    ]);
+});
+
+test('five taps run Boxing at 2:00 / 0:30, and Back then pauses', async ({ gym, page }) => {
+    await gym.open();
+    await gym.tap('preset-menu-boxing');
+    await gym.menuOpens();
+    await gym.tap(duplicateOf(gym));
+    for (const id of ['workSec-120', 'restSec-30', 'start']) await choose(gym, `editor-${id}`);
+    await expect(gym.byId('run')).toBeVisible();
     expect((await gym.stored('runState')).preset).toMatchObject({
         name: 'Boxing',
         rounds: 12,
         workSec: 120,
         restSec: 30,
     });
-
-    await page.clock.fastForward(15_000);
     await gym.back();
     await expect(gym.text('PAUSED')).toBeVisible();
-    await gym.wait(400);
-    await gym.end();
-    await expect(gym.byId('summary')).toBeVisible();
-    await gym.back();
-    await expect(gym.byId('presets')).toBeVisible();
-    await expect(page).toHaveURL(`${gym.origin}/`);
-    expect(await gym.byId('presets').textContent()).toBe(cards);
-    expect(await gym.stored('presets')).toBe(null);
-    expect(await gym.stored('sessions')).toMatchObject([{ presetId: null, presetName: 'Boxing' }]);
 });
 
-test('a draft with no name runs under its format, and recovers after a kill', async ({
+test('a draft that logs nothing comes back, also after a kill, and asks before it goes', async ({
     gym,
     page,
 }) => {
+    const expectDraft = async () => {
+        await expect(gym.byId('editor-workSec-20')).toBeChecked();
+        await expect(gym.byId('editor-name')).toHaveValue('');
+    };
+    const start = async () => {
+        await choose(gym, 'editor-start');
+        await expect(gym.byId('run')).toBeVisible();
+        await gym.wait(400);
+    };
     await gym.open();
     await gym.tap('preset-add');
+    await choose(gym, 'editor-workSec-20');
+    await start();
+    await gym.end();
+    await expectDraft();
+    await expect(gym.text('Nothing logged')).toBeVisible();
+
+    await start();
+    await gym.reload();
+    await choose(gym, 'resume-yes');
+    await gym.wait(400);
+    await gym.end();
+    await expectDraft();
+
+    await start();
+    await gym.reload();
+    await choose(gym, 'resume-no');
+    await expectDraft();
+
+    await gym.back();
+    await choose(gym, gym.button('Keep editing'));
+    await choose(gym, 'editor-close');
+    await choose(gym, gym.button('Discard'));
+    await expect(page).toHaveURL(`${gym.origin}/`);
+    expect(await gym.storedText()).toEqual({});
+});
+
+test('a draft with no name is logged under its format, and its Summary can save it', async ({
+    gym,
+    page,
+}) => {
+    await gym.open({ path: '/editor' });
     await fillEditor(gym, { name: '\u3164', rounds: 6, workSec: 120 });
     await gym.tap('editor-start');
     await expect(gym.byId('run')).toBeVisible();
@@ -249,42 +322,70 @@ test('a draft with no name runs under its format, and recovers after a kill', as
     await choose(gym, 'resume-yes');
     await gym.wait(400);
     await gym.end();
-    await choose(gym, 'summary-done');
-    await expect(gym.byId('presets')).toBeVisible();
+
+    await choose(gym, gym.button('Save as preset'));
+    await choose(gym, 'editor-close');
+    await choose(gym, gym.button('Discard'));
+    await choose(gym, 'summary-save');
+    await fillEditor(gym, { name: 'Pads' });
+    await gym.tap('editor-save');
+    await expect(gym.text('6 × 2:00 / 1:00')).toBeVisible();
+    await expect(gym.byId('summary')).not.toBeAttached();
+    expect(await gym.stored('presets')).toMatchObject([{ name: 'Pads' }]);
     expect(await gym.stored('sessions')).toMatchObject([
         { presetId: null, presetName: '6 × 2:00' },
     ]);
 });
 
-for (const [format, taps] of Object.entries({
-    '3 × 3:00 / 1:00': {},
-    '10 × 2:00 / 1:00': { 'rounds-plus': 7, 'workSec-120': 1 },
-    '5 × 3:00 / 2:00': { 'rounds-plus': 2, 'restSec-minutes-plus': 1 },
-    '20 × 0:30 / 0:30': { 'rounds-plus': 17, 'workSec-30': 1, 'restSec-30': 1 },
-})) {
-    const count = Object.values(taps).reduce((sum, times) => sum + times, 0);
-    test(`${format} is set in ${count} taps`, async ({ gym }) => {
-        await gym.open({ path: '/editor' });
-        for (const [control, times] of Object.entries(taps)) {
-            await gym.wait(400);
-            const { x, y } = await gym.centre(`editor-${control}`);
-            for (let left = times; left > 0; left--) await gym.page.touchscreen.tap(x, y);
-        }
-        await fillEditor(gym, { name: 'Today' });
-        await gym.tap('editor-save');
-        await expect(gym.text(format)).toBeVisible();
-    });
-}
+test('an edit that was only started is saved over its preset from the Summary', async ({
+    gym,
+    page,
+}) => {
+    await openToEdit(gym);
+    await fillEditor(gym, { name: 'Mitts' });
+    await gym.tap('editor-start');
+    await expect(gym.byId('run')).toBeVisible();
+    await page.clock.fastForward('01:00');
+    await expect(gym.byId('summary')).toBeVisible();
+    expect(await gym.stored('presets')).toEqual([aPreset()]);
+    await choose(gym, gym.button('Save changes'));
+    await expect(gym.text('Edit preset')).toBeVisible();
+    await choose(gym, 'editor-save');
+    await expect(gym.byId('preset-pads')).toContainText('Mitts');
+    expect(await gym.stored('presets')).toHaveLength(1);
+});
 
-test('a stored signal that is not a usual one is shown, and survives an edit', async ({ gym }) => {
-    await openToEdit(gym, { workSec: 120, signalSec: 45 });
+test('common formats are set in a few taps', async ({ gym }) => {
+    await gym.open();
+    for (const [format, taps] of Object.entries({
+        '3 × 3:00 / 1:00': {},
+        '10 × 2:00 / 1:00': { 'rounds-plus': 7, 'workSec-120': 1 },
+        '5 × 3:00 / 2:00': { 'rounds-plus': 2, 'restSec-minutes-plus': 1 },
+        '20 × 0:30 / 0:30': { 'rounds-plus': 17, 'workSec-30': 1, 'restSec-30': 1 },
+    })) {
+        await choose(gym, 'preset-add');
+        for (const [id, times] of Object.entries(taps)) await tapTimes(gym, `editor-${id}`, times);
+        await fillEditor(gym, { name: '  Today  ' });
+        await gym.tap('editor-save');
+        await expect(gym.text(format)).toBeInViewport();
+    }
+    expect((await gym.stored('presets')).map(({ name }) => name)).toEqual(Array(4).fill('Today'));
+});
+
+test('the last signal is half of the work, and a signal with no usual chip keeps one', async ({
+    gym,
+}) => {
+    await openToEdit(gym, { workSec: 180, signalSec: 45 });
     const chips = gym.page.getByRole('radiogroup', { name: 'Signal every' }).getByRole('radio');
     await expect(gym.byId('editor-signalSec-45')).toBeChecked();
     await choose(gym, 'editor-signalSec-90');
-    await expect(chips).toHaveText(['Off', '0:15', '0:30', '0:45', '1:00', '1:30']);
-    await fillEditor(gym, { signalSec: 45, rounds: 3 });
-    await gym.tap('editor-save');
-    await expect.poll(() => gym.stored('presets')).toMatchObject([{ signalSec: 45, rounds: 3 }]);
+    await expect(chips).toHaveText(['Off', '0:15', '0:30', '0:45', '1:00', 'Half1:30']);
+
+    await choose(gym, 'editor-workSec-300');
+    await expect(chips).toHaveText(['Off', '0:15', '0:30', '1:00', '1:30', 'Half2:30']);
+    await expect(gym.byId('editor-signalSec-90')).toBeChecked();
+    await choose(gym, 'editor-save');
+    await expect.poll(() => gym.stored('presets')).toMatchObject([{ signalSec: 90, workSec: 300 }]);
 });
 
 test('a name that is blank or too long is refused, stays as typed, and moves nothing', async ({
@@ -306,7 +407,10 @@ test('a name that is blank or too long is refused, stays as typed, and moves not
     expect(await gym.stored('presets')).toBe(null);
 });
 
-test('a huge name is refused as it is entered', async ({ gym, page }) => {
+test('a huge name is refused as it is entered, and leaves no error on the name that stays', async ({
+    gym,
+    page,
+}) => {
     await openToEdit(gym);
     await gym.byId('editor-name').focus();
     await page.evaluate(() =>
@@ -314,8 +418,10 @@ test('a huge name is refused as it is entered', async ({ gym, page }) => {
     );
     await page.keyboard.insertText(ACCENTED);
     expect(await page.evaluate(() => window.drawn)).toBeLessThanOrEqual(1200);
-    await expect(gym.text('Name is over 600 letters and accents')).toBeVisible();
+    await expect(gym.byId('editor').getByRole('alert')).toHaveText(['Too long for a name']);
     await expect(gym.byId('editor-name')).toHaveValue('Pads');
+    await gym.wait(4000);
+    await expect(gym.byId('editor').getByRole('alert')).toHaveCount(0);
 });
 
 test('a stored name that would now be refused opens, and can be replaced', async ({ gym }) => {
@@ -335,14 +441,12 @@ test('a stored name that would now be refused opens, and can be replaced', async
     expect(await gym.stored('presets')).toMatchObject([{ name: 'pads' }, { name: 'b' }]);
 });
 
-test('names in any script, with emoji, markup or stray spaces, stay text and fit their card', async ({
+test('names in any script, with emoji or markup, stay text and fit their card', async ({
     gym,
     page,
 }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await gym.open();
     const names = [
-        '  Pads  ',
         '<img src=x onerror=alert(1)>',
         '{{total}} $t(tabs.log) &amp;',
         '👨‍👩‍👧‍👦'.repeat(30),
@@ -350,14 +454,14 @@ test('names in any script, with emoji, markup or stray spaces, stay text and fit
         'ملاكمة مع المدرب',
         'มวยไทย 拳击',
     ];
-    for (const name of names) {
-        await createPreset(gym, { name });
-        const saved = (await gym.stored('presets')).at(-1);
-        expect(saved.name).toBe(name.trim());
-
-        const card = gym.byId(`preset-${saved.id}`);
-        await expect(card).toBeInViewport();
-        await expect(card.getByText(saved.name, { exact: true })).toBeVisible();
+    const presets = names.map((name, at) => aPreset({ id: `named-${at}`, name }));
+    await gym.open({ path: '/editor?edit=named-0', stored: { presets } });
+    await expect(gym.byId('editor-name')).toHaveValue(names[0]);
+    await gym.tap('editor-save');
+    for (const { id, name } of presets) {
+        const card = gym.byId(`preset-${id}`);
+        await scrollTo(gym, `preset-${id}`);
+        await expect(card.getByText(name, { exact: true })).toBeVisible();
         const sticksOut = await card.evaluate((element) => {
             const { left, right } = element.getBoundingClientRect();
             const boxes = [...element.querySelectorAll('div')].map((part) =>
@@ -390,7 +494,7 @@ test('Duplicate opens an unsaved draft, and Edit changes no past session', async
     const sessions = [aSession({ presetId: 'pads', presetName: 'Pads' })];
     await gym.open({ stored: { presets: [aPreset()], sessions } });
     await gym.openMenu('preset-tabata');
-    await gym.tap(gym.button('Duplicate'));
+    await gym.tap(duplicateOf(gym));
     await expect(gym.byId('editor-name')).toHaveValue('Tabata');
     expect(await gym.stored('presets')).toHaveLength(1);
     await choose(gym, 'editor-save');
@@ -422,7 +526,7 @@ test('a keyboard reaches the menu, and Escape closes it', async ({ gym, page }) 
     await expect(async () => {
         await gym.wait(500);
         await page.keyboard.press('Tab');
-        await expect(gym.button('Duplicate')).toBeFocused({ timeout: 100 });
+        await expect(duplicateOf(gym)).toBeFocused({ timeout: 100 });
     }).toPass({ timeout: 5000 });
     await page.keyboard.press('Enter');
     await expect(gym.byId('editor-name')).toHaveValue('Boxing');

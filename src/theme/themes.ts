@@ -1,13 +1,14 @@
 const UNIT = 4;
 export const GUTTER = 16;
+/** The smallest side of anything that can be pressed, outside Run. */
+export const TOUCH_TARGET = 48;
 /** A page stops growing here, gutters included. */
 export const WIDEST_PAGE = 1132;
 
 const shared = {
     units: (count: number): number => count * UNIT,
     gutter: GUTTER,
-    /** The smallest side of anything that can be pressed, outside Run. */
-    touchTarget: 48,
+    touchTarget: TOUCH_TARGET,
     /** Forms and lists stop growing here, so that lines stay readable on a wide screen. */
     readableWidth: 640,
     widestPage: WIDEST_PAGE,

@@ -23,12 +23,13 @@ const styles = StyleSheet.create((theme) => ({
     pill: (look: ButtonLook, inRow: boolean) => ({
         flex: inRow ? 1 : undefined,
         minHeight: theme.units(14),
-        paddingHorizontal: theme.units(inRow ? 2 : 5),
+        paddingHorizontal: theme.units(inRow ? 1 : 5),
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[LOOKS[look].fill],
     }),
+    label: { textAlign: 'center' },
 }));
 
 export const PillButton: FC<PillButtonProps> = ({
@@ -38,7 +39,12 @@ export const PillButton: FC<PillButtonProps> = ({
     ...props
 }) => (
     <Touchable {...props} style={styles.pill(look, inRow)}>
-        <AppText kind="strong" tone={LOOKS[look].ink} maxFontSizeMultiplier={inRow ? 1.5 : 2}>
+        <AppText
+            kind="strong"
+            tone={LOOKS[look].ink}
+            maxFontSizeMultiplier={inRow ? 1.5 : 2}
+            style={styles.label}
+        >
             {label}
         </AppText>
     </Touchable>

@@ -8,7 +8,7 @@ import { t } from '@/locale/i18n';
 
 import { AppText } from '../primitives/app-text';
 import { FormScroll, SCROLL_MARGIN } from './form-scroll';
-import { Page } from './page';
+import { HEADER_HEIGHT, Page } from './page';
 import { usePageWidth } from './use-page-width';
 
 interface FormPageProps {
@@ -23,8 +23,17 @@ interface FormPageProps {
 
 /** Tall enough to cover where Run's End was, so that Discard can never scroll under that finger. */
 const FOOTER_HEIGHT = 88;
-const WIDE_FOOTER_HEIGHT = 72;
+const WIDE_FOOTER_HEIGHT = 84;
 const FOOTER_RISES_FROM = 500;
+
+const useFooterHeight = (): number => (usePageWidth().isWide ? WIDE_FOOTER_HEIGHT : FOOTER_HEIGHT);
+
+/** How tall a form can be without scrolling. */
+export const useFormHeight = (): number => {
+    const { top, bottom } = useSafeAreaInsets();
+    const frame = top + HEADER_HEIGHT + SCROLL_MARGIN + useFooterHeight() + bottom;
+    return useWindowDimensions().height - frame;
+};
 
 const styles = StyleSheet.create((theme) => ({
     content: (sideMargin: number) => ({
@@ -33,26 +42,21 @@ const styles = StyleSheet.create((theme) => ({
         paddingBottom: SCROLL_MARGIN,
     }),
     footer: (sideMargin: number, height: number, bottom: number, ruled: boolean) => ({
-        height: height + bottom,
+        minHeight: height + bottom,
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
         alignItems: 'center',
         gap: theme.units(2),
         paddingHorizontal: sideMargin,
+        paddingTop: theme.units(1),
         paddingBottom: bottom,
         borderTopWidth: 1,
         borderColor: ruled ? theme.colors.line : theme.colors.background,
         backgroundColor: theme.colors.background,
     }),
-    // Set into the footer's line.
-    moreBelow: {
-        position: 'absolute',
-        top: -theme.units(2.25),
-        alignSelf: 'center',
-        paddingHorizontal: theme.units(2),
-        borderRadius: theme.units(2),
-        backgroundColor: theme.colors.background,
-        pointerEvents: 'none',
-    },
+    // Under the footer's line, where it covers nothing of the form.
+    moreBelow: { position: 'absolute', top: 1, alignSelf: 'center', pointerEvents: 'none' },
 }));
 
 export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
@@ -62,9 +66,9 @@ export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
     ...page
 }) => {
     const { bottom } = useSafeAreaInsets();
-    const { sideMargin, isWide } = usePageWidth();
+    const { sideMargin } = usePageWidth();
     const [hasMoreBelow, setHasMoreBelow] = useState(false);
-    const footerHeight = isWide ? WIDE_FOOTER_HEIGHT : FOOTER_HEIGHT;
+    const footerHeight = useFooterHeight();
     // A phone on its side has room over the keyboard for the field or for the footer, not both.
     const footerRises = useWindowDimensions().height >= FOOTER_RISES_FROM;
 
@@ -88,7 +92,7 @@ export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
                     <AppText
                         kind="tag"
                         tone="muted"
-                        maxFontSizeMultiplier={1.2}
+                        maxFontSizeMultiplier={1}
                         style={styles.moreBelow}
                     >
                         {t('form.moreBelow')}

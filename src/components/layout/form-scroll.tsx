@@ -1,4 +1,12 @@
-import { createContext, use, useCallback, useRef, type FC, type PropsWithChildren } from 'react';
+import {
+    createContext,
+    use,
+    useMemo,
+    useRef,
+    useState,
+    type FC,
+    type PropsWithChildren,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
 import {
     KeyboardAwareScrollView,
@@ -16,12 +24,16 @@ interface FormScrollProps extends Pick<
     onMoreBelow: (hasMore: boolean) => void;
 }
 
-type Reveal = (view: View | null) => Promise<void>;
+interface FormScroller {
+    /** Puts the keyboard away, and scrolls just enough to show a part of the form. */
+    reveal: (view: View | null) => Promise<void>;
+    /** Call it before the form gets shorter, which would otherwise scroll it under the finger. */
+    holdStill: () => void;
+}
 
-const RevealContext = createContext<Reveal>(async () => {});
+const ScrollerContext = createContext<FormScroller | null>(null);
 
-/** Puts the keyboard away, and scrolls just enough to show a part of the form. */
-export const useReveal = (): Reveal => use(RevealContext);
+export const useFormScroller = (): FormScroller => use(ScrollerContext)!;
 
 /** The room kept around a revealed view, and the padding at the end of the form. */
 export const SCROLL_MARGIN = 8;
@@ -36,20 +48,37 @@ export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
     const content = useRef<View>(null);
     const measured = useRef({ top: 0, height: 0, contentHeight: 0 });
 
+    const [heldHeight, setHeldHeight] = useState(0);
+
     const note = (change: Partial<typeof measured.current>): void => {
         const { top, height, contentHeight } = Object.assign(measured.current, change);
         onMoreBelow(height > 0 && contentHeight - top - height > SCROLL_MARGIN);
+        // The room that was held is given back as it scrolls out of view.
+        if (heldHeight > top + height) setHeldHeight(top > 0 ? top + height : 0);
     };
 
-    const reveal = useCallback<Reveal>(async (view) => {
-        await KeyboardController.dismiss();
-        if (!content.current) return;
-        view?.measureLayout(content.current, (_left, top, _width, height) => {
-            const lowest = top + height + SCROLL_MARGIN - measured.current.height;
-            const y = Math.max(lowest, Math.min(measured.current.top, top - SCROLL_MARGIN), 0);
-            scroller.current?.scrollTo({ y, animated: false });
-        });
-    }, []);
+    const actions = useMemo<FormScroller>(
+        () => ({
+            reveal: async (view) => {
+                await KeyboardController.dismiss();
+                if (!content.current) return;
+                view?.measureLayout(content.current, (_left, top, _width, height) => {
+                    const lowest = top + height + SCROLL_MARGIN - measured.current.height;
+                    const y = Math.max(
+                        lowest,
+                        Math.min(measured.current.top, top - SCROLL_MARGIN),
+                        0,
+                    );
+                    scroller.current?.scrollTo({ y, animated: false });
+                });
+            },
+            holdStill: () => {
+                const { top, height, contentHeight } = measured.current;
+                setHeldHeight(Math.min(top + height, contentHeight));
+            },
+        }),
+        [],
+    );
 
     return (
         <KeyboardAwareScrollView
@@ -63,8 +92,12 @@ export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
             onLayout={({ nativeEvent }) => note({ height: nativeEvent.layout.height })}
             onContentSizeChange={(_width, contentHeight) => note({ contentHeight })}
         >
-            <View ref={content} collapsable={false} style={contentStyle}>
-                <RevealContext value={reveal}>{children}</RevealContext>
+            <View
+                ref={content}
+                collapsable={false}
+                style={[contentStyle, { minHeight: heldHeight }]}
+            >
+                <ScrollerContext value={actions}>{children}</ScrollerContext>
             </View>
         </KeyboardAwareScrollView>
     );

@@ -13,6 +13,9 @@ interface PageProps {
     action?: ReactNode;
 }
 
+/** With a title of one line. */
+export const HEADER_HEIGHT = 68;
+
 const styles = StyleSheet.create((theme) => ({
     page: { flex: 1, backgroundColor: theme.colors.background },
     header: {

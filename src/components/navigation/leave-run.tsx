@@ -1,12 +1,13 @@
 import { router, useFocusEffect } from 'expo-router';
 import type { FC } from 'react';
 
-import { isWorthLogging } from '@/domain/run';
+import { isWorthLogging, unsavedDraftOf } from '@/domain/run';
 import { useRun } from '@/stores/run';
 
 const openNextScreen = (): void => {
     const { finished } = useRun.getState();
     if (finished && isWorthLogging(finished)) router.replace('/summary');
+    else if (finished && unsavedDraftOf(finished)) router.replace('/editor?after=run');
     else router.dismissTo('/');
 };
 

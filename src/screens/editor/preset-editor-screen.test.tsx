@@ -4,8 +4,9 @@ import { open, press, store, wait } from '@test/screens/app';
 import { expect, jest, test } from '@jest/globals';
 import { router } from 'expo-router';
 import { act, screen, within } from 'expo-router/testing-library';
-import { AccessibilityInfo, Platform, processColor, ScrollView } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform, processColor, ScrollView } from 'react-native';
 
+import { endRun } from '@/services/run-driver';
 import { logSession } from '@/stores/log';
 import { themes } from '@/theme/themes';
 import { aSession } from '@test/samples';
@@ -20,6 +21,8 @@ const hosts = (testId, matches) =>
         .findAll(({ type, props }) => typeof type === 'string' && matches(props));
 const liveRegions = (testId) =>
     hosts(testId, ({ accessibilityLiveRegion }) => accessibilityLiveRegion === 'polite');
+/** A stepper's reading is a live region too. */
+const problemLines = (testId) => liveRegions(testId).filter(({ props }) => props.children === null);
 const wordsIn = (regions) => regions.map(({ children }) => children.join(''));
 const announced = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 
@@ -35,14 +38,14 @@ const type = async (testId, text, cursor = text.length) => {
 
 test(`${Platform.OS}: a problem reaches a live region that was already there`, async () => {
     await open('/editor');
-    const regions = liveRegions('editor');
-    expect(wordsIn(regions)).toEqual(['', '', '']);
-    expect(regions.map(({ props }) => props.accessible)).toEqual([false, false, false]);
+    const regions = problemLines('editor');
+    expect(wordsIn(regions)).toEqual(['', '', '', '']);
+    expect(regions.map(({ props }) => props.accessible)).toEqual([false, false, false, false]);
 
     await press('editor-signalSec-30');
     await press('editor-workSec-20');
     await press('editor-save');
-    expect(wordsIn(regions)).toEqual(['Enter a name', '', 'Signal must be shorter than work']);
+    expect(wordsIn(regions)).toEqual(['Enter a name', '', '', 'Signal must be shorter than work']);
     // iOS has no live regions, and is told.
     expect(announced()).toEqual(
         Platform.OS === 'ios' ? ['Signal must be shorter than work', 'Enter a name'] : [],
@@ -58,8 +61,8 @@ test(`${Platform.OS}: every control of the Editor has a role and a name of its o
     const names = controls.map(
         (control) => control.props.accessibilityLabel ?? within(control).getByText(/./).children[0],
     );
-    // 14 steps, 17 chips, 2 categories, Cancel, Start and Save.
-    expect(new Set(names).size).toBe(36);
+    // 16 steps, 17 chips, 2 categories, Cancel, Start once and Save.
+    expect(new Set(names).size).toBe(38);
     const chosen = names.filter((_name, at) => controls[at].props.accessibilityState.checked);
     expect(chosen).toEqual(['Sparring', 'Work 3:00', 'Rest 1:00', 'Signal every Off']);
 
@@ -69,6 +72,13 @@ test(`${Platform.OS}: every control of the Editor has a role and a name of its o
         accessibilityLabel: 'Increase Work minutes',
         accessibilityValue: { text: '4' },
     });
+    await press('editor-rounds-plus');
+    expect(
+        liveRegions('editor').some(
+            (region) => region.findAllByProps({ testID: 'editor-rounds' }).length > 0,
+        ),
+    ).toBe(true);
+    expect(announced()).toEqual(Platform.OS === 'ios' ? ['4 min', '4'] : []);
 });
 
 test(`${Platform.OS}: a colour drawn after a change of theme reaches the native view`, () => {
@@ -96,7 +106,7 @@ test(`${Platform.OS}: with the keyboard up, a tap acts, and a field clears the f
     const { props } = within(screen.getByTestId('editor')).UNSAFE_getByType(ScrollView);
     expect(props.keyboardShouldPersistTaps).toBe('handled');
     const [footer] = hosts('editor', ({ style }) => style?.borderTopWidth === 1);
-    expect(props.bottomOffset).toBeGreaterThan(footer.props.style.height);
+    expect(props.bottomOffset).toBeGreaterThan(footer.props.style.minHeight);
 });
 
 test(`${Platform.OS}: Start leaves no Editor under Run, and asks nothing`, async () => {
@@ -116,6 +126,38 @@ test(`${Platform.OS}: Start leaves no Editor under Run, and asks nothing`, async
     expect(screen).toHavePathname('/');
     expect(router.canGoBack()).toBe(false);
     expect(store.getString('presets')).toBeUndefined();
+});
+
+test(`${Platform.OS}: a draft that logs nothing comes back, and Back then asks`, async () => {
+    await open();
+    await press('preset-add');
+    await press('editor-workSec-20');
+    await press('editor-start');
+    await act(async () => endRun());
+    await wait(500);
+    expect(screen.getByTestId('editor-workSec-20')).toBeChecked();
+
+    await act(async () => router.back());
+    await press('confirm-yes');
+    expect(screen).toHavePathname('/');
+    expect(router.canGoBack()).toBe(false);
+});
+
+test(`${Platform.OS}: with text at 200%, steppers take a line each`, async () => {
+    const lineOf = (testId) => {
+        let view = screen.getByTestId(testId);
+        while (!view.findAllByProps({ testID: 'editor-workSec-seconds' }).length)
+            view = view.parent;
+        return view.props.style.flexDirection;
+    };
+    const usual = Dimensions.get('window');
+    const show = (window) => act(async () => Dimensions.set({ window }));
+    await open('/editor');
+    await show({ ...usual, width: 375, fontScale: 1 });
+    expect(lineOf('editor-workSec-minutes')).toBe('row');
+    await show({ ...usual, width: 375, fontScale: 2 });
+    expect(lineOf('editor-workSec-minutes')).toBe('column');
+    await show(usual);
 });
 
 test(`${Platform.OS}: a letter refused in a full note puts the native cursor back`, async () => {

@@ -1,5 +1,5 @@
 import { memo, type FC } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWatch } from 'react-hook-form';
 
 import { CategorySwitch } from '@/components/forms/category-switch';
 import { TwoColumns } from '@/components/layout/two-columns';
@@ -7,11 +7,13 @@ import { usePageWidth } from '@/components/layout/use-page-width';
 import type { Draft } from '@/domain/preset';
 
 import { useDraftField, type DraftControl, type DraftField } from '../hooks/use-draft-field';
+import { useFieldRoom } from '../hooks/use-field-room';
 import { NameInput } from './name-input';
 import {
     LengthInput,
     PrepInput,
     RoundsInput,
+    SetsInput,
     SignalInput,
     WarningInput,
     type Length,
@@ -32,25 +34,29 @@ const boundTo = <Name extends keyof Draft>(name: Name, input: FC<DraftField<Name
 const Name = boundTo('name', NameInput);
 const Category = boundTo('category', CategorySwitch);
 const Rounds = boundTo('rounds', RoundsInput);
+const Sets = boundTo('sets', SetsInput);
 const Work = boundTo<Length>('workSec', LengthInput);
 const Rest = boundTo<Length>('restSec', LengthInput);
+const BreakLength = boundTo<Length>('breakSec', LengthInput);
 const Warning = boundTo('warningSec', WarningInput);
 const Prep = boundTo('prepSec', PrepInput);
-const Signal = boundTo('signalSec', SignalInput);
 
-/** Warning and Get ready share a row that is this wide, at the usual text size. */
-const SHARED_ROW_WIDTH = 280;
+const Break: FC<InForm> = ({ control }) => {
+    const hasSets = useWatch({ control, name: 'sets', compute: (sets) => sets > 1 });
+    return hasSets && <BreakLength control={control} />;
+};
 
+const Signal: FC<InForm> = ({ control }) => (
+    <SignalInput
+        {...useDraftField(control, 'signalSec')}
+        workSec={useWatch({ control, name: 'workSec' })}
+    />
+);
+
+/** The fields are in the same order in every window: a wide one only puts two on a line. */
 export const DraftFields = memo<InForm>(function DraftFields(form) {
-    const { contentWidth, isWide } = usePageWidth();
-    const { fontScale } = useWindowDimensions();
-    const warningAndPrep = (
-        <TwoColumns
-            sideBySide={contentWidth / (isWide ? 2 : 1) >= SHARED_ROW_WIDTH * fontScale}
-            first={<Warning {...form} />}
-            second={<Prep {...form} />}
-        />
-    );
+    const { isWide } = usePageWidth();
+    const { fitsPair } = useFieldRoom();
 
     return (
         <>
@@ -59,20 +65,32 @@ export const DraftFields = memo<InForm>(function DraftFields(form) {
                 first={<Name {...form} />}
                 second={<Category {...form} />}
             />
-            {isWide ? (
-                <>
-                    <TwoColumns sideBySide first={<Rounds {...form} />} second={warningAndPrep} />
-                    <TwoColumns sideBySide first={<Work {...form} />} second={<Rest {...form} />} />
-                </>
-            ) : (
-                <>
-                    <Rounds {...form} />
-                    <Work {...form} />
-                    <Rest {...form} />
-                    {warningAndPrep}
-                </>
-            )}
-            <Signal {...form} />
+            <TwoColumns
+                sideBySide={isWide || fitsPair}
+                first={<Rounds {...form} />}
+                second={<Sets {...form} />}
+            />
+            <TwoColumns
+                sideBySide={isWide}
+                first={<Work {...form} />}
+                second={
+                    <>
+                        <Rest {...form} />
+                        <Break {...form} />
+                    </>
+                }
+            />
+            <TwoColumns
+                sideBySide={isWide}
+                first={
+                    <TwoColumns
+                        sideBySide={fitsPair}
+                        first={<Warning {...form} />}
+                        second={<Prep {...form} />}
+                    />
+                }
+                second={<Signal {...form} />}
+            />
         </>
     );
 });

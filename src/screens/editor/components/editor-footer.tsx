@@ -20,6 +20,14 @@ interface EditorFooterProps {
 const styles = StyleSheet.create((theme) => ({
     // Wide enough for the longest total, so that the buttons never move.
     total: { width: theme.units(24) },
+    // With less room than this, the buttons go under the total.
+    buttons: {
+        flexGrow: 1,
+        flexBasis: theme.units(40),
+        flexDirection: 'row',
+        marginVertical: theme.units(2),
+        gap: theme.units(2),
+    },
 }));
 
 const Total: FC<{ control: DraftControl }> = ({ control }) => (
@@ -43,13 +51,15 @@ export const EditorFooter: FC<EditorFooterProps> = ({ control, onStart, onSave }
             </AppText>
             <Total control={control} />
         </View>
-        <PillButton
-            inRow
-            look="plain"
-            testID="editor-start"
-            label={t('editor.start')}
-            onPress={onStart}
-        />
-        <PillButton inRow testID="editor-save" label={t('actions.save')} onPress={onSave} />
+        <View style={styles.buttons}>
+            <PillButton
+                inRow
+                look="plain"
+                testID="editor-start"
+                label={t('editor.start')}
+                onPress={onStart}
+            />
+            <PillButton inRow testID="editor-save" label={t('actions.save')} onPress={onSave} />
+        </View>
     </>
 );

@@ -5,7 +5,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { RoundButton } from '@/components/buttons/round-button';
 import { FormPage } from '@/components/layout/form-page';
 import { isBlank } from '@/domain/characters';
-import { NEW_DRAFT, type Draft } from '@/domain/preset';
+import { draftSchema, type Draft } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
 import { DraftFields } from './draft-fields';
@@ -20,7 +20,8 @@ interface EditorPageProps {
     onSave: (draft: Draft) => void;
 }
 
-const FIELDS = Object.keys(NEW_DRAFT) as (keyof Draft)[];
+/** In the form's order, so that the first problem is the one brought into view. */
+const FIELDS = draftSchema.keyof().options;
 
 /** Memoised, because `useForm` draws its owner again as soon as it has mounted. */
 export const EditorPage = memo<EditorPageProps>(function EditorPage(props) {

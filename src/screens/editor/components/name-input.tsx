@@ -1,14 +1,15 @@
-import { useState, type FC } from 'react';
+import type { FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ProblemLine } from '@/components/forms/problem-line';
 import { TextBox } from '@/components/forms/text-box';
-import { excessOf, outgrowsSize, type Excess } from '@/domain/characters';
+import { outgrowsSize } from '@/domain/characters';
 import { NAME_LIMIT } from '@/domain/preset';
 import { t } from '@/locale/i18n';
+import { showNotice } from '@/stores/notice';
 
-import { describeProblem, type DraftField } from '../hooks/use-draft-field';
+import type { DraftField } from '../hooks/use-draft-field';
 
 const styles = StyleSheet.create((theme) => ({
     box: (underProblem: boolean) => ({
@@ -23,14 +24,13 @@ const styles = StyleSheet.create((theme) => ({
 
 /** It has no label over it, so a problem shows inside the box, above the text. */
 export const NameInput: FC<DraftField<'name'>> = ({ value, onChange, problem, anchor }) => {
-    const [refusal, setRefusal] = useState<Excess>();
-    const shownProblem = refusal ? describeProblem(refusal) : problem;
-
-    // A name that is merely too long stays as typed, to be shortened. A huge one is never drawn.
+    // A name that is merely too long stays as typed, to be shortened. A huge one is never drawn,
+    // and since the name that stays is not at fault, a passing notice says so.
     const edit = (text: string): string => {
-        const isRefused = outgrowsSize(value, text, NAME_LIMIT);
-        setRefusal(isRefused ? excessOf(text, NAME_LIMIT) : undefined);
-        if (isRefused) return value;
+        if (outgrowsSize(value, text, NAME_LIMIT)) {
+            showNotice('nameRefused');
+            return value;
+        }
         onChange(text);
         return text;
     };
@@ -46,10 +46,10 @@ export const NameInput: FC<DraftField<'name'>> = ({ value, onChange, problem, an
                 value={value}
                 limit={NAME_LIMIT}
                 onEdit={edit}
-                style={styles.box(shownProblem !== null)}
+                style={styles.box(problem !== null)}
             />
             <ProblemLine
-                problem={shownProblem}
+                problem={problem}
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 style={styles.problem}

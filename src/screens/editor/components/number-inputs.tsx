@@ -1,25 +1,22 @@
 import { useState, type FC } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Field } from '@/components/forms/field';
+import { useFormScroller } from '@/components/layout/form-scroll';
+import { TwoColumns } from '@/components/layout/two-columns';
 import { t } from '@/locale/i18n';
 
 import type { DraftField } from '../hooks/use-draft-field';
+import { useFieldRoom } from '../hooks/use-field-room';
+import { halfwaySignal, signalChoices, USUAL_SIGNALS } from '../signal-choices';
 import { ChipRow } from './chip-row';
 import { Stepper } from './stepper';
 
-export type Length = 'workSec' | 'restSec';
+export type Length = 'workSec' | 'restSec' | 'breakSec';
 
 const CHIPS = {
     workSec: [20, 30, 60, 120, 180, 300],
     restSec: [0, 10, 20, 30, 45, 60],
-    signalSec: [0, 15, 30, 60, 90],
 };
-
-const styles = StyleSheet.create((theme) => ({
-    steppers: { flexDirection: 'row', gap: theme.units(4) },
-}));
 
 export const RoundsInput: FC<DraftField<'rounds'>> = ({ name, value, onChange }) => (
     <Field label={t('editor.rounds')}>
@@ -27,13 +24,28 @@ export const RoundsInput: FC<DraftField<'rounds'>> = ({ name, value, onChange })
     </Field>
 );
 
+export const SetsInput: FC<DraftField<'sets'>> = ({ anchor, problem, onChange, ...field }) => {
+    const { holdStill } = useFormScroller();
+    const change = (sets: number): void => {
+        // The break goes with the second set, and leaves the form shorter.
+        if (sets === 1) holdStill();
+        onChange(sets);
+    };
+    return (
+        <Field ref={anchor} label={t('editor.sets')} problem={problem}>
+            <Stepper dial="count" {...field} onChange={change} />
+        </Field>
+    );
+};
+
 export const LengthInput: FC<DraftField<Length>> = ({ name, value, onChange }) => (
     <Field label={t(`editor.${name}`)}>
-        <View style={styles.steppers}>
-            <Stepper dial="minutes" {...{ name, value, onChange }} />
-            <Stepper dial="secondsOfMinute" {...{ name, value, onChange }} />
-        </View>
-        <ChipRow choices={CHIPS[name]} {...{ name, value, onChange }} />
+        <TwoColumns
+            sideBySide={useFieldRoom().fitsPair}
+            first={<Stepper dial="minutes" {...{ name, value, onChange }} />}
+            second={<Stepper dial="secondsOfMinute" {...{ name, value, onChange }} />}
+        />
+        {name !== 'breakSec' && <ChipRow choices={CHIPS[name]} {...{ name, value, onChange }} />}
     </Field>
 );
 
@@ -49,14 +61,24 @@ export const PrepInput: FC<DraftField<'prepSec'>> = ({ name, value, onChange }) 
     </Field>
 );
 
-export const SignalInput: FC<DraftField<'signalSec'>> = ({ anchor, problem, ...field }) => {
-    // A stored value that is not one of the usual ones gets a chip too, for the whole edit.
-    const [choices] = useState(() =>
-        [...new Set([...CHIPS.signalSec, field.value])].sort((a, b) => a - b),
-    );
+export const SignalInput: FC<DraftField<'signalSec'> & { workSec: number }> = (props) => {
+    const { anchor, problem, workSec, ...field } = props;
+    // A signal that is stored, or was half of an earlier work, keeps a chip of its own. The chips
+    // change only with the work, and so never under the finger that picks one.
+    const [shown, setShown] = useState({ workSec, other: field.value });
+    if (shown.workSec !== workSec) {
+        setShown({
+            workSec,
+            other: USUAL_SIGNALS.includes(field.value) ? shown.other : field.value,
+        });
+    }
     return (
         <Field ref={anchor} label={t('editor.signalSec')} problem={problem}>
-            <ChipRow choices={choices} {...field} />
+            <ChipRow
+                choices={signalChoices(workSec, shown.other)}
+                half={halfwaySignal(workSec)}
+                {...field}
+            />
         </Field>
     );
 };

@@ -1,56 +1,25 @@
-import type { FC, ReactElement } from 'react';
+import { useState, type FC, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Touchable } from '@/components/primitives/touchable';
-import { twoDigits } from '@/domain/durations';
-import { keepWithinLimits, type SteppedField } from '@/domain/preset';
+import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
 
-import { useHoldToRepeat, type Direction } from '../hooks/use-hold-to-repeat';
+import { DIALS, turnDial, type DialSetting, type Direction } from '../dials';
+import { LARGEST_TEXT } from '../hooks/use-field-room';
+import { useHoldToRepeat } from '../hooks/use-hold-to-repeat';
 
-const HELD_SECONDS = 5;
-
-interface Dial {
-    unit?: 'minutes' | 'seconds';
-    show: (value: number) => string;
-    move: (value: number, direction: Direction, held: boolean) => number;
-}
-
-/** Held seconds land on the fives, whichever second they start from. */
-const moveSeconds: Dial['move'] = (value, direction, held) => {
-    if (!held) return value + direction;
-    const round = direction > 0 ? Math.floor : Math.ceil;
-    return (round(value / HELD_SECONDS) + direction) * HELD_SECONDS;
-};
-
-/** The part of a field's value that a stepper shows and moves. */
-const DIALS = {
-    count: { show: String, move: (value, direction) => value + direction },
-    minutes: {
-        unit: 'minutes',
-        show: (value) => String(Math.floor(value / 60)),
-        move: (value, direction) => value + direction * 60,
-    },
-    secondsOfMinute: { unit: 'seconds', show: (value) => twoDigits(value % 60), move: moveSeconds },
-    seconds: { unit: 'seconds', show: String, move: moveSeconds },
-} satisfies Record<string, Dial>;
-
-interface StepperProps {
-    name: SteppedField;
-    dial: keyof typeof DIALS;
-    value: number;
+interface StepperProps extends DialSetting {
     onChange: (value: number) => void;
 }
 
-// The Editor has seven of these, so the signs are text: an SVG icon costs several views.
+// The Editor has many of these, so the signs are text: an SVG icon costs several views.
 const styles = StyleSheet.create((theme) => ({
     pill: {
-        width: '100%',
-        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        height: theme.units(14),
+        minHeight: theme.units(14),
         paddingHorizontal: theme.units(1),
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.surface,
@@ -79,11 +48,16 @@ const styles = StyleSheet.create((theme) => ({
     number: { fontSize: 20, fontWeight: '700', color: theme.colors.text },
 }));
 
-export const Stepper: FC<StepperProps> = ({ name, dial, value, onChange }) => {
-    const { unit, show, move }: Dial = DIALS[dial];
-    const stepped = (direction: Direction, held: boolean): number =>
-        keepWithinLimits(name, move(value, direction, held));
-    const pressProps = useHoldToRepeat((direction, held) => onChange(stepped(direction, held)));
+export const Stepper: FC<StepperProps> = ({ onChange, ...setting }) => {
+    const { name, dial, value } = setting;
+    const { unit, show } = DIALS[dial];
+    const [wasPressed, setWasPressed] = useState(false);
+    const pressProps = useHoldToRepeat((direction, held) => {
+        setWasPressed(true);
+        onChange(turnDial(setting, direction, held));
+    });
+    const unitAfter = unit ? ` ${t(`editor.units.${unit}`)}` : '';
+    useAnnouncement(wasPressed ? show(value) + unitAfter : null);
 
     const field = t(`editor.${name}`);
     const what = unit ? t(`editor.spokenUnits.${unit}`, { field }) : field;
@@ -97,7 +71,10 @@ export const Stepper: FC<StepperProps> = ({ name, dial, value, onChange }) => {
             testID={`${testID}-${direction > 0 ? 'plus' : 'minus'}`}
             style={styles.button}
         >
-            <Text allowFontScaling={false} style={styles.sign(stepped(direction, false) === value)}>
+            <Text
+                allowFontScaling={false}
+                style={styles.sign(turnDial(setting, direction) === value)}
+            >
                 {direction > 0 ? '+' : '−'}
             </Text>
         </Touchable>
@@ -106,11 +83,15 @@ export const Stepper: FC<StepperProps> = ({ name, dial, value, onChange }) => {
     return (
         <View style={styles.pill}>
             {button(-1)}
-            <Text maxFontSizeMultiplier={1.3} style={styles.reading}>
+            <Text
+                accessibilityLiveRegion="polite"
+                maxFontSizeMultiplier={LARGEST_TEXT}
+                style={styles.reading}
+            >
                 <Text testID={testID} style={styles.number}>
                     {show(value)}
                 </Text>
-                {unit && ` ${t(`editor.units.${unit}`)}`}
+                {unitAfter}
             </Text>
             {button(1)}
         </View>

@@ -2,9 +2,9 @@ import { useCallback } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { View } from 'react-native';
 
-import { useReveal } from '@/components/layout/form-scroll';
+import { useFormScroller } from '@/components/layout/form-scroll';
 import { sizeLimit } from '@/domain/characters';
-import { NAME_LIMIT, type Draft, type PresetProblem } from '@/domain/preset';
+import { LIMITS, NAME_LIMIT, type Draft, type PresetProblem } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 
 export type DraftControl = Control<Draft>;
@@ -18,19 +18,20 @@ export interface DraftField<Name extends keyof Draft> {
     anchor: (view: View | null) => void;
 }
 
-/** These are measured against the work, so a change to the work checks them again. */
-const WORK_RULES = { deps: ['warningSec', 'signalSec'] satisfies (keyof Draft)[] };
+/** The fields that are measured against another, and are checked again when it changes. */
+const RULES: Partial<Record<keyof Draft, { deps: (keyof Draft)[] }>> = {
+    rounds: { deps: ['sets'] },
+    workSec: { deps: ['warningSec', 'signalSec'] },
+};
 
-export const describeProblem = (problem: PresetProblem): string =>
-    t(`editor.problems.${problem}`, { limit: NAME_LIMIT, size: sizeLimit(NAME_LIMIT) });
+const IN_MESSAGES = { limit: NAME_LIMIT, size: sizeLimit(NAME_LIMIT), rounds: LIMITS.rounds.max };
 
 export const useDraftField = <Name extends keyof Draft>(
     control: DraftControl,
     name: Name,
 ): DraftField<Name> => {
-    const reveal = useReveal();
-    const rules = name === 'workSec' ? WORK_RULES : undefined;
-    const { field, fieldState } = useController({ control, name, rules });
+    const { reveal } = useFormScroller();
+    const { field, fieldState } = useController({ control, name, rules: RULES[name] });
     const { value, onChange, ref: register } = field;
     const problem = fieldState.error?.message as PresetProblem | undefined;
 
@@ -38,7 +39,7 @@ export const useDraftField = <Name extends keyof Draft>(
         name,
         value: value as Draft[Name],
         onChange,
-        problem: problem ? describeProblem(problem) : null,
+        problem: problem ? t(`editor.problems.${problem}`, IN_MESSAGES) : null,
         anchor: useCallback((view) => register({ focus: () => reveal(view) }), [register, reveal]),
     };
 };

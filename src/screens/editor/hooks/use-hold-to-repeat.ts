@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { TouchableProps } from '@/components/primitives/touchable';
 
-export type Direction = 1 | -1;
+import type { Direction } from '../dials';
 
 const HOLD_MS = 400;
 const REPEAT_MS = 120;
