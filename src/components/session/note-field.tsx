@@ -9,27 +9,32 @@ import { editSession } from '@/stores/log';
 
 import { Field } from '../forms/field';
 import { TextBox } from '../forms/text-box';
+import { useFormHeight } from '../layout/form-page';
 
 /** Each save rewrites the whole log, so it waits for a gap in the typing. */
 const SAVE_AFTER_MS = 400;
 
+/** A form with less room than this, as on a phone on its side, gives the note a line less. */
+const SHORT_FORM = 228;
+
 const LIMITS = { limit: NOTE_LIMIT, size: sizeLimit(NOTE_LIMIT) };
 
 const styles = StyleSheet.create((theme) => ({
-    box: {
-        minHeight: theme.units(27),
+    box: (isShort: boolean) => ({
+        minHeight: theme.units(isShort ? 19 : 27),
         padding: theme.units(4),
         lineHeight: theme.type.body.lineHeight,
         borderRadius: theme.radius.field,
         // A phone's box grows with its text unasked.
         _web: { fieldSizing: 'content' },
-    },
+    }),
 }));
 
 /** Keeps the note however the screen is left: there is no Save to forget. */
 export const NoteField: FC<{ session: Session; testID: string }> = ({ session, testID }) => {
     const [note, setNote] = useState(session.note);
     const [excess, setExcess] = useState<Excess>();
+    const isShort = useFormHeight() < SHORT_FORM;
     const unsaved = useRef<string | null>(null);
 
     const save = useCallback((): void => {
@@ -75,7 +80,7 @@ export const NoteField: FC<{ session: Session; testID: string }> = ({ session, t
                 limit={NOTE_LIMIT}
                 onEdit={edit}
                 onBlur={save}
-                style={styles.box}
+                style={styles.box(isShort)}
             />
         </Field>
     );

@@ -7,6 +7,7 @@ import { formatTotal } from '@/domain/durations';
 import type { Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
 
+import { useFormHeight } from '../layout/form-page';
 import { usePageWidth } from '../layout/use-page-width';
 import { AppText } from '../primitives/app-text';
 
@@ -15,7 +16,7 @@ const LOOKS = {
     loud: {
         fill: 'accent',
         ink: 'onBright',
-        figures: { upright: 104, wide: 84 },
+        figures: { upright: 104, compact: 84 },
         value: 'name',
         caption: { kind: 'strong', tone: 'onBright' },
         factGap: 32,
@@ -23,7 +24,7 @@ const LOOKS = {
     plain: {
         fill: 'surface',
         ink: 'text',
-        figures: { upright: 56, wide: 44 },
+        figures: { upright: 56, compact: 44 },
         value: 'strong',
         caption: { kind: 'detail', tone: 'muted' },
         factGap: 16,
@@ -40,41 +41,69 @@ interface SessionCardProps {
     subtitle?: string;
     /** What to show between the work time and the status. */
     more?: Fact[];
+    /** For a card that spans a tablet: how much larger it is than on an upright phone. */
+    zoom?: number;
 }
 
 const SIDE_PADDING = 24;
 /** The widest that a system font draws a bold digit, as a part of its size. */
 const DIGIT_WIDTH = 0.62;
 
+const FIGURES_LINE = 1.08;
+/** All of a compact card but its figures, which give way down to the least. */
+const COMPACT = { heightBesideFigures: 110, leastFigures: 44, captionWidth: 64 };
+
 const styles = StyleSheet.create((theme) => ({
-    card: (look: Look, isWide: boolean) => ({
-        paddingHorizontal: SIDE_PADDING,
-        paddingVertical: theme.units(isWide ? 4 : 5),
+    card: (look: Look, isCompact: boolean, zoom: number) => ({
+        paddingHorizontal: SIDE_PADDING * zoom,
+        paddingVertical: theme.units(isCompact ? 3 : 5) * zoom,
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors[LOOKS[look].fill],
     }),
+    rounds: (isCompact: boolean) => ({
+        flexDirection: isCompact ? 'row' : 'column',
+        alignItems: isCompact ? 'baseline' : 'flex-start',
+        flexWrap: 'wrap',
+        columnGap: theme.units(2),
+    }),
     figures: (look: Look, fontSize: number) => ({
         fontSize,
-        lineHeight: Math.round(fontSize * 1.08),
+        lineHeight: Math.floor(fontSize * FIGURES_LINE),
         fontWeight: '800',
         color: theme.colors[LOOKS[look].ink],
     }),
-    facts: (look: Look, isWide: boolean) => ({
+    facts: (look: Look, isCompact: boolean, zoom: number) => ({
         flexDirection: 'row',
         flexWrap: 'wrap',
-        columnGap: LOOKS[look].factGap,
+        columnGap: LOOKS[look].factGap * zoom,
         rowGap: theme.units(2),
-        marginTop: theme.units(isWide ? 2 : 4),
+        marginTop: theme.units(isCompact ? 1 : 4) * zoom,
     }),
 }));
 
 /** What a session came to: its name, its rounds in large figures, its times and its status. */
-export const SessionCard: FC<SessionCardProps> = ({ session, look, subtitle, more = [] }) => {
-    const { contentWidth, isWide } = usePageWidth();
-    const { ink, figures, value: valueKind, caption: captionLook } = LOOKS[look];
+export const SessionCard: FC<SessionCardProps> = ({
+    session,
+    look,
+    subtitle,
+    more = [],
+    zoom: spanning,
+}) => {
+    const { contentWidth, columnWidth, isWide } = usePageWidth();
+    const formHeight = useFormHeight();
+    const { ink, figures, value: valueKind, caption } = LOOKS[look];
+    const zoom = spanning ?? 1;
+    // Beside the fields, where a phone on its side has little height.
+    const isCompact = isWide && !spanning;
+    const captionLook = { ...caption, zoom };
     const rounds = `${session.roundsCompleted}/${session.plannedRounds}`;
-    const room = contentWidth / (isWide ? 2 : 1) - 2 * SIDE_PADDING;
-    const fitting = Math.floor(room / (rounds.length * DIGIT_WIDTH));
+    const room =
+        (isCompact ? columnWidth - COMPACT.captionWidth : contentWidth) - 2 * SIDE_PADDING * zoom;
+    const tallest = (formHeight - COMPACT.heightBesideFigures) / FIGURES_LINE;
+    const wanted = isCompact
+        ? Math.min(figures.compact, Math.max(COMPACT.leastFigures, tallest))
+        : figures.upright * zoom;
+    const figureSize = Math.floor(Math.min(wanted, room / (rounds.length * DIGIT_WIDTH)));
     const facts: Fact[] = [
         [t('session.workTime'), formatTotal(session.workSecDone)],
         ...more,
@@ -82,25 +111,27 @@ export const SessionCard: FC<SessionCardProps> = ({ session, look, subtitle, mor
     ];
 
     return (
-        <View testID="session-card" style={styles.card(look, isWide)}>
-            <AppText kind="name" tone={ink} numberOfLines={3}>
+        <View testID="session-card" style={styles.card(look, isCompact, zoom)}>
+            <AppText
+                kind="name"
+                tone={ink}
+                zoom={zoom}
+                numberOfLines={isWide && look === 'loud' ? 1 : 3}
+                adjustsFontSizeToFit={isWide && look === 'loud'}
+            >
                 {drawnText(session.presetName)}
             </AppText>
             {subtitle !== undefined && <AppText {...captionLook}>{subtitle}</AppText>}
-            <Text
-                allowFontScaling={false}
-                style={styles.figures(
-                    look,
-                    Math.min(isWide ? figures.wide : figures.upright, fitting),
-                )}
-            >
-                {rounds}
-            </Text>
-            <AppText {...captionLook}>{t('session.rounds')}</AppText>
-            <View style={styles.facts(look, isWide)}>
+            <View style={styles.rounds(isCompact)}>
+                <Text allowFontScaling={false} style={styles.figures(look, figureSize)}>
+                    {rounds}
+                </Text>
+                <AppText {...captionLook}>{t('session.rounds')}</AppText>
+            </View>
+            <View style={styles.facts(look, isCompact, zoom)}>
                 {facts.map(([caption, value]) => (
                     <View key={caption} accessible>
-                        <AppText kind={valueKind} tone={ink}>
+                        <AppText kind={valueKind} tone={ink} zoom={zoom}>
                             {value}
                         </AppText>
                         <AppText {...captionLook}>{caption}</AppText>

@@ -1,33 +1,58 @@
-import { useEffect, type FC } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState, type FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { FormPage } from '@/components/layout/form-page';
 import { TwoColumns } from '@/components/layout/two-columns';
-import { usePageWidth } from '@/components/layout/use-page-width';
 import { GoHome } from '@/components/navigation/go-home';
 import { RemoveSessionButton } from '@/components/session/remove-session-button';
 import { SessionCard } from '@/components/session/session-card';
 import { SessionFields } from '@/components/session/session-fields';
+import { canAddRound } from '@/domain/added-round';
+import { unsavedDraftOf, type Run } from '@/domain/run';
+import type { Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { useSession } from '@/stores/log';
 import { closeSummary, useRun } from '@/stores/run';
 
+import { OneMoreRound } from './components/one-more-round';
+import { useSummaryLayout } from './use-summary-layout';
+
 const styles = StyleSheet.create((theme) => ({
     underNote: { marginTop: theme.units(2) },
-    firstColumn: { width: '50%' },
+    // It ends a finger's width short of the next button.
+    firstHalf: {
+        width: '50%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.units(2),
+        paddingRight: theme.units(10),
+    },
 }));
 
-export const SummaryScreen: FC = () => {
-    const session = useSession(useRun(({ finished }) => finished?.sessionId));
-    const { isWide } = usePageWidth();
-    // Back means Done.
-    useEffect(() => closeSummary, []);
-    if (!session) return <GoHome />;
+/**
+ * Upright, Run's End and Skip are in the bottom corners. On its side, they are down the right edge.
+ * Discard and "One more round" keep out of those places.
+ */
+const Summary: FC<{ session: Session; finished: Run }> = ({ session, finished }) => {
+    const { isWide, isOnItsSide, isTablet, zoom } = useSummaryLayout();
+    const [opensWithMore] = useState(() => canAddRound(finished, Date.now()));
+    const unsaved = unsavedDraftOf(finished);
 
-    // Run's End is in one of the bottom corners, and Discard keeps out of both: it follows the note,
-    // or on a wide window it starts at the middle of the footer.
+    const more = opensWithMore && (
+        <OneMoreRound finished={finished} zoom={isOnItsSide ? 1 : zoom} inRow={isOnItsSide} />
+    );
+    const save = unsaved && (
+        <PillButton
+            inRow
+            look="plain"
+            testID="summary-save"
+            label={t(unsaved.editedId ? 'summary.saveChanges' : 'summary.saveAsPreset')}
+            onPress={() => router.navigate('/editor?after=summary')}
+        />
+    );
     const discard = (
         <RemoveSessionButton
             sessionId={session.id}
@@ -44,7 +69,14 @@ export const SummaryScreen: FC = () => {
             title={t(`summary.${session.status}`)}
             footer={
                 <>
-                    {isWide && <View style={styles.firstColumn} />}
+                    {isWide || isOnItsSide ? (
+                        <View style={styles.firstHalf}>
+                            {isOnItsSide && more}
+                            {save}
+                        </View>
+                    ) : (
+                        save
+                    )}
                     {isWide && discard}
                     <PillButton
                         inRow
@@ -56,11 +88,34 @@ export const SummaryScreen: FC = () => {
             }
         >
             <TwoColumns
-                sideBySide={isWide}
-                first={<SessionCard session={session} look="loud" />}
-                second={<SessionFields session={session} noteTestID="summary-note" />}
+                sideBySide={isWide && !isTablet}
+                first={
+                    <>
+                        <SessionCard
+                            session={session}
+                            look="loud"
+                            zoom={isTablet ? zoom : undefined}
+                        />
+                        {!isOnItsSide && more}
+                    </>
+                }
+                second={
+                    <SessionFields
+                        session={session}
+                        noteTestID="summary-note"
+                        sideBySide={isTablet}
+                    />
+                }
             />
             {!isWide && <View style={styles.underNote}>{discard}</View>}
         </FormPage>
     );
+};
+
+export const SummaryScreen: FC = () => {
+    const finished = useRun((state) => state.finished);
+    const session = useSession(finished?.sessionId);
+    // Back means Done.
+    useEffect(() => closeSummary, []);
+    return finished && session ? <Summary session={session} finished={finished} /> : <GoHome />;
 };
