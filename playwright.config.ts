@@ -5,7 +5,8 @@ import { findBrowser } from './scripts/find-browser';
 export default defineConfig({
     fullyParallel: true,
     forbidOnly: true,
-    workers: '100%',
+    // A test often waits for a frame, so more of them than cores keep the cores busy.
+    workers: '125%',
     timeout: 180_000,
     expect: { timeout: 10_000 },
     reporter: 'list',
