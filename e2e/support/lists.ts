@@ -9,7 +9,7 @@ export const inView = (gym, testId) =>
         elements
             .map((element) => {
                 const { top, bottom } = element.getBoundingClientRect();
-                const text = element.innerText.replaceAll('\n', ' | ');
+                const text = element.innerText.replaceAll('\n', ' | ').replaceAll('\u00a0', ' ');
                 return { id: element.dataset.testid, text, top, bottom };
             })
             .filter(({ top, bottom }) => bottom > 68 && top < innerHeight - 64)
@@ -25,7 +25,7 @@ export const comesToRest = async (gym, testId) => {
         await gym.wait(200);
         await gym.settle();
         now = JSON.stringify(await inView(gym, testId));
-        return now === before;
+        return now === before && now !== '[]';
     };
     await expect.poll(isStill, { intervals: [0] }).toBe(true);
 };
@@ -50,3 +50,27 @@ export const wrongGaps = async (gym, testId) => {
     const gaps = rows.slice(1).map(({ top }, index) => top - rows[index].bottom);
     return gaps.filter((gap) => Math.abs(gap - 8) > 1.5);
 };
+
+/** A browser has no setting for the size of text, so this enlarges what is drawn in `area`. */
+export const enlargeText = (area, factor) =>
+    area.locator('[dir=auto]').evaluateAll((texts, by) => {
+        for (const text of texts) {
+            const { fontSize, lineHeight } = getComputedStyle(text);
+            text.style.fontSize = `${parseFloat(fontSize) * by}px`;
+            text.style.lineHeight = `${parseFloat(lineHeight) * by}px`;
+        }
+    }, factor);
+
+/** A text, split where it wraps. */
+export const linesOf = (text) =>
+    text.evaluate(({ firstChild: node }) => {
+        const range = document.createRange();
+        const lines = new Map();
+        for (let index = 0; index < node.length; index++) {
+            range.setStart(node, index);
+            range.setEnd(node, index + 1);
+            const { top } = range.getClientRects()[0];
+            lines.set(top, (lines.get(top) ?? '') + node.data[index]);
+        }
+        return [...lines.values()].map((line) => line.replace(/\s/g, ' ').trim());
+    });

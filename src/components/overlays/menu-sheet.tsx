@@ -86,7 +86,12 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                             />
                         </View>
                         {choices.map(({ onPress, ...row }) => (
-                            <Touchable key={row.label} onPress={onPress}>
+                            <Touchable
+                                key={row.label}
+                                aria-label={row.label}
+                                accessibilityHint={row.hint}
+                                onPress={onPress}
+                            >
                                 <IconRow {...row} />
                             </Touchable>
                         ))}

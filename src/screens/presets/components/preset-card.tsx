@@ -85,6 +85,9 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
+/** A format with sets can need two lines, and then breaks before its work and rest. */
+const withTimesTogether = (format: string): string => format.replace(' / ', '\u00a0/\u00a0');
+
 /** A finger's press has touches on a phone, and a count of clicks in a browser. */
 const isFromFinger = ({ nativeEvent }: GestureResponderEvent): boolean =>
     'changedTouches' in nativeEvent || Boolean((nativeEvent as UIEvent).detail);
@@ -115,8 +118,15 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, ce
                     </View>
                     <View style={styles.figures}>
                         <AppText kind="heading" maxFontSizeMultiplier={1.3}>
-                            {formatOf(preset)}
+                            {preset.sets > 1
+                                ? withTimesTogether(formatOf(preset))
+                                : formatOf(preset)}
                         </AppText>
+                        {preset.sets > 1 && (
+                            <AppText kind="detail" tone="muted">
+                                {t('presets.break', { length: formatClock(preset.breakSec) })}
+                            </AppText>
+                        )}
                         <AppText kind="detail" tone="muted">
                             {t('presets.total', { total: formatTotal(sumSec(phases)) })}
                         </AppText>

@@ -28,7 +28,7 @@ export const PresetMenu: FC<PresetMenuProps> = ({ preset, onClose }) => {
     };
     const duplicate = { icon: Copy, label: t('actions.duplicate'), onPress: openEditor('copy') };
     const choices: MenuChoice[] = preset.builtIn
-        ? [duplicate]
+        ? [{ ...duplicate, hint: t('presets.duplicateHint') }]
         : [
               { icon: Pencil, label: t('actions.edit'), onPress: openEditor('edit') },
               duplicate,
