@@ -1,5 +1,14 @@
 import { aHistory, aSession, NOW } from '../test/samples';
-import { comesToRest, inView, ON_ITS_SIDE, scrollBy, UPRIGHT, wrongGaps } from './support/lists';
+import {
+    comesToRest,
+    enlargeText,
+    inView,
+    linesOf,
+    ON_ITS_SIDE,
+    scrollBy,
+    UPRIGHT,
+    wrongGaps,
+} from './support/lists';
 import { contrast } from './support/picture';
 import { expect, test } from './support/test';
 
@@ -29,8 +38,8 @@ test('the list is newest first, and the filter narrows only the list', async ({ 
     await expect
         .poll(() => fromTheTop(gym, 'log-row'))
         .toEqual([
-            'Newest | Sparring | 12/12 rounds · 47:00 | Wed 6 Jan, 07:05 · Completed',
-            'Middle | Conditioning | 12/12 rounds · 1:51:48 | Tue 5 Jan, 18:00 · Completed',
+            'Newest | Sparring | 12/12 rounds · 47:00 work + rest | Wed 6 Jan, 7:05 AM · Completed',
+            'Middle | Conditioning | 12/12 rounds · 1:51:48 work + rest | Tue 5 Jan, 6:00 PM · Completed',
             expect.stringMatching(/^Oldest.*Ended early \| Sharp jab and hook/),
         ]);
     expect((await page.getByText('Sharp jab').boundingBox()).height).toBe(20);
@@ -58,7 +67,7 @@ for (const [when, now, starts, dates, mondays] of [
         ['29 March', '22 March', '15 March'],
     ],
 ]) {
-    test(`week headers agree with the chart across ${when}, under each filter`, async ({
+    test(`week headers leave out zeros, and agree with the chart across ${when}, under each filter`, async ({
         gym,
         page,
     }) => {
@@ -71,15 +80,16 @@ for (const [when, now, starts, dates, mondays] of [
         ].map((fields, index) =>
             aSession({ ...fields, id: `s${index}`, startedAt: new Date(starts[index]).toJSON() }),
         );
-        const weeks = [
-            ['1 sparring round', '3', '0'],
-            ['12 sparring rounds', '36', '2.7'],
-            ['0 sparring rounds', '0', '<0.1'],
+        const minutes = [
+            ['3', '0'],
+            ['36', '2.7'],
+            ['0', '<0.1'],
         ];
-        const headers = weeks.map(
-            ([rounds, sparring, conditioning], index) =>
-                `${dates[index]} | ${rounds} | Sparring ${sparring} min | Conditioning ${conditioning} min`,
-        );
+        const headers = [
+            '1 sparring round | Sparring 3 min',
+            '12 sparring rounds | Sparring 36 min | Conditioning 2.7 min',
+            'Conditioning <0.1 min',
+        ].map((figures, index) => `${dates[index]} | ${figures}`);
         await gym.open({ path: '/log', now: Date.parse(now), stored: { sessions } });
 
         for (const [filter, shown] of Object.entries({
@@ -90,7 +100,7 @@ for (const [when, now, starts, dates, mondays] of [
             await choose(gym, filter);
             await expect.poll(() => fromTheTop(gym, 'log-week')).toEqual(shown);
             const spoken = await gym.byId('log-chart').getAttribute('aria-label');
-            weeks.forEach(([, sparring, conditioning], index) =>
+            minutes.forEach(([sparring, conditioning], index) =>
                 expect(spoken).toContain(
                     `Week of ${mondays[index]}: ${sparring} min sparring, ${conditioning} min conditioning`,
                 ),
@@ -142,7 +152,33 @@ test('the chart reads without colour, fits a phone on its side, and moves on wit
     await expect(gym.byId('log-chart')).toBeHidden();
 });
 
-test('a scrolled Log keeps its place and its order, with no hole, when the phone is turned', async ({
+test("with large text, the ratio's figures stay together and the chart's labels stay apart", async ({
+    gym,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await gym.open({ path: '/log', stored: { sessions: aHistory(100) } });
+    const card = gym.byId('log-chart').locator('..');
+    for (let step = 0; step < 8; step++) {
+        await enlargeText(card, 1.5 ** (1 / 8));
+        expect.soft((await linesOf(gym.byId('log-ratio'))).at(-1)).toMatch(/\d\.\d : 1$/);
+    }
+    const labels = await gym.byId('log-chart').evaluate((chart) =>
+        [...chart.querySelectorAll('[dir=auto]')].flatMap((label) => {
+            const range = document.createRange();
+            range.selectNodeContents(label);
+            return [...range.getClientRects()]
+                .filter(({ width }) => width > 0)
+                .map((box) => box.toJSON());
+        }),
+    );
+    const collide = (a, b) =>
+        a.right + 2 > b.left && b.right + 2 > a.left && a.bottom > b.top && b.bottom > a.top;
+    expect(labels.filter((a) => labels.some((b) => a !== b && collide(a, b))).length).toBe(0);
+    await expect(gym.byId('log-chart')).toHaveText(/016\sNov23307\sDec1421284\sJan$/);
+});
+
+test('a scrolled Log keeps its place and order when turned, until its tab or a new session leads to the top', async ({
     gym,
     page,
 }) => {
@@ -180,13 +216,33 @@ test('a scrolled Log keeps its place and its order, with no hole, when the phone
         await page.keyboard.press('Tab');
         await expect(named(next)).toBeFocused();
     }
+
+    await gym.tap('tab-log');
+    await comesToRest(gym, 'log-row');
+    await expect(gym.byId('log-chart')).toBeInViewport({ ratio: 1 });
+
+    // Another tab's tap keeps the place, and a new session does not.
+    await scrollBy(gym, 'log-row', 2200);
+    for (const tab of ['tab-timer', 'tab-log']) await gym.tap(tab);
+    await comesToRest(gym, 'log-row');
+    await expect(gym.byId('log-chart')).not.toBeInViewport();
+    await gym.tap('tab-timer');
+    await gym.start('tabata');
+    await page.clock.fastForward('05:00');
+    for (const target of ['summary-done', 'tab-log']) {
+        await gym.wait(400);
+        await gym.tap(target);
+    }
+    await expect(gym.byId('log-row').filter({ hasText: 'Tabata' })).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('with a zone that can change', () => {
     // Chromium takes the zone from one party only, and here that is the test.
-    test.use({ timezoneId: '' });
+    test.use({ timezoneId: '', locale: 'en-GB' });
 
-    test('times and weeks follow a change of zone', async ({ gym }) => {
+    test('a British browser has 24 hours, and times and weeks follow a change of zone', async ({
+        gym,
+    }) => {
         const moveTo = (timezoneId) =>
             gym.cdp.send('Emulation.setTimezoneOverride', { timezoneId });
         await moveTo('Europe/London');
@@ -199,6 +255,21 @@ test.describe('with a zone that can change', () => {
         await expect(gym.byId('log-week')).toContainText('4 – 10 Jan');
         await expect(gym.byId('log-bar-7-sparring')).toBeVisible();
     });
+});
+
+test('a damaged log says so, above whatever is left of it', async ({ gym }) => {
+    await gym.open({ path: '/log', stored: { sessions: '[{"id":"cut off' } });
+    await expect(gym.byId('log')).toHaveText(/^LogThe log is damaged.*restore it in Settings\.$/);
+
+    await gym.tap('tab-timer');
+    await gym.store({ sessions: [aSession(), { id: 'bad' }] });
+    await gym.reload();
+    await gym.tap('tab-log');
+    await expect(gym.byId('log-row')).toBeInViewport();
+    await choose(gym, 'Conditioning');
+    await expect(gym.byId('log-row')).toHaveCount(0);
+    await expect(gym.text('The log is damaged')).toBeInViewport();
+    await expect(gym.byId('log')).not.toContainText('sessions yet');
 });
 
 test('Erase leaves no chart and no filter behind', async ({ gym, page }) => {

@@ -1,6 +1,14 @@
 import { aPreset, aSession } from '../test/samples';
 import { createPreset } from './support/editor';
-import { comesToRest, ON_ITS_SIDE, scrollBy, UPRIGHT, wrongGaps } from './support/lists';
+import {
+    comesToRest,
+    enlargeText,
+    linesOf,
+    ON_ITS_SIDE,
+    scrollBy,
+    UPRIGHT,
+    wrongGaps,
+} from './support/lists';
 import { contrast } from './support/picture';
 import { expect, test } from './support/test';
 
@@ -196,7 +204,10 @@ test('a long press opens the menu, and its lift presses nothing', async ({ gym, 
         await expect(gym.byId('menu')).toBeInViewport({ ratio: 1 });
         await lift();
         await expectNothingStarted(gym);
-        await expect(gym.byId('menu').getByRole('button')).toHaveText(['', 'Duplicate']);
+        await expect(gym.byId('menu').getByRole('button')).toHaveText([
+            '',
+            'DuplicateMake a copy that you can adjust',
+        ]);
         await closeMenu(gym);
     }
 });
@@ -227,6 +238,38 @@ test('a card shows its signal and its "…", and its menu ignores a touch as it 
     await gym.wait(200);
     await gym.touchAt(backdrop);
     await expectNothingStarted(gym);
+});
+
+test('at 320 px, a card shows its sets as groups, and its format and break fit large text', async ({
+    gym,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 1600 });
+    const presets = [
+        { sets: 4, rounds: 8, workSec: 20, restSec: 10, breakSec: 60 },
+        { sets: 20, rounds: 4, workSec: 30, restSec: 15, breakSec: 15 },
+        { sets: 2, rounds: 49, workSec: 20, restSec: 60, breakSec: 5 },
+        { sets: 3, rounds: 10, workSec: 60, restSec: 0, breakSec: 5 },
+    ].map((fields) => aPreset({ ...fields, id: `sets-${fields.sets}` }));
+    await gym.open({ stored: { presets } });
+    for (const { id, sets, rounds } of presets) {
+        const path = await gym.byId(`preset-${id}`).locator('path').first().getAttribute('d');
+        const starts = [...path.matchAll(/M([\d.]+)/g)].map(([, x]) => Number(x));
+        const steps = starts.slice(1).map((x, index) => x - starts[index]);
+        const roundsBeforeBreaks = steps.flatMap((step, index) =>
+            step > steps[0] + 2.5 ? index + 1 : [],
+        );
+        expect(roundsBeforeBreaks, id).toEqual(
+            Array.from({ length: sets - 1 }, (_, index) => (index + 1) * rounds),
+        );
+    }
+
+    const card = gym.byId('preset-sets-4');
+    const format = card.getByText('4 × (8 × 0:20 / 0:10)');
+    await expect(card).toContainText('1:00 break18:20 total');
+    await expect(gym.byId('preset-tabata')).not.toContainText('break');
+    await enlargeText(card, 1.3);
+    expect(await linesOf(format)).toEqual(['4 × (8 ×', '0:20 / 0:10)']);
 });
 
 test('"…", Duplicate, 2:00, 0:30, Start runs Boxing so, and leaves Presets as it was', async ({
@@ -283,7 +326,9 @@ test('among 200, a new preset comes into view, and Move to top takes it to the h
     }
 });
 
-test('turning the phone keeps the place, and leaves no hole or overlap', async ({ gym }) => {
+test('turning the phone keeps the place and leaves no hole, and the tab leads to the top', async ({
+    gym,
+}) => {
     const names = ['Drill', 'W'.repeat(30), 'Long drills on the heavy bag', 'Jab', 'Hook'];
     const presets = drills(30).map((drill, index) => ({
         ...drill,
@@ -316,6 +361,10 @@ test('turning the phone keeps the place, and leaves no hole or overlap', async (
         await scrollBy(gym, CARDS, distance);
         expect(await wrongGaps(gym, CARDS)).toEqual([]);
     }
+
+    await gym.tap('tab-timer');
+    await comesToRest(gym, CARDS);
+    await expect(gym.byId('preset-boxing')).toBeInViewport({ ratio: 1 });
 });
 
 test('at 320 px in the dark, a long name leaves room for its badge and the X, and a dialog has an edge', async ({

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useScrollToTop } from 'expo-router';
 import { useCallback, useMemo, useRef, type FC, type ReactElement, type RefObject } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
@@ -24,6 +24,7 @@ export const LongList = <Row,>({
     onScroll,
     ...props
 }: LongListProps<Row>): ReactElement => {
+    useScrollToTop(ref);
     const { contentWidth } = usePageWidth();
     // A new object at every turn: two turns under another screen also move the list.
     const shape = useMemo(() => ({ contentWidth, itemsPerRow }), [contentWidth, itemsPerRow]);

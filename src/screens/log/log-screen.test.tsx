@@ -1,12 +1,18 @@
 // Runs twice: under Jest's iOS preset, and under its Android preset.
-import { open } from '@test/screens/app';
+import { open, store } from '@test/screens/app';
 
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import { getCalendars } from 'expo-localization';
 import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, Platform } from 'react-native';
 
-import { logSession } from '@/stores/log';
+import { logSession, useLog } from '@/stores/log';
+import { vault } from '@/stores/saving';
 import { aSession } from '@test/samples';
+
+jest.mock('expo-localization', () => ({
+    getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+}));
 
 const openWithSession = async () => {
     await open('/log');
@@ -38,4 +44,29 @@ test(`${Platform.OS}: the chart is one named image, weeks are headings and rows 
     });
     expect(screen.getByRole('heading', { name: /\d.* – \d/ })).toBeTruthy();
     expect(screen.getByRole('button', { name: /^Boxing/ })).toHaveProp('testID', 'log-row');
+});
+
+test(`${Platform.OS}: times follow the phone's 12 or 24 hours, also when that setting changes`, async () => {
+    await open('/log');
+    await act(async () =>
+        logSession(aSession({ startedAt: new Date(2027, 0, 5, 19, 30).toJSON() })),
+    );
+    expect(screen.getByTestId('log-row')).toHaveTextContent(/Tue 5 Jan, 19:30 ·/);
+    getCalendars.mockReturnValue([{ uses24hourClock: false }]);
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(screen.getByTestId('log-row')).toHaveTextContent(/Tue 5 Jan, 7:30 PM ·/);
+});
+
+test(`${Platform.OS}: a log that cannot be read says so, until it can be`, async () => {
+    store.set('sessions', JSON.stringify([aSession()]));
+    store.failingReads = true;
+    useLog.setState({ sessions: null });
+    await open('/log');
+    expect(screen.getByText('The log cannot be read')).toBeTruthy();
+    expect(screen.queryByText(/No sessions yet/)).toBe(null);
+
+    store.failingReads = false;
+    await act(async () => vault.flush());
+    expect(screen.queryByTestId('log-trouble')).toBe(null);
+    expect(screen.getByTestId('log-row')).toHaveTextContent(/^Boxing/);
 });

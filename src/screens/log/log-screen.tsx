@@ -1,21 +1,29 @@
 import type { FC } from 'react';
+import { ScrollView } from 'react-native';
 
 import { EmptyLine } from '@/components/layout/empty-line';
 import { Page } from '@/components/layout/page';
+import { usePageWidth } from '@/components/layout/use-page-width';
 import { t } from '@/locale/i18n';
-import { useSessions } from '@/stores/log';
+import { useLogHealth, useSessions } from '@/stores/log';
 
+import { LogTrouble } from './components/log-trouble';
 import { LoggedWeeks } from './components/logged-weeks';
 
 export const LogScreen: FC = () => {
     const sessions = useSessions();
+    const health = useLogHealth();
+    const { sideMargin } = usePageWidth();
+    const trouble = health === 'sound' ? null : <LogTrouble health={health} />;
     // The filter lives in LoggedWeeks, so erasing the log also resets it.
     return (
         <Page testID="log" title={t('tabs.log')}>
             {sessions.length > 0 ? (
-                <LoggedWeeks sessions={sessions} />
+                <LoggedWeeks sessions={sessions} trouble={trouble} />
             ) : (
-                <EmptyLine>{t('log.empty')}</EmptyLine>
+                <ScrollView contentContainerStyle={{ paddingHorizontal: sideMargin }}>
+                    {trouble ?? <EmptyLine>{t('log.empty')}</EmptyLine>}
+                </ScrollView>
             )}
         </Page>
     );

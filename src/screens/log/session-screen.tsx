@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 
@@ -14,6 +13,8 @@ import { formatTotal } from '@/domain/durations';
 import { durationSec } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { useSession } from '@/stores/log';
+
+import { momentText } from './time-of-day';
 
 export const SessionScreen: FC = () => {
     const session = useSession(useLocalSearchParams<{ id: string }>().id);
@@ -48,8 +49,8 @@ export const SessionScreen: FC = () => {
                     <SessionCard
                         session={session}
                         look="plain"
-                        subtitle={dayjs(session.startedAt).format(t('session.dateFormat'))}
-                        more={[[t('session.duration'), formatTotal(durationSec(session))]]}
+                        subtitle={momentText(session.startedAt, 'session')}
+                        more={[[t('log.durationCaption'), formatTotal(durationSec(session))]]}
                     />
                 }
                 second={<SessionFields session={session} noteTestID="session-note" />}

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -12,6 +11,8 @@ import { formatTotal } from '@/domain/durations';
 import { durationSec } from '@/domain/session';
 import type { DatedSession } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
+
+import { momentText } from '../time-of-day';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
@@ -57,10 +58,13 @@ export const LogRow = memo<{ dated: DatedSession }>(function LogRow({
                     done: session.roundsCompleted,
                     planned: session.plannedRounds,
                     duration: formatTotal(durationSec(session)),
-                })}
+                })}{' '}
+                <AppText kind="detail" tone="muted">
+                    {t('log.workAndRest')}
+                </AppText>
             </AppText>
             <AppText kind="detail" tone="muted">
-                {`${dayjs(startedAt).format(t('log.dateFormat.row'))} · ${t(`session.${session.status}`)}`}
+                {`${momentText(startedAt, 'row')} · ${t(`session.${session.status}`)}`}
             </AppText>
             {note !== '' && (
                 <AppText kind="detail" numberOfLines={1} style={styles.usersWords}>

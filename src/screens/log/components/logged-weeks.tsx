@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -20,6 +20,12 @@ import { WeeksCard } from './weeks-card';
 
 type Filter = Category | 'all';
 type Item = Week | DatedSession;
+
+interface LoggedWeeksProps {
+    sessions: Session[];
+    /** Why sessions may be missing. */
+    trouble: ReactNode;
+}
 
 const FILTERS: Filter[] = ['all', ...CATEGORIES];
 
@@ -45,7 +51,7 @@ const itemsOf = (weeks: Week[], filter: Filter): Item[] => {
 };
 
 /** The chart, the filter and the list. A wide window has the chart beside the other two. */
-export const LoggedWeeks = memo<{ sessions: Session[] }>(function LoggedWeeks({ sessions }) {
+export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ sessions, trouble }) {
     const today = useToday();
     const [filter, setFilter] = useState<Filter>('all');
     // Grouped afresh when `today` changes, since a change of zone moves the weeks' edges.
@@ -72,6 +78,8 @@ export const LoggedWeeks = memo<{ sessions: Session[] }>(function LoggedWeeks({ 
                 </ScrollView>
             )}
             <LongList
+                // A newly logged session is stored last, and shown from the top.
+                key={sessions.at(-1)?.id}
                 ref={list}
                 data={items}
                 getItemType={typeOf}
@@ -98,10 +106,11 @@ export const LoggedWeeks = memo<{ sessions: Session[] }>(function LoggedWeeks({ 
                             value={filter}
                             onChange={setFilter}
                         />
+                        {trouble}
                     </View>
                 }
                 ListEmptyComponent={
-                    filter === 'all' ? null : (
+                    filter === 'all' || trouble ? null : (
                         <EmptyLine>{t(`log.emptyFilter.${filter}`)}</EmptyLine>
                     )
                 }

@@ -26,7 +26,7 @@ const styles = StyleSheet.create((theme) => ({
     dates: { flexGrow: 1 },
 }));
 
-/** The whole week's figures, whichever of its sessions the filter shows. */
+/** The whole week's figures, whichever of its sessions the filter shows. A zero is left out. */
 export const WeekHeader = memo<{ week: Week; thisYear: number }>(function WeekHeader({
     week,
     thisYear,
@@ -37,12 +37,14 @@ export const WeekHeader = memo<{ week: Week; thisYear: number }>(function WeekHe
                 <AppText kind="heading" role="heading" style={styles.dates}>
                     {datesText(week, thisYear)}
                 </AppText>
-                <AppText kind="strong">
-                    {t('log.sparringRounds', { count: week.sparringRounds })}
-                </AppText>
+                {week.sparringRounds > 0 && (
+                    <AppText kind="strong">
+                        {t('log.sparringRounds', { count: week.sparringRounds })}
+                    </AppText>
+                )}
             </View>
             <View style={styles.line}>
-                {CATEGORIES.map((category) => (
+                {CATEGORIES.filter((category) => week[category] > 0).map((category) => (
                     <CategoryKey
                         key={category}
                         category={category}

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { FC } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -19,6 +19,8 @@ interface WeeksChartProps {
     plotHeight: number;
 }
 
+/** The labels grow with the device's text as far as eight dates fit across a small phone. */
+const LARGEST_TEXT = 1.5;
 const LABEL_HEIGHT = 16;
 const SCALE_WIDTH = 32;
 const BAR_SHARE = 0.62;
@@ -28,10 +30,10 @@ const PART_GAP = 2;
 const THINNEST = 1.5;
 
 const styles = StyleSheet.create((theme) => ({
-    chart: { paddingLeft: SCALE_WIDTH },
     mark: { position: 'absolute', left: 0 },
     weeks: { flexDirection: 'row' },
-    week: { flex: 1, textAlign: 'center', fontSize: 11, lineHeight: theme.units(3.5) },
+    week: { flex: 1 },
+    date: { marginHorizontal: -theme.units(4), textAlign: 'center' },
 }));
 
 const describe = (week: Week): string =>
@@ -41,19 +43,31 @@ const describe = (week: Week): string =>
         conditioning: minutesText(week, 'conditioning'),
     });
 
+const monthOf = ({ startsAt }: Week): string => dayjs(startsAt).format(t('log.dateFormat.month'));
+
+/** A month is named once, and never beside another, so that its name can be wider than a week. */
+const namesMonth = (weeks: Week[], index: number): boolean => {
+    const [before, own, after] = [-1, 0, 1]
+        .map((step) => weeks[index + step])
+        .map((week) => week && monthOf(week));
+    return index === 0 ? own === after : own !== before;
+};
+
 export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) => {
     const { colors } = useUnistyles().theme;
     const top = scaleTop(weeks);
-    const plotWidth = width - SCALE_WIDTH;
+    const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+    const scaleWidth = SCALE_WIDTH * textScale;
+    const labelHeight = LABEL_HEIGHT * textScale;
+    const plotWidth = width - scaleWidth;
     const slot = plotWidth / weeks.length;
-    const floor = plotHeight + LABEL_HEIGHT / 2;
+    const floor = plotHeight + labelHeight / 2;
     const heightOf = (seconds: number): number =>
         seconds === 0 ? 0 : Math.max(THINNEST, (seconds / 60 / top) * plotHeight);
     const marks = [top, top / 2, 0].map((minutes) => ({
         minutes,
         y: floor - heightOf(minutes * 60),
     }));
-    const weekFormat = t('log.dateFormat.chart');
 
     return (
         <View
@@ -61,20 +75,20 @@ export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) =>
             role="img"
             aria-label={weeks.map(describe).join('. ')}
             testID="log-chart"
-            style={styles.chart}
+            style={{ paddingLeft: scaleWidth }}
         >
             {marks.map(({ minutes, y }, index) => (
                 <AppText
                     key={index}
                     kind="tag"
                     tone="muted"
-                    allowFontScaling={false}
-                    style={[styles.mark, { top: y - LABEL_HEIGHT / 2 }]}
+                    maxFontSizeMultiplier={LARGEST_TEXT}
+                    style={[styles.mark, { top: y - labelHeight / 2 }]}
                 >
                     {minutes}
                 </AppText>
             ))}
-            <Svg width={plotWidth} height={plotHeight + LABEL_HEIGHT}>
+            <Svg width={plotWidth} height={plotHeight + labelHeight}>
                 <Path
                     d={marks.map(({ y }) => `M0 ${y}h${plotWidth}`).join('')}
                     stroke={colors.line}
@@ -100,16 +114,18 @@ export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) =>
                 )}
             </Svg>
             <View style={styles.weeks}>
-                {weeks.map(({ startsAt }, index) => (
-                    <AppText
-                        key={index}
-                        kind="tag"
-                        tone={index === weeks.length - 1 ? 'text' : 'muted'}
-                        allowFontScaling={false}
-                        style={styles.week}
-                    >
-                        {dayjs(startsAt).format(weekFormat)}
-                    </AppText>
+                {weeks.map((week, index) => (
+                    <View key={index} style={styles.week}>
+                        <AppText
+                            kind="tag"
+                            tone={index === weeks.length - 1 ? 'text' : 'muted'}
+                            maxFontSizeMultiplier={LARGEST_TEXT}
+                            style={styles.date}
+                        >
+                            {dayjs(week.startsAt).format(t('log.dateFormat.day'))}
+                            {namesMonth(weeks, index) && `\n${monthOf(week)}`}
+                        </AppText>
+                    </View>
                 ))}
             </View>
         </View>

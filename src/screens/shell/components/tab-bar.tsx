@@ -51,7 +51,8 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
             ]}
         >
             {TABS.map(({ route, name, icon }) => {
-                const selected = state.routes[state.index]?.name === route;
+                const current = state.routes[state.index];
+                const selected = current?.name === route;
                 const tone = selected ? 'text' : 'muted';
                 return (
                     <Touchable
@@ -59,7 +60,16 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
                         role={TAB_ROLE}
                         aria-selected={selected}
                         testID={`tab-${name}`}
-                        onPress={() => navigation.navigate(route)}
+                        // The current tab's list hears `tabPress`, and goes to its top.
+                        onPress={() =>
+                            selected
+                                ? navigation.emit({
+                                      type: 'tabPress',
+                                      target: current.key,
+                                      canPreventDefault: true,
+                                  })
+                                : navigation.navigate(route)
+                        }
                         style={styles.tab}
                     >
                         <ThemedIcon icon={icon} tone={tone} />
