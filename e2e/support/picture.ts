@@ -15,7 +15,7 @@ export const colorName = ([r, g, b]) => {
     if (Math.min(r, g, b) > 245) return 'white';
     if (r > 170 && g < 40 && b < 70) return 'red';
     if (g > 220 && r < 90) return 'green';
-    if (r === g && g === b && r > 48 && r < 80) return 'grey';
+    if (r === g && g === b && r > 185 && r < 200) return 'grey';
     return Math.max(r, g, b) < 110 ? 'dimmed' : `rgb(${r}, ${g}, ${b})`;
 };
 

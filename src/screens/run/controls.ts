@@ -4,7 +4,9 @@ import { vault } from '@/stores/saving';
 
 import type { Rect } from './layout/rect';
 import type { RunLayout } from './layout/run-layout';
-import type { SlowFacts } from './slow-facts';
+import type { RunState, SlowFacts } from './slow-facts';
+
+export const UNDO_ID = 'run-undo';
 
 export interface Control {
     id: string;
@@ -13,12 +15,13 @@ export interface Control {
     isHold?: boolean;
     /** It comes and goes. */
     isOffer?: boolean;
-    act: () => void;
+    /** It gets the state as it was when the finger landed. */
+    act: (aimedAt: RunState) => void;
 }
 
 /** Run's controls as they are now, for the face to draw and for a touch to work. */
 export const controlsOf = (
-    { phase, round, isLastRound, canUndo, faceName }: SlowFacts,
+    { isLastRound, canUndo, faceName }: SlowFacts,
     { controls, faces }: RunLayout,
     saveFailed: boolean,
 ): Record<'skip' | 'end', Control> & Record<'undo' | 'retry', Control | false> => ({
@@ -27,15 +30,15 @@ export const controlsOf = (
         label: t(isLastRound ? 'run.holdToSkip' : 'run.skip'),
         rect: controls.skip,
         isHold: isLastRound,
-        // It is aimed at this phase. If that runs out under the finger, the next one is spared.
-        act: () => skipPhase({ phase, round }),
+        // If the phase runs out under the finger, the next one is spared.
+        act: ({ run }) => run && skipPhase(run),
     },
     undo: canUndo && {
-        id: 'run-undo',
+        id: UNDO_ID,
         label: t('run.undo'),
         rect: controls.undo,
         isOffer: true,
-        act: undoSkip,
+        act: ({ unskipped }) => undoSkip(unskipped),
     },
     end: { id: 'run-end', label: t('run.end'), rect: controls.end, isHold: true, act: endRun },
     retry: saveFailed && {

@@ -19,7 +19,11 @@ const SCREEN = { ...FILL, overflow: 'hidden', direction: 'ltr' } as const;
 export const RunScreen: FC = () => {
     const { width, height } = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const layout = useMemo(() => layOutRun({ width, height, insets }), [width, height, insets]);
+    const hasSets = useRun(({ run }) => run !== null && run.preset.sets > 1);
+    const layout = useMemo(
+        () => layOutRun({ width, height, insets, hasSets }),
+        [width, height, insets, hasSets],
+    );
     const gesture = useRunTouch(layout);
     const isLive = useRun(({ run }) => run !== null);
     useBackGuard(isLive, pauseRun);

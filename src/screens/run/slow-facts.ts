@@ -1,12 +1,14 @@
 import { secondsShown } from '@/domain/clock-face';
-import { inWarning, isLastPhase, type Run } from '@/domain/run';
+import { inWarning, isLastPhase, placeOf, type Place, type Run } from '@/domain/run';
 import type { LivePhase } from '@/domain/schedule';
 import type { useRun } from '@/stores/run';
 
-import { faceAt, type FaceName } from './layout/run-layout';
+import { faceAt, type FaceName } from './layout/face';
+
+export type RunState = ReturnType<typeof useRun.getState>;
 
 /** What changes only a few times a round. The parts that show the time follow it themselves. */
-export interface SlowFacts extends Pick<Run, 'preset' | 'round' | 'paused'> {
+export interface SlowFacts extends Place, Pick<Run, 'preset' | 'paused'> {
     phase: LivePhase;
     warning: boolean;
     isLastRound: boolean;
@@ -14,16 +16,13 @@ export interface SlowFacts extends Pick<Run, 'preset' | 'round' | 'paused'> {
     faceName: FaceName;
 }
 
-export const slowFactsOf = ({
-    run,
-    unskipped,
-}: ReturnType<typeof useRun.getState>): SlowFacts | null =>
+export const slowFactsOf = ({ run, unskipped }: RunState): SlowFacts | null =>
     !run || run.phase === 'done'
         ? null
         : {
+              ...placeOf(run),
               preset: run.preset,
               phase: run.phase,
-              round: run.round,
               paused: run.paused,
               warning: inWarning(run),
               isLastRound: isLastPhase(run),

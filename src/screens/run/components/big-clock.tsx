@@ -6,7 +6,7 @@ import { t } from '@/locale/i18n';
 import { useRun } from '@/stores/run';
 
 import { around, placedAt } from '../layout/rect';
-import type { Face } from '../layout/run-layout';
+import type { Face } from '../layout/face';
 import { ClockCharacter } from './clock-character';
 import { View } from './plain';
 
@@ -19,8 +19,10 @@ interface BigClockProps {
 /** It is no live region: a screen reader reads the time only when it is asked to. */
 export const BigClock = memo<BigClockProps>(function BigClock({ face, ink, outlined }) {
     const time = formatClock(useRun(({ run }) => (run ? secondsShown(run) : 0)));
-    const { cells, smallCells } = face;
+    const { smallCells, largeCells } = face;
+    const cells = useMemo(() => [...smallCells, ...largeCells], [smallCells, largeCells]);
     const rect = useMemo(() => around(cells), [cells]);
+    const characters = time.slice(0, smallCells.length) + time.slice(-largeCells.length);
 
     return (
         <View
@@ -34,11 +36,11 @@ export const BigClock = memo<BigClockProps>(function BigClock({ face, ink, outli
                 <ClockCharacter
                     // Counted from the right, so that the same views draw every face.
                     key={cells.length - index}
-                    character={time.charAt(index)}
+                    character={characters.charAt(index)}
                     cell={cell}
                     parent={rect}
                     ink={ink}
-                    outlined={outlined && index >= smallCells}
+                    outlined={outlined && index >= smallCells.length}
                 />
             ))}
         </View>

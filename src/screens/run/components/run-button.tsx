@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 
+import { useRun } from '@/stores/run';
 import { RUN_COLORS } from '@/theme/run-colors';
 
 import type { Control } from '../controls';
@@ -26,7 +27,7 @@ export const RunButton: FC<Control & { radius?: number }> = ({
 
     return (
         <View
-            {...assistiveButton(label, act)}
+            {...assistiveButton(label, () => act(useRun.getState()))}
             testID={id}
             style={{
                 ...placedAt(rect),

@@ -2,59 +2,67 @@ import type { FC } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { t } from '@/locale/i18n';
-import { RUN_COLORS } from '@/theme/run-colors';
+import { RUN_COLORS, type Look } from '@/theme/run-colors';
 
-import { layOutHeader, type HeaderAreas } from '../layout/header-layout';
+import { layOutHeader, type HeaderAreas, type HeaderWords } from '../layout/header-layout';
 import { grown, placedAt, type Rect } from '../layout/rect';
 import type { SlowFacts } from '../slow-facts';
 import { InkText } from './ink-text';
 import { View } from './plain';
 
 interface RunHeaderProps {
-    areas: HeaderAreas;
-    ink: string;
     facts: SlowFacts;
+    areas: HeaderAreas;
+    look: Look;
+    showsSet: boolean;
 }
 
-/** The phase as a word, and "Round n / N". A plate makes a pause or the last round show from afar. */
-export const RunHeader: FC<RunHeaderProps> = ({ areas, ink, facts }) => {
-    const { preset, phase, round, paused, isLastRound } = facts;
-    const word = t(paused ? 'run.paused' : `run.${phase}`);
-    const words = {
-        word,
-        label: `${t('run.round')} `,
-        number: `${round}`,
-        total: ` / ${preset.rounds}`,
-    };
+const wordsOf = ({ stage, round, rounds, set, sets, paused }: SlowFacts): HeaderWords => ({
+    word: t(paused ? 'run.paused' : `run.${stage}`),
+    set: stage === 'break' ? t('run.nextSet', { set: set + 1 }) : t('run.set', { set, sets }),
+    label: `${t('run.round')} `,
+    number: `${round}`,
+    total: ` / ${rounds}`,
+});
+
+const plateAt = (rect: Rect, padding: number, backgroundColor?: string): ViewStyle => ({
+    ...placedAt(rect),
+    borderRadius: 1.5 * padding,
+    backgroundColor,
+});
+
+/** The phase as a word, the set, and "Round n / N". On a card, the round is not read as minutes. */
+export const RunHeader: FC<RunHeaderProps> = ({ facts, areas, look, showsSet }) => {
+    const words = wordsOf(facts);
     const layout = layOutHeader(areas, words);
-    const plate = (rect: Rect, backgroundColor?: string): ViewStyle => ({
-        ...placedAt(rect),
-        borderRadius: 1.5 * areas.plateMargin,
-        backgroundColor,
-    });
-    const roundPlate = grown(layout.round, areas.plateMargin);
+    const { plateMargin, roundPadding, isCard } = areas;
+    const card = facts.isLastRound ? look.lastCard : isCard ? look.card : null;
+    const { fill, ink } = RUN_COLORS.pausedPlate;
 
     return (
         <>
-            {paused && (
-                <View
-                    style={plate(grown(layout.word, areas.plateMargin), RUN_COLORS.pausedPlate)}
-                />
+            {facts.paused && (
+                <View style={plateAt(grown(layout.word, plateMargin), plateMargin, fill)} />
             )}
-            <InkText testID="run-phase" ink={layout.word} color={paused ? RUN_COLORS.onPlate : ink}>
-                {word}
+            <InkText testID="run-phase" ink={layout.word} color={facts.paused ? ink : look.ink}>
+                {words.word}
             </InkText>
+            {showsSet && (
+                <InkText testID="run-set" ink={layout.set} color={look.ink}>
+                    {words.set}
+                </InkText>
+            )}
             <View
                 accessible
                 testID="run-round"
-                style={plate(roundPlate, isLastRound ? RUN_COLORS.lastRoundPlate : undefined)}
+                style={plateAt(layout.plate, roundPadding, card?.fill)}
             >
                 {(['label', 'number', 'total'] as const).map((part) => (
                     <InkText
                         key={part}
                         ink={layout[part]}
-                        parent={roundPlate}
-                        color={isLastRound ? RUN_COLORS.onPlate : ink}
+                        parent={layout.plate}
+                        color={(card ?? look).ink}
                     >
                         {words[part]}
                     </InkText>

@@ -2,6 +2,7 @@ import { useRef, type FC } from 'react';
 
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
+import { placeInWords } from '@/locale/place-words';
 
 import { useHomeFocus } from '../hooks/use-home-focus';
 import type { SlowFacts } from '../slow-facts';
@@ -12,13 +13,18 @@ const SPECK = {
     width: 1,
     height: 1,
     overflow: 'hidden',
+    outlineStyle: 'solid',
     outlineWidth: 0,
 } as const;
 const UNSEEN = { color: 'transparent' };
 
-const wordsFor = ({ phase, round, preset: { rounds }, paused, warning }: SlowFacts): string => {
+const wordsFor = (facts: SlowFacts): string => {
+    const { stage, paused, warning } = facts;
     if (warning && !paused) return t('run.spokenWarning');
-    const position = t('run.spokenPhase', { word: t(`run.${phase}`), round, rounds });
+    const position = t(stage === 'break' ? 'run.spokenBreak' : 'run.spokenPhase', {
+        word: t(`run.${stage}`),
+        place: placeInWords(facts),
+    });
     return paused ? `${t('run.paused')}, ${position}` : position;
 };
 

@@ -11,7 +11,7 @@ import { RunButton } from './run-button';
 
 const RADIUS = 12;
 
-/** Run's form of the toast: a bar over the leading zeros, or a column over the colon. */
+/** Run's form of the toast: a bar under the header, or a column over the colon. */
 export const SaveFailedToast: FC<{ rect: Rect; retry: Control }> = ({ rect, retry }) => {
     const message = t('notices.saveFailed');
     useAnnouncement(message);

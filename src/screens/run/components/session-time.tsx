@@ -5,17 +5,14 @@ import { formatTotal } from '@/domain/durations';
 import { t } from '@/locale/i18n';
 import { useRun } from '@/stores/run';
 
-import { grown, placedAt, type Rect } from '../layout/rect';
+import { placedAt, type Rect } from '../layout/rect';
 import { Text, View } from './plain';
-
-/** The text may use this much of the gaps beside its place. */
-const OVERHANG = 10;
 
 /** How long until the double gong. */
 export const SessionTime = memo<{ rect: Rect; ink: string }>(function SessionTime({ rect, ink }) {
     const time = formatTotal(useRun(({ run }) => (run ? sessionSecondsLeft(run) : 0)));
     const text = { color: ink, fontWeight: '700', textAlign: 'center' } as const;
-    const fontSize = rect.height * Math.min(0.29, 1.75 / time.length);
+    const fontSize = rect.height * Math.min(0.23, 1.37 / time.length);
 
     return (
         <View
@@ -23,7 +20,7 @@ export const SessionTime = memo<{ rect: Rect; ink: string }>(function SessionTim
             role="timer"
             aria-label={t('run.spokenSessionTime', { time })}
             testID="run-session-time"
-            style={{ ...placedAt(grown(rect, OVERHANG)), justifyContent: 'center' }}
+            style={{ ...placedAt(rect), justifyContent: 'center' }}
         >
             <Text
                 allowFontScaling={false}
@@ -31,7 +28,7 @@ export const SessionTime = memo<{ rect: Rect; ink: string }>(function SessionTim
             >
                 {time}
             </Text>
-            <Text allowFontScaling={false} style={{ ...text, fontSize: rect.height * 0.18 }}>
+            <Text allowFontScaling={false} style={{ ...text, fontSize: rect.height * 0.14 }}>
                 {t('run.left')}
             </Text>
         </View>

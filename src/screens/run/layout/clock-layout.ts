@@ -1,6 +1,6 @@
 import glyphs from '@assets/glyphs.json';
 
-import type { Rect } from './rect';
+import type { Point, Rect } from './rect';
 
 /** A digit's natural width, as a share of its height, and a colon's as a share of a digit's. */
 const DIGIT_WIDTH = glyphs.digitWidth / glyphs.height;
@@ -8,7 +8,10 @@ const COLON_WIDTH = glyphs.colonWidth / glyphs.digitWidth;
 /** A digit is squeezed to this share of its natural width, if that lets it be taller. */
 const NARROWEST = 0.8;
 /** Of a digit's height. */
-const ROW_GAP = 0.045;
+export const ROW_GAP = 0.045;
+/** The leading zeros' height, as a share of the digits'. Any smaller, they would read as apart. */
+export const ZEROS = { wanted: 0.4, least: 0.3 };
+export const WHOLE_CLOCK = '0:00';
 /** "Could not save" lies over the colon, and its Retry needs this much width. */
 export const LEAST_COLON_ROOM = 56;
 
@@ -32,7 +35,7 @@ const widestDigit = (row: string, width: number): number =>
  * A cell for each character of these rows, such as "0:" over "00", as large as the room allows.
  * Sizes are whole numbers, because react-native-svg drops the fractions on a phone.
  */
-export const cellsFor = (rows: string[], room: Rect, limits: Limits): Rect[] => {
+const cellsFor = (rows: string[], room: Rect, limits: Limits): Rect[] => {
     const mostWidth = Math.min(...rows.map((row) => widestDigit(row, room.width)));
     const rowsHigh = rows.length + (rows.length - 1) * ROW_GAP;
     const height = Math.floor(
@@ -59,21 +62,31 @@ export const cellsFor = (rows: string[], room: Rect, limits: Limits): Rect[] => 
 };
 
 /** Cells for m:ss on one line, or for the minutes over the seconds if that is taller. */
-export const minuteCells = (minutes: string, room: Rect, limits: Limits): Rect[] => {
-    const line = cellsFor([`${minutes}:00`], room, limits);
-    const stack = cellsFor([`${minutes}:`, '00'], room, limits);
+export const minuteCells = (minutes: string, room: Rect, tallest: number): Rect[] => {
+    const line = cellsFor([`${minutes}:00`], room, { widest: 1, tallest });
+    const stack = cellsFor([`${minutes}:`, '00'], room, { widest: 1, tallest });
     return stack[0]!.height > line[0]!.height ? stack : line;
 };
 
-/** Cells for the small "0:0", from the left of `band` and as tall as it. */
-export const zeroCells = ({ x, y, height }: Rect): Rect[] => {
-    const digit = Math.floor(height * DIGIT_WIDTH);
-    const colon = Math.floor(digit * COLON_WIDTH);
-    return [
-        { x, y, width: digit, height },
-        { x: x + digit, y, width: colon, height },
-        { x: x + digit + colon, y, width: digit, height },
-    ];
-};
+/** Cells for the seconds, or for the last digit, which is stretched further. */
+export const largeCellsFor = (digits: '00' | '0', room: Rect): Rect[] =>
+    cellsFor([digits], room, { widest: digits === '0' ? 1.5 : 1.1 });
 
-export const zerosWidth = (height: number): number => height * DIGIT_WIDTH * (2 + COLON_WIDTH);
+/** How tall the zeros are beside digits of this height. Null if `room` is too little for them. */
+export const zerosHeight = (digits: number, room: number): number | null =>
+    room < ZEROS.least * digits ? null : Math.floor(Math.min(room, ZEROS.wanted * digits));
+
+const characterWidth = (character: string, height: number): number =>
+    Math.floor(height * DIGIT_WIDTH * (character === ':' ? COLON_WIDTH : 1));
+
+export const smallWidth = (text: string, height: number): number =>
+    [...text].reduce((sum, character) => sum + characterWidth(character, height), 0);
+
+/** Cells for `text` at its natural width, from this corner. */
+export const smallCellsFor = (text: string, { x, y }: Point, height: number): Rect[] =>
+    [...text].map((character, index) => ({
+        x: x + smallWidth(text.slice(0, index), height),
+        y,
+        width: characterWidth(character, height),
+        height: Math.floor(height),
+    }));

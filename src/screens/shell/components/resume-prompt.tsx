@@ -4,7 +4,9 @@ import { Question } from '@/components/overlays/question';
 import { TopLayer } from '@/components/overlays/top-layer';
 import { secondsShown } from '@/domain/clock-face';
 import { formatClock } from '@/domain/durations';
+import { placeOf } from '@/domain/run';
 import { t } from '@/locale/i18n';
+import { placeInWords } from '@/locale/place-words';
 import { acceptInterruptedRun, declineInterruptedRun } from '@/services/recovery';
 import { useRun } from '@/stores/run';
 
@@ -15,9 +17,9 @@ export const ResumePrompt: FC = () => {
     const run = useRun(({ interrupted }) => interrupted);
     if (!run || run.phase === 'done') return null;
 
-    const position = t(`recovery.${run.phase}`, {
-        round: run.round,
-        rounds: run.preset.rounds,
+    const place = placeOf(run);
+    const position = t(`recovery.${place.stage}`, {
+        place: placeInWords(place),
         time: formatClock(secondsShown(run)),
     });
 
