@@ -198,9 +198,12 @@ test.each([
     [621_000, false, 'Work in round 3 of 12, 0:49 left'],
     [681_000, false, 'Rest after round 3 of 12, 0:49 left'],
     [681_000, true, 'Rest after round 3 of 12, 0:49 left (paused)'],
+    [365_000, false, 'Work in round 3 of 8, set 2 of 4, 0:15 left'],
+    [541_000, false, 'Break before set 3 of 4, 0:49 left'],
 ])(`${Platform.OS}: the prompt names the phase (%i ms, paused: %s)`, async (ms, paused, words) => {
     await open();
-    const { run } = firstStep(aPreset(BUILT_INS.boxing), 'killed', Date.now() - ms);
+    const preset = words.includes('set') ? { ...BUILT_INS.tabata, sets: 4 } : BUILT_INS.boxing;
+    const { run } = firstStep(aPreset(preset), 'killed', Date.now() - ms);
     const saved = advance(run, { type: paused ? 'pause' : 'tick' }, Date.now());
     store.set('runState', JSON.stringify(saved));
     await act(async () => recoverSavedRun());
@@ -241,6 +244,21 @@ describe(`${Platform.OS}: when a screen throws`, () => {
         await press('summary-done');
         expect(screen).toHavePathname('/');
         expect(router.canGoBack()).toBe(false);
+    });
+
+    test('the run can be ended there, and Try again shows its Summary', async () => {
+        await open();
+        mockCrashesAt = '/run';
+        await press('preset-tabata');
+        await wait(12_000);
+        await press(screen.getByRole('button', { name: 'End session' }));
+        expect(played.at(-1)).toBe('double-gong');
+        expect(screen.getByText('Your session has ended.')).toBeTruthy();
+        expect(screen.queryByTestId('crash-end')).toBe(null);
+
+        mockCrashesAt = null;
+        await press('crash-retry');
+        expect(screen.getByRole('heading', { name: 'Ended early' })).toBeTruthy();
     });
 
     test('a Summary that cannot be shown is no trap, and its session is in the Log', async () => {

@@ -10,6 +10,7 @@ import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { TouchRoot } from '@/components/touch/touch-root';
 import { t } from '@/locale/i18n';
 import { launch } from '@/services/lifecycle';
+import { endRun } from '@/services/run-driver';
 import { closeSummary, useRun } from '@/stores/run';
 
 const CENTRED = { flexGrow: 1, justifyContent: 'center' } as const;
@@ -25,10 +26,11 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-/** Takes the place of every screen when one of them throws. A run needs no screen, and goes on. */
+/** Takes the place of every screen when one of them throws. A run needs no screen, and goes on until it is ended. */
 export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
     const { top, bottom } = useSafeAreaInsets();
-    const runStatus = useRun(({ run }) => run && (run.paused ? 'runPaused' : 'runGoesOn'));
+    const liveStatus = useRun(({ run }) => run && (run.paused ? 'runPaused' : 'runGoesOn'));
+    const status = useRun(({ finished }) => (finished ? 'runEnded' : liveStatus));
     useAnnouncement(t('crash.title'));
     // It stands in for the root layout, so a swipe from Recents must be heard here too.
     useEffect(launch, []);
@@ -48,8 +50,16 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
                         {t('crash.title')}
                     </AppText>
                     <AppText tone="muted">{t('crash.message')}</AppText>
-                    {runStatus && <AppText kind="strong">{t(`crash.${runStatus}`)}</AppText>}
+                    {status && <AppText kind="strong">{t(`crash.${status}`)}</AppText>}
                     <PillButton testID="crash-retry" label={t('crash.retry')} onPress={retry} />
+                    {liveStatus && (
+                        <PillButton
+                            testID="crash-end"
+                            look="danger"
+                            label={t('crash.end')}
+                            onPress={endRun}
+                        />
+                    )}
                 </View>
             </ScrollView>
         </TouchRoot>
