@@ -106,6 +106,15 @@ test('the slider follows a slide, a tap and a key but not a scroll, and sets eve
         expect(await gym.stored('settings')).toEqual(settingsWith({ gongVolume: 0.45 }));
     });
 
+    await test.step('a tap on the current tab goes back to the top', async () => {
+        const firstRow = gym.text('Background audio');
+        await gym.byId('setting-erase').scrollIntoViewIfNeeded();
+        await expect(firstRow).not.toBeInViewport();
+        await gym.tap('tab-settings');
+        await gym.wait(100);
+        await expect(firstRow).toBeInViewport();
+    });
+
     await test.step('in a wide window the groups stand in two columns', async () => {
         await gym.resize(1440, 800);
         await expect(async () => {

@@ -1,3 +1,4 @@
+import { useScrollToTop } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -6,7 +7,7 @@ import Music from 'lucide-react-native/icons/music';
 import Save from 'lucide-react-native/icons/save';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Sun from 'lucide-react-native/icons/sun';
-import type { FC } from 'react';
+import { useRef, type FC } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -32,10 +33,12 @@ const styles = StyleSheet.create((theme) => ({
 
 export const TimerSettingsScreen: FC = () => {
     const { sideMargin, isWide } = usePageWidth();
+    const scroller = useRef<ScrollView>(null);
+    useScrollToTop(scroller);
 
     return (
         <Page testID="settings" title={t('tabs.settings')}>
-            <ScrollView>
+            <ScrollView ref={scroller}>
                 <View style={[styles.content(isWide), { paddingHorizontal: sideMargin }]}>
                     <View style={isWide && styles.column}>
                         <SettingsGroup title={t('settings.sound')}>
