@@ -5,10 +5,14 @@ import { expect, test } from './support/test';
 const SEEDS = Number(process.env.MONKEY_SEEDS ?? 2);
 const STEPS = Number(process.env.MONKEY_STEPS ?? 120);
 
-/** Notes every session that reached a second of work, and every one that the user removed. */
+/**
+ * Notes every session that reached a second of work, every one that the user removed, and every
+ * write that took work or a note from an entry. The monkey only ever adds to a note.
+ */
 const keepLedger = () => {
     const note = (list, id) => sessionStorage.setItem(`${list}:${id}`, '');
-    const idsIn = (text) => JSON.parse(text ?? '[]').map(({ id }) => id);
+    const entriesIn = (text) => JSON.parse(text ?? '[]');
+    const idsIn = (text) => entriesIn(text).map(({ id }) => id);
     const { setItem, removeItem, getItem } = Storage.prototype;
     let confirming = false;
     addEventListener(
@@ -22,7 +26,14 @@ const keepLedger = () => {
             for (const id of idsIn(getItem.call(localStorage, key))) note('removable', id);
         }
     };
+    const noteLosses = (key, text) => {
+        for (const was of entriesIn(getItem.call(localStorage, key))) {
+            const is = entriesIn(text).find(({ id }) => id === was.id) ?? was;
+            if (is.workSecDone < was.workSecDone || (was.note && !is.note)) note('lost', was.id);
+        }
+    };
     Storage.prototype.setItem = function (key, text) {
+        if (key.endsWith('\\sessions')) noteLosses(key, text);
         if (key.endsWith('\\runState') && JSON.parse(text).workMs >= 1000)
             note('worked', JSON.parse(text).sessionId);
         noteRemovals(key);
@@ -35,6 +46,18 @@ const keepLedger = () => {
         noteRemovals(key);
         removeItem.call(this, key);
     };
+};
+
+/** Lets a short run go to its end, and adds a round to it straight after writing a note. */
+const addARound = async (gym) => {
+    const run = await gym.stored('runState');
+    if (run?.phaseEndsAt) await gym.page.clock.fastForward(600_000);
+    await gym.wait(500);
+    const more = gym.byId('summary-more');
+    const isCovered = await gym.byId('confirm-yes').isVisible();
+    if (isCovered || !(await more.isVisible()) || !(await more.isEnabled())) return;
+    await gym.byId('summary-note').fill('Sharp');
+    await gym.tap(more);
 };
 
 const movesOf = (gym, random) => {
@@ -95,6 +118,7 @@ const movesOf = (gym, random) => {
                 await gym.wait(Math.floor(random() * 3000));
             }
         },
+        oneMoreRound: () => addARound(gym),
         brush: () => touch(anywhere(), 30),
         wait: () => gym.wait(Math.floor(random() * 15_000)),
         // Back from the first entry leaves the site, which is a reload by another name.
@@ -112,11 +136,7 @@ const movesOf = (gym, random) => {
                     navigation.entries()[navigation.currentEntry.index + 1]?.sameDocument &&
                     history.forward(),
             ),
-        rotate: () =>
-            page.setViewportSize({
-                width: page.viewportSize().height,
-                height: page.viewportSize().width,
-            }),
+        rotate: () => gym.resize(page.viewportSize().height, page.viewportSize().width),
         hide: async () => {
             await gym.setVisibility('hidden');
             await page.clock.fastForward(Math.floor(random() * 400_000));
@@ -158,9 +178,10 @@ for (let seed = 1; seed <= SEEDS; seed++) {
         page,
     }) => {
         await page.addInitScript(keepLedger);
-        await gym.open({ stored: { presets: [aPreset()] } });
+        await gym.open({ stored: { presets: [aPreset({ sets: 2, breakSec: 15 })] } });
         await gym.start('pads');
-        await gym.wait(2000);
+        await addARound(gym);
+        await gym.expectRun('GET READY', '0:10', '3 / 3');
 
         const random = seededRandom(seed);
         const move = movesOf(gym, random);
@@ -181,6 +202,7 @@ for (let seed = 1; seed <= SEEDS; seed++) {
             .filter((id) => !ledger.includes(`removable:${id}`));
         const logged = ((await gym.stored('sessions')) ?? []).map(({ id }) => id);
         expect(logged.sort()).toEqual(kept.sort());
+        expect(ledger.filter((key) => key.startsWith('lost:'))).toEqual([]);
 
         await gym.wait(500);
         await gym.tap(page.getByTestId(/^preset-(?!add|menu)/).first());

@@ -6,7 +6,7 @@ import { expect, gymFor, test } from './support/test';
 const killAndReopen = async (gym, awayMs) => {
     await gym.open();
     await gym.start('boxing');
-    await gym.wait(310_000);
+    await gym.page.clock.fastForward(310_000);
     await gym.page.goto(`${gym.origin}/metadata.json`);
     await gym.page.clock.fastForward(awayMs);
     await gym.page.goto(`${gym.origin}/run`);
@@ -27,7 +27,8 @@ test('resuming carries on at the same time left, and credits none of the time aw
     await page.touchscreen.tap(195, 60);
     await gym.tap('resume-yes');
     await gym.expectRun('WORK', '2:00', '2 / 12');
-    expect(await gym.holdsScreen()).toBe(true);
+    await expect.poll(() => gym.holdsScreen()).toBe(true);
+    await expect.poll(() => gym.cueNames()).toEqual(['tick']);
 
     await gym.wait(9000);
     await gym.end();
@@ -71,7 +72,8 @@ test('failed writes show one toast, stop nothing, and Retry stores all of them o
     await createPreset(gym, { name: 'Unsaved' });
     await gym.wait(400);
     await gym.start('tabata');
-    await gym.wait(240_000);
+    await gym.page.clock.fastForward(240_000);
+    await gym.wait(400);
     await gym.byId('summary-note').fill('Kept');
     await gym.wait(400);
     await gym.tap('summary-done');
