@@ -4,7 +4,7 @@ import { holdsMore, sessionOf } from '@/domain/session';
 import { editSession, loadSessions } from '@/stores/log';
 import { showNotice } from '@/stores/notice';
 import { fileFinishedRun, useRun } from '@/stores/run';
-import { onSavedRunsReadable, readSavedRuns, savedEditOf } from '@/stores/saved-runs';
+import { readSavedRuns, savedEditOf } from '@/stores/saved-runs';
 
 import { resumeInterruptedRun } from './run-driver';
 import { ignoreTouchesBriefly } from './touch-guard';
@@ -33,7 +33,7 @@ const logAsSaved = (run: Run): void => {
 const offeredRun = (): Run | undefined => {
     const { interrupted } = useRun.getState();
     return interrupted
-        ? readSavedRuns().find(({ sessionId }) => sessionId === interrupted.sessionId)
+        ? readSavedRuns(recoverLate).find(({ sessionId }) => sessionId === interrupted.sessionId)
         : undefined;
 };
 
@@ -67,10 +67,12 @@ export const acceptInterruptedRun = (): void => {
 };
 
 /** Offers the newest run that a kill cut short, and logs those that are finished or stale. */
-const sortOutSavedRuns = (): void => {
+export const recoverSavedRun = (): void => {
     // A run can be live already, if the saved ones could not be read at launch.
     const { run: live } = useRun.getState();
-    const saved = readSavedRuns().filter(({ sessionId }) => sessionId !== live?.sessionId);
+    const saved = readSavedRuns(recoverLate).filter(
+        ({ sessionId }) => sessionId !== live?.sessionId,
+    );
     const canOffer = (run: Run): boolean =>
         !live && isResumable(run, Date.now()) && isUnlogged(run);
     const offered = saved.findLast(canOffer) ?? null;
@@ -84,11 +86,8 @@ const sortOutSavedRuns = (): void => {
     watchOffer();
 };
 
-export const recoverSavedRun = (): void => {
-    onSavedRunsReadable(() => {
-        sortOutSavedRuns();
-        // The prompt may have opened under a finger that was meant for something else.
-        if (useRun.getState().interrupted) ignoreTouchesBriefly();
-    });
-    sortOutSavedRuns();
+/** The prompt may open under a finger that was meant for something else. */
+const recoverLate = (): void => {
+    recoverSavedRun();
+    if (useRun.getState().interrupted) ignoreTouchesBriefly();
 };

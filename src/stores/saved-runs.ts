@@ -13,14 +13,7 @@ import { vault } from './saving';
 /** `edit` is what the user has changed in the run's log entry, while the log could not be written. */
 type SavedRun = StoredRun & { edit?: unknown };
 
-let onReadable = (): void => {};
-
-/** `listener` is called whenever the saved runs can be read after a read has failed. */
-export const onSavedRunsReadable = (listener: () => void): void => {
-    onReadable = listener;
-};
-
-const storedRuns = (): SavedRun[] => vault.read(runsSlot, () => onReadable());
+const storedRuns = (): SavedRun[] => vault.read(runsSlot);
 
 const find = (runs: SavedRun[], id: string): SavedRun | undefined =>
     runs.find(({ sessionId }) => sessionId === id);
@@ -29,7 +22,8 @@ const without = (runs: SavedRun[], id: string): SavedRun[] =>
     runs.filter(({ sessionId }) => sessionId !== id);
 
 /** Every stored run that is not known to be in the log, oldest first. */
-export const readSavedRuns = (): Run[] => storedRuns().map((stored) => runSchema.parse(stored));
+export const readSavedRuns = (onReadable: () => void): Run[] =>
+    vault.read(runsSlot, onReadable).map((stored) => runSchema.parse(stored));
 
 /** Stores the run over its own last save, whose other fields it keeps. Other runs stay. */
 export const saveRun = (run: Run): void =>
