@@ -305,7 +305,7 @@ test('the detail edits the note and the category, or deletes, and the Log follow
     await gym.open({ path: '/log', stored: { sessions: [aSession()] } });
     await gym.tap('log-row');
     await expect(gym.byId('session-card')).toHaveText(
-        'BoxingTue 5 Jan 2027, 18:0012/12Rounds36:00Work time47:00DurationCompletedStatus',
+        'BoxingTue 5 Jan 2027, 6:00 PM12/12Rounds36:00Work time47:00Work + restCompletedStatus',
     );
     await gym.byId('session-note').fill('Shadow only');
     await choose(gym, gym.byId('session').getByRole('radio', { name: 'Conditioning' }));
