@@ -47,7 +47,6 @@ export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
     const scroller = useRef<KeyboardAwareScrollViewRef>(null);
     const content = useRef<View>(null);
     const measured = useRef({ top: 0, height: 0, contentHeight: 0 });
-
     const [heldHeight, setHeldHeight] = useState(0);
 
     const note = (change: Partial<typeof measured.current>): void => {

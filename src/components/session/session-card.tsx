@@ -46,12 +46,10 @@ interface SessionCardProps {
 }
 
 const SIDE_PADDING = 24;
-/** The widest that a system font draws a bold digit, as a part of its size. */
-const DIGIT_WIDTH = 0.62;
-
-const FIGURES_LINE = 1.08;
-/** All of a compact card but its figures, which give way down to the least. */
-const COMPACT = { heightBesideFigures: 110, leastFigures: 44, captionWidth: 64 };
+/** The widest that a system font draws a bold digit, and its line, as parts of its size. */
+const DIGIT = { width: 0.62, height: 1.08 };
+/** What a compact card needs around its figures, and the smallest that they get. */
+const COMPACT = { otherHeight: 110, captionWidth: 64, leastSize: 44 };
 
 const styles = StyleSheet.create((theme) => ({
     card: (look: Look, isCompact: boolean, zoom: number) => ({
@@ -68,7 +66,7 @@ const styles = StyleSheet.create((theme) => ({
     }),
     figures: (look: Look, fontSize: number) => ({
         fontSize,
-        lineHeight: Math.floor(fontSize * FIGURES_LINE),
+        lineHeight: Math.floor(fontSize * DIGIT.height),
         fontWeight: '800',
         color: theme.colors[LOOKS[look].ink],
     }),
@@ -81,29 +79,33 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
+/** The figures are as large as the look wants them, where the card has the room. */
+const useFigureSize = (text: string, look: Look, isCompact: boolean, zoom: number): number => {
+    const { contentWidth, columnWidth } = usePageWidth();
+    const tallest = (useFormHeight() - COMPACT.otherHeight) / DIGIT.height;
+    const { upright, compact } = LOOKS[look].figures;
+    const [width, wanted] = isCompact
+        ? [
+              columnWidth - COMPACT.captionWidth,
+              Math.min(compact, Math.max(COMPACT.leastSize, tallest)),
+          ]
+        : [contentWidth, upright * zoom];
+    const widest = (width - 2 * SIDE_PADDING * zoom) / (text.length * DIGIT.width);
+    return Math.floor(Math.min(wanted, widest));
+};
+
 /** What a session came to: its name, its rounds in large figures, its times and its status. */
-export const SessionCard: FC<SessionCardProps> = ({
-    session,
-    look,
-    subtitle,
-    more = [],
-    zoom: spanning,
-}) => {
-    const { contentWidth, columnWidth, isWide } = usePageWidth();
-    const formHeight = useFormHeight();
-    const { ink, figures, value: valueKind, caption } = LOOKS[look];
-    const zoom = spanning ?? 1;
-    // Beside the fields, where a phone on its side has little height.
-    const isCompact = isWide && !spanning;
-    const captionLook = { ...caption, zoom };
+export const SessionCard: FC<SessionCardProps> = (props) => {
+    const { session, look, subtitle, more = [], zoom = 1 } = props;
+    const { isWide } = usePageWidth();
+    const { ink, value: valueKind } = LOOKS[look];
+    const captionLook = { ...LOOKS[look].caption, zoom };
+    // It stands beside the fields, where a phone on its side has little height.
+    const isCompact = isWide && zoom === 1;
+    // A wide Summary has to fit its window, so there a long name shrinks and does not wrap.
+    const hasOneLineName = isWide && look === 'loud';
     const rounds = `${session.roundsCompleted}/${session.plannedRounds}`;
-    const room =
-        (isCompact ? columnWidth - COMPACT.captionWidth : contentWidth) - 2 * SIDE_PADDING * zoom;
-    const tallest = (formHeight - COMPACT.heightBesideFigures) / FIGURES_LINE;
-    const wanted = isCompact
-        ? Math.min(figures.compact, Math.max(COMPACT.leastFigures, tallest))
-        : figures.upright * zoom;
-    const figureSize = Math.floor(Math.min(wanted, room / (rounds.length * DIGIT_WIDTH)));
+    const figureSize = useFigureSize(rounds, look, isCompact, zoom);
     const facts: Fact[] = [
         [t('session.workTime'), formatTotal(session.workSecDone)],
         ...more,
@@ -116,8 +118,8 @@ export const SessionCard: FC<SessionCardProps> = ({
                 kind="name"
                 tone={ink}
                 zoom={zoom}
-                numberOfLines={isWide && look === 'loud' ? 1 : 3}
-                adjustsFontSizeToFit={isWide && look === 'loud'}
+                numberOfLines={hasOneLineName ? 1 : 3}
+                adjustsFontSizeToFit={hasOneLineName}
             >
                 {drawnText(session.presetName)}
             </AppText>

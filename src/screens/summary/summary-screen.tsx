@@ -91,11 +91,7 @@ const Summary: FC<{ session: Session; finished: Run }> = ({ session, finished })
                 sideBySide={isWide && !isTablet}
                 first={
                     <>
-                        <SessionCard
-                            session={session}
-                            look="loud"
-                            zoom={isTablet ? zoom : undefined}
-                        />
+                        <SessionCard session={session} look="loud" zoom={zoom} />
                         {!isOnItsSide && more}
                     </>
                 }

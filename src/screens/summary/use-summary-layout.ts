@@ -27,6 +27,6 @@ export const useSummaryLayout = (): SummaryLayout => {
         (useFormHeight() - FIELDS_HEIGHT) / zoomed,
         contentWidth / BLOCK.width,
     );
-    const isTablet = isWide && fitting >= 1;
+    const isTablet = isWide && fitting > 1;
     return { isWide, isOnItsSide, isTablet, zoom: isTablet ? fitting : 1 };
 };
