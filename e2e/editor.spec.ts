@@ -17,8 +17,6 @@ const places = (gym) =>
         .locator('button, input, [role=radio]')
         .evaluateAll((controls) => controls.map((one) => one.getBoundingClientRect().toJSON()));
 
-const duplicateOf = (gym) => gym.page.getByRole('button', { name: 'Duplicate' });
-
 const boxOf = (locator) => locator.evaluate((one) => one.getBoundingClientRect().toJSON());
 const overlap = (a, b) =>
     a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
@@ -231,7 +229,7 @@ test('six taps run four sets of Tabata with a 1:00 break, and nothing leads back
     const cards = await gym.byId('presets').textContent();
     await gym.tap('preset-menu-tabata');
     await gym.menuOpens();
-    await gym.tap(duplicateOf(gym));
+    await gym.tap(gym.button('Duplicate'));
     await tapTimes(gym, 'editor-sets-plus', 3);
     await expect(gym.byId('editor-total')).toHaveText('18:30');
     await choose(gym, gym.button('Start once'));
@@ -255,7 +253,7 @@ test('five taps run Boxing at 2:00 / 0:30, and Back then pauses', async ({ gym, 
     await gym.open();
     await gym.tap('preset-menu-boxing');
     await gym.menuOpens();
-    await gym.tap(duplicateOf(gym));
+    await gym.tap(gym.button('Duplicate'));
     for (const id of ['workSec-120', 'restSec-30', 'start']) await choose(gym, `editor-${id}`);
     await expect(gym.byId('run')).toBeVisible();
     expect((await gym.stored('runState')).preset).toMatchObject({
@@ -367,7 +365,11 @@ test('common formats are set in a few taps', async ({ gym }) => {
         for (const [id, times] of Object.entries(taps)) await tapTimes(gym, `editor-${id}`, times);
         await fillEditor(gym, { name: '  Today  ' });
         await gym.tap('editor-save');
-        await expect(gym.text(format)).toBeInViewport();
+        // The list measures the new card in a real frame, and then scrolls on the app's clock.
+        await expect(async () => {
+            await gym.wait(200);
+            await expect(gym.text(format)).toBeInViewport({ timeout: 100 });
+        }).toPass({ timeout: 10_000, intervals: [0] });
     }
     expect((await gym.stored('presets')).map(({ name }) => name)).toEqual(Array(4).fill('Today'));
 });
@@ -494,7 +496,7 @@ test('Duplicate opens an unsaved draft, and Edit changes no past session', async
     const sessions = [aSession({ presetId: 'pads', presetName: 'Pads' })];
     await gym.open({ stored: { presets: [aPreset()], sessions } });
     await gym.openMenu('preset-tabata');
-    await gym.tap(duplicateOf(gym));
+    await gym.tap(gym.button('Duplicate'));
     await expect(gym.byId('editor-name')).toHaveValue('Tabata');
     expect(await gym.stored('presets')).toHaveLength(1);
     await choose(gym, 'editor-save');
@@ -526,7 +528,7 @@ test('a keyboard reaches the menu, and Escape closes it', async ({ gym, page }) 
     await expect(async () => {
         await gym.wait(500);
         await page.keyboard.press('Tab');
-        await expect(duplicateOf(gym)).toBeFocused({ timeout: 100 });
+        await expect(gym.button('Duplicate')).toBeFocused({ timeout: 100 });
     }).toPass({ timeout: 5000 });
     await page.keyboard.press('Enter');
     await expect(gym.byId('editor-name')).toHaveValue('Boxing');
