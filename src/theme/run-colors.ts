@@ -33,7 +33,7 @@ const ON_LIGHT = {
 const DIMMED = {
     ...ON_DARK,
     card: { fill: '#ffffff38', ink: WHITE },
-    lastCard: { fill: '#7a6500', ink: WHITE },
+    lastCard: { fill: '#5c4c00', ink: WHITE },
 };
 
 /** The same in both themes. Work differs from the others 3:1 in brightness, for the colour-blind. */
