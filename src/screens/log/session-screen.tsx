@@ -14,7 +14,7 @@ import { durationSec } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { useSession } from '@/stores/log';
 
-import { momentText } from './time-of-day';
+import { deviceClockStyle, momentText } from './time-of-day';
 
 export const SessionScreen: FC = () => {
     const session = useSession(useLocalSearchParams<{ id: string }>().id);
@@ -49,7 +49,7 @@ export const SessionScreen: FC = () => {
                     <SessionCard
                         session={session}
                         look="plain"
-                        subtitle={momentText(session.startedAt, 'session')}
+                        subtitle={momentText(session.startedAt, 'session', deviceClockStyle())}
                         more={[[t('log.durationCaption'), formatTotal(durationSec(session))]]}
                     />
                 }

@@ -12,7 +12,7 @@ import { durationSec } from '@/domain/session';
 import type { DatedSession } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
 
-import { momentText } from '../time-of-day';
+import { momentText, type ClockStyle } from '../time-of-day';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
@@ -35,8 +35,9 @@ const styles = StyleSheet.create((theme) => ({
     usersWords: { flexShrink: 1, textAlign: 'left' },
 }));
 
-export const LogRow = memo<{ dated: DatedSession }>(function LogRow({
+export const LogRow = memo<{ dated: DatedSession; clock: ClockStyle }>(function LogRow({
     dated: { session, startedAt },
+    clock,
 }) {
     const note = drawnText(session.note).replace(/\s+/g, ' ').trim();
     return (
@@ -64,7 +65,7 @@ export const LogRow = memo<{ dated: DatedSession }>(function LogRow({
                 </AppText>
             </AppText>
             <AppText kind="detail" tone="muted">
-                {`${momentText(startedAt, 'row')} · ${t(`session.${session.status}`)}`}
+                {`${momentText(startedAt, 'row', clock)} · ${t(`session.${session.status}`)}`}
             </AppText>
             {note !== '' && (
                 <AppText kind="detail" numberOfLines={1} style={styles.usersWords}>

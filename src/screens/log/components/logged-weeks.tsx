@@ -52,7 +52,7 @@ const itemsOf = (weeks: Week[], filter: Filter): Item[] => {
 
 /** The chart, the filter and the list. A wide window has the chart beside the other two. */
 export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ sessions, trouble }) {
-    const today = useToday();
+    const { today, clock } = useToday();
     const [filter, setFilter] = useState<Filter>('all');
     // Grouped afresh when `today` changes, since a change of zone moves the weeks' edges.
     const { weeks, recent } = useMemo(() => {
@@ -85,7 +85,7 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
                 getItemType={typeOf}
                 renderItem={({ item }) =>
                     'session' in item ? (
-                        <LogRow dated={item} />
+                        <LogRow dated={item} clock={clock} />
                     ) : (
                         <WeekHeader week={item} thisYear={today.getFullYear()} />
                     )

@@ -2,36 +2,37 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { usesTwentyFourHours } from '../time-of-day';
+import { deviceClockStyle, type ClockStyle } from '../time-of-day';
 
 const MINUTE = 60_000;
 const HALF_A_YEAR = 182 * 24 * 60 * MINUTE;
 
 /** Two zones can agree today and differ in the other season, so both offsets count. */
-const calendarAt = (now: number): string =>
+const dayAndZone = (now: number): string =>
     [
         new Date(now).toDateString(),
         new Date(now).getTimezoneOffset(),
         new Date(now - HALF_A_YEAR).getTimezoneOffset(),
-        usesTwentyFourHours(),
     ].join();
 
 /**
- * A moment of today, as a new object whenever the date, the zone or the clock's style changes.
- * Android announces none, so the screen looks as it comes into view, and then at each new minute.
+ * A moment of today, as a new object whenever the date or the zone changes, and the clock's style.
+ * Android announces no such change, so the screen looks as it comes into view, and every minute.
  */
-export const useToday = (): Date => {
+export const useToday = (): { today: Date; clock: ClockStyle } => {
     const [today, setToday] = useState(() => new Date());
-    const shown = useRef(calendarAt(today.getTime()));
+    const [clock, setClock] = useState(deviceClockStyle);
+    const shown = useRef(dayAndZone(today.getTime()));
 
     useFocusEffect(
         useCallback(() => {
             let timer: ReturnType<typeof setTimeout> | undefined;
             const look = (): void => {
                 const now = Date.now();
-                const current = calendarAt(now);
+                const current = dayAndZone(now);
                 if (current !== shown.current) setToday(new Date(now));
                 shown.current = current;
+                setClock(deviceClockStyle());
                 clearTimeout(timer);
                 timer = setTimeout(look, MINUTE - (now % MINUTE));
             };
@@ -43,5 +44,5 @@ export const useToday = (): Date => {
             };
         }, []),
     );
-    return today;
+    return { today, clock };
 };

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
-import type { FC } from 'react';
+import { memo, type FC } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -37,6 +37,36 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
+interface TabProps {
+    tab: (typeof TABS)[number];
+    selected: boolean;
+    navigation: BottomTabBarProps['navigation'];
+}
+
+/** Memoised, because the bar is drawn again several times in every navigation. */
+const Tab = memo<TabProps>(function Tab({ tab: { route, name, icon }, selected, navigation }) {
+    const tone = selected ? 'text' : 'muted';
+    // The tab's list hears this, through `useScrollToTop`.
+    const goToTop = (): void => {
+        const { routes, index } = navigation.getState();
+        navigation.emit({ type: 'tabPress', target: routes[index]?.key, canPreventDefault: true });
+    };
+    return (
+        <Touchable
+            role={TAB_ROLE}
+            aria-selected={selected}
+            testID={`tab-${name}`}
+            onPress={selected ? goToTop : () => navigation.navigate(route)}
+            style={styles.tab}
+        >
+            <ThemedIcon icon={icon} tone={tone} />
+            <AppText kind="tag" tone={tone} maxFontSizeMultiplier={1.5}>
+                {t(`tabs.${name}`)}
+            </AppText>
+        </Touchable>
+    );
+});
+
 export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => (
     <View role="navigation" style={styles.behind}>
         <View
@@ -50,35 +80,14 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
                 },
             ]}
         >
-            {TABS.map(({ route, name, icon }) => {
-                const current = state.routes[state.index];
-                const selected = current?.name === route;
-                const tone = selected ? 'text' : 'muted';
-                return (
-                    <Touchable
-                        key={route}
-                        role={TAB_ROLE}
-                        aria-selected={selected}
-                        testID={`tab-${name}`}
-                        // The current tab's list hears `tabPress`, and goes to its top.
-                        onPress={() =>
-                            selected
-                                ? navigation.emit({
-                                      type: 'tabPress',
-                                      target: current.key,
-                                      canPreventDefault: true,
-                                  })
-                                : navigation.navigate(route)
-                        }
-                        style={styles.tab}
-                    >
-                        <ThemedIcon icon={icon} tone={tone} />
-                        <AppText kind="tag" tone={tone} maxFontSizeMultiplier={1.5}>
-                            {t(`tabs.${name}`)}
-                        </AppText>
-                    </Touchable>
-                );
-            })}
+            {TABS.map((tab) => (
+                <Tab
+                    key={tab.route}
+                    tab={tab}
+                    selected={state.routes[state.index]?.name === tab.route}
+                    navigation={navigation}
+                />
+            ))}
         </View>
     </View>
 );
