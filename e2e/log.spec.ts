@@ -2,12 +2,11 @@ import { aHistory, aSession, NOW } from '../test/samples';
 import {
     comesToRest,
     enlargeText,
+    expectInPlace,
     inView,
     linesOf,
-    ON_ITS_SIDE,
     scrollBy,
-    UPRIGHT,
-    wrongGaps,
+    turnAndBack,
 } from './support/lists';
 import { contrast } from './support/picture';
 import { expect, test } from './support/test';
@@ -135,7 +134,7 @@ test('the chart reads without colour, fits a phone on its side, and moves on wit
         expect(contrast(conditioning, gap)).toBeGreaterThanOrEqual(3);
     }
 
-    await gym.resize(...ON_ITS_SIDE);
+    await gym.resize(844, 390);
     for (const id of ['log-chart', 'log-ratio', 'log-row']) {
         await expect(gym.byId(id).first()).toBeInViewport({ ratio: 1 });
     }
@@ -192,22 +191,14 @@ test('a scrolled Log keeps its place and order when turned, until its tab or a n
     const named = ({ text }) => gym.byId('log-row').filter({ hasText: text.split('.')[0] + '.' });
     const row = named((await inView(gym, 'log-row'))[1]);
     await row.evaluate((element) => element.scrollIntoView());
-    const expectInPlace = async () => {
-        await comesToRest(gym, 'log-row');
-        await expect(row).toBeInViewport({ ratio: 0.9 });
-        expect(await wrongGaps(gym, 'log-row')).toEqual([]);
-    };
-    await expectInPlace();
-    for (const size of [ON_ITS_SIDE, UPRIGHT]) {
-        await gym.resize(...size);
-        await expectInPlace();
-    }
+    await expectInPlace(gym, 'log-row', row);
+    await turnAndBack(gym, () => expectInPlace(gym, 'log-row', row));
     await gym.tap(row);
     await expect(gym.byId('session')).toBeVisible();
-    for (const size of [ON_ITS_SIDE, UPRIGHT]) await gym.resize(...size);
+    await turnAndBack(gym);
     await gym.wait(400);
     await gym.tap('session-done');
-    await expectInPlace();
+    await expectInPlace(gym, 'log-row', row);
 
     await scrollBy(gym, 'log-row', -400);
     const [, first, ...rest] = await inView(gym, 'log-row');

@@ -3,10 +3,10 @@ import { createPreset } from './support/editor';
 import {
     comesToRest,
     enlargeText,
+    expectInPlace,
     linesOf,
-    ON_ITS_SIDE,
     scrollBy,
-    UPRIGHT,
+    turnAndBack,
     wrongGaps,
 } from './support/lists';
 import { contrast } from './support/picture';
@@ -340,23 +340,15 @@ test('turning the phone keeps the place and leaves no hole, and the tab leads to
     while ((await card.count()) === 0) await scrollBy(gym, CARDS, 700);
     await card.evaluate((element) => element.scrollIntoView());
     await comesToRest(gym, CARDS);
-    const expectInPlace = async () => {
-        await comesToRest(gym, CARDS);
-        await expect(card).toBeInViewport({ ratio: 0.9 });
-        expect(await wrongGaps(gym, CARDS)).toEqual([]);
-    };
-    for (const size of [ON_ITS_SIDE, UPRIGHT]) {
-        await gym.resize(...size);
-        await expectInPlace();
-    }
+    await turnAndBack(gym, () => expectInPlace(gym, CARDS, card));
 
     await gym.tap(card);
     await expect(gym.byId('run')).toBeVisible();
-    for (const size of [ON_ITS_SIDE, UPRIGHT]) await gym.resize(...size);
+    await turnAndBack(gym);
     await gym.wait(1000);
     await gym.end();
     await gym.tap('summary-done');
-    await expectInPlace();
+    await expectInPlace(gym, CARDS, card);
     for (const distance of [-700, 1400]) {
         await scrollBy(gym, CARDS, distance);
         expect(await wrongGaps(gym, CARDS)).toEqual([]);

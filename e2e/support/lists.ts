@@ -1,8 +1,5 @@
 import { expect } from './test';
 
-export const UPRIGHT = [390, 844];
-export const ON_ITS_SIDE = [844, 390];
-
 /** The items on screen, from the top. A list reuses its rows, so the page has another order. */
 export const inView = (gym, testId) =>
     gym.byId(testId).evaluateAll((elements) =>
@@ -49,6 +46,22 @@ export const wrongGaps = async (gym, testId) => {
     expect(rows.length).toBeGreaterThan(1);
     const gaps = rows.slice(1).map(({ top }, index) => top - rows[index].bottom);
     return gaps.filter((gap) => Math.abs(gap - 8) > 1.5);
+};
+
+export const expectInPlace = async (gym, testId, item) => {
+    await comesToRest(gym, testId);
+    await expect(item).toBeInViewport({ ratio: 0.9 });
+    expect(await wrongGaps(gym, testId)).toEqual([]);
+};
+
+export const turnAndBack = async (gym, afterEachTurn) => {
+    for (const size of [
+        [844, 390],
+        [390, 844],
+    ]) {
+        await gym.resize(...size);
+        await afterEachTurn?.();
+    }
 };
 
 /** A browser has no setting for the size of text, so this enlarges what is drawn in `area`. */
