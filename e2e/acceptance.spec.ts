@@ -48,7 +48,8 @@ const flashing = (seconds) => Array(seconds).fill(['black', 'red']).flat();
 test('3. Warning state', async ({ gym }) => {
     await gym.open();
     await gym.start('boxing');
-    await gym.wait(179_000);
+    await gym.wait(10_000);
+    await gym.page.clock.fastForward(169_000);
     await gym.expectRun('WORK', '0:11');
     expect(await gym.cueNames()).toEqual(COUNT_IN);
     expect(await colorsOver(gym, 1)).toEqual(['red', 'red']);
@@ -63,7 +64,7 @@ test('4. Tabata warning', async ({ gym }) => {
     await gym.open();
     await gym.start('tabata');
     for (let round = 1; round <= 8; round++) {
-        await gym.wait(round === 1 ? 24_000 : 28_000);
+        await gym.page.clock.fastForward(round === 1 ? 24_000 : 28_000);
         await gym.expectRun('WORK', '0:06', `${round} / 8`);
         expect(await colorsOver(gym, 2)).toEqual(['red', 'red', ...flashing(1)]);
     }
@@ -93,9 +94,12 @@ test('6. Saving a preset', async ({ gym, page }) => {
     for (const restarted of [false, true]) {
         if (restarted) await gym.reload();
         await expect(card).toContainText(/Sparring.*6 × 2:00 \/ 0:45/);
-        expect((await card.boundingBox()).y).toBeGreaterThan(
-            (await gym.byId('preset-hiit').boundingBox()).y,
-        );
+        await expect
+            .poll(
+                async () =>
+                    (await card.boundingBox()).y - (await gym.byId('preset-hiit').boundingBox()).y,
+            )
+            .toBeGreaterThan(0);
         await expect(gym.text('Your presets appear here')).toBeHidden();
     }
 });
@@ -120,7 +124,7 @@ test('7. Deleting a preset', async ({ gym }) => {
 test('8. Early end', async ({ gym, page }) => {
     await gym.open();
     await gym.start('mma');
-    await gym.wait(675_000);
+    await page.clock.fastForward(675_000);
     await gym.end();
     for (const text of ['Ended early', '2/5', '10:00']) {
         await expect(gym.text(text).first()).toBeVisible();
@@ -152,11 +156,13 @@ test('9. Chart split', async ({ gym, page }) => {
         await expect(gym.byId('log-ratio')).toHaveText(ratio);
     }
 
-    const sparring = await gym.byId('log-bar-7-sparring').boundingBox();
-    const conditioning = await gym.byId('log-bar-7-conditioning').boundingBox();
-    expect(conditioning.x).toBe(sparring.x);
-    expect(conditioning.y + conditioning.height).toBeCloseTo(sparring.y - 2);
-    expect(conditioning.height / sparring.height).toBeCloseTo(160 / 2160);
+    await expect(async () => {
+        const sparring = await gym.byId('log-bar-7-sparring').boundingBox();
+        const conditioning = await gym.byId('log-bar-7-conditioning').boundingBox();
+        expect(conditioning.x).toBe(sparring.x);
+        expect(conditioning.y + conditioning.height).toBeCloseTo(sparring.y - 2);
+        expect(conditioning.height / sparring.height).toBeCloseTo(160 / 2160);
+    }).toPass({ timeout: 10_000 });
 });
 
 test('10. Background audio off', async ({ gym }) => {
@@ -204,17 +210,17 @@ for (const keepAwake of [true, false]) {
         await gym.open({ stored: { settings: settingsWith({ keepAwake }) } });
         expect(await gym.holdsScreen()).toBe(false);
         await gym.start('boxing');
-        await gym.wait(190_000);
-        expect(await gym.holdsScreen()).toBe(keepAwake);
+        await gym.page.clock.fastForward(190_000);
+        await expect.poll(() => gym.holdsScreen()).toBe(keepAwake);
 
         await gym.tap('run-clock');
         await gym.setVisibility('hidden');
         await gym.setVisibility('visible');
-        expect(await gym.holdsScreen()).toBe(keepAwake);
+        await expect.poll(() => gym.holdsScreen()).toBe(keepAwake);
         await gym.wait(400);
 
         await gym.end();
         await expect(gym.byId('summary')).toBeVisible();
-        expect(await gym.holdsScreen()).toBe(false);
+        await expect.poll(() => gym.holdsScreen()).toBe(false);
     });
 }

@@ -2,7 +2,7 @@
 import { test } from './support/test';
 import { tour } from './support/scenes';
 
-const PICTURED = ['presets', 'work', 'warning-black', 'rest', 'log'];
+const PICTURED = ['presets', 'seconds', 'warning-black', 'break', 'log'];
 
 test.use({ colorScheme: 'dark' });
 

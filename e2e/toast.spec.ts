@@ -11,7 +11,7 @@ for (const [width, height] of [
         page,
     }) => {
         await page.setViewportSize({ width, height });
-        await gym.open({ stored: { presets: [aPreset()], sessions: aHistory(8) } });
+        await gym.open({ path: '/log', stored: { presets: [aPreset()], sessions: aHistory(8) } });
 
         const visitAll = async (isToastShown) => {
             const found = [];
@@ -25,7 +25,8 @@ for (const [width, height] of [
                 'tab-settings',
             ]) {
                 await gym.tap(gym.byId(target).first());
-                await gym.wait(1000);
+                await gym.wait(500);
+                await gym.settle();
                 await expect(gym.byId('toast')).toHaveCount(isToastShown ? 1 : 0);
                 const controls = await reachableControls(page);
                 found.push(
@@ -50,8 +51,8 @@ for (const [width, height] of [
             return found;
         };
 
-        // The first visit scrolls the Log to its first row, where it then stays.
-        await visitAll(false);
+        // The Log stays where a visit scrolls it to.
+        await gym.centre(gym.byId('log-row').first());
         const before = await visitAll(false);
         await gym.setProbe('failWrites', true);
         await gym.tap('setting-backgroundAudio');

@@ -14,7 +14,7 @@ export class Gym {
 
     /**
      * Opens the app over `stored`. Unless the clock is real, it stands still until `wait`. Opening
-     * it again starts afresh, and is much quicker than a new page.
+     * it again starts afresh.
      */
     async open({ path = '/', stored = {}, now = NOW, realClock = false, insets } = {}) {
         const isAgain = this.realClock !== undefined;
@@ -42,7 +42,10 @@ export class Gym {
 
     async ready() {
         await this.page.waitForFunction(() => window.probes.players.length > 0);
-        await this.page.evaluate(() => document.fonts.ready.then(window.probes.settle));
+        await this.settle();
+        await this.page.evaluate(async () => {
+            await Promise.all([...document.fonts].map((font) => font.load()));
+        });
         await this.wait(100);
     }
 
@@ -85,7 +88,10 @@ export class Gym {
     async centre(target) {
         const locator = typeof target === 'string' ? this.byId(target) : target;
         await locator.scrollIntoViewIfNeeded();
-        const { x, y, width, height } = await locator.boundingBox();
+        await this.settle();
+        const { x, y, width, height } = await locator.evaluate((element) =>
+            element.getBoundingClientRect().toJSON(),
+        );
         return { x: x + width / 2, y: y + height / 2 };
     }
 
@@ -130,6 +136,9 @@ export class Gym {
     }
 
     async openMenu(target) {
+        // A touch on a list that has just scrolled is for the list.
+        await this.centre(target);
+        await this.wait(500);
         await this.hold(target, 1000);
         await this.menuOpens();
     }
@@ -205,14 +214,15 @@ export class Gym {
         return JSON.parse((await this.storedText())[key] ?? 'null');
     }
 
-    async picture() {
-        return new Picture(await this.page.screenshot());
+    async picture(clip) {
+        await this.settle();
+        return new Picture(await this.page.screenshot({ clip }));
     }
 
     /** The colour of the screen, from its pixels. */
     async color() {
         const clip = { x: 0, y: this.page.viewportSize().height / 2, width: 1, height: 1 };
-        return colorName(new Picture(await this.page.screenshot({ clip })).at(0, 0));
+        return colorName((await this.picture(clip)).at(0, 0));
     }
 
     async expectRun(word, time, round) {

@@ -55,7 +55,6 @@ export const test = base.extend({
         expect.soft(faults).toEqual([]);
 
         await gym.cdp.detach();
-        await page.goto('about:blank');
         // Playwright would resume the clock without waiting, and so at times in the next test.
         await page.clock.resume();
     },
