@@ -17,7 +17,7 @@ const KINDS = {
     'a button that closes a screen': { steps: [tap('preset-add')], control: 'editor-close' },
     'a button that opens a sheet': { control: 'preset-menu-boxing' },
     "a sheet's backdrop": { steps: IN_MENU, control: 'preset-boxing' },
-    "a sheet's choice": { steps: IN_MENU, control: named('Duplicate') },
+    "a sheet's choice": { steps: IN_MENU, control: named(/^Duplicate/) },
     "a dialog's answer": { stored: { runState: CUT_SHORT }, control: 'resume-no' },
     "a banner's button": { stored: { audioWarning: true }, control: named('Dismiss') },
     "Run's face": { steps: RUNNING, control: 'run-clock' },

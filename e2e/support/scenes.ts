@@ -42,7 +42,7 @@ const SCENES = [
     ['discard-session', ['summary-discard'], 'confirm-no'],
     ['banner', ['confirm-no', 'summary-done'], 'audio-banner'],
     ['built-in-menu', [menuOf('tabata')], 'menu'],
-    ['editor', [press('Duplicate')], 'editor'],
+    ['editor', [press(/^Duplicate/)], 'editor'],
     ['editor-sets', ['editor-sets-plus'], 'editor-breakSec-minutes'],
     ['sets', ['editor-start', forward(15_000)], 'run'],
     ['break', [forward(240_000)], 'run'],
