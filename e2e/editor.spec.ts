@@ -229,7 +229,7 @@ test('six taps run four sets of Tabata with a 1:00 break, and nothing leads back
     const cards = await gym.byId('presets').textContent();
     await gym.tap('preset-menu-tabata');
     await gym.menuOpens();
-    await gym.tap(gym.button('Duplicate'));
+    await gym.tap(gym.button(/^Duplicate/));
     await tapTimes(gym, 'editor-sets-plus', 3);
     await expect(gym.byId('editor-total')).toHaveText('18:30');
     await choose(gym, gym.button('Start once'));
@@ -253,7 +253,7 @@ test('five taps run Boxing at 2:00 / 0:30, and Back then pauses', async ({ gym, 
     await gym.open();
     await gym.tap('preset-menu-boxing');
     await gym.menuOpens();
-    await gym.tap(gym.button('Duplicate'));
+    await gym.tap(gym.button(/^Duplicate/));
     for (const id of ['workSec-120', 'restSec-30', 'start']) await choose(gym, `editor-${id}`);
     await expect(gym.byId('run')).toBeVisible();
     expect((await gym.stored('runState')).preset).toMatchObject({
@@ -496,7 +496,7 @@ test('Duplicate opens an unsaved draft, and Edit changes no past session', async
     const sessions = [aSession({ presetId: 'pads', presetName: 'Pads' })];
     await gym.open({ stored: { presets: [aPreset()], sessions } });
     await gym.openMenu('preset-tabata');
-    await gym.tap(gym.button('Duplicate'));
+    await gym.tap(gym.button(/^Duplicate/));
     await expect(gym.byId('editor-name')).toHaveValue('Tabata');
     expect(await gym.stored('presets')).toHaveLength(1);
     await choose(gym, 'editor-save');
@@ -528,7 +528,7 @@ test('a keyboard reaches the menu, and Escape closes it', async ({ gym, page }) 
     await expect(async () => {
         await gym.wait(500);
         await page.keyboard.press('Tab');
-        await expect(gym.button('Duplicate')).toBeFocused({ timeout: 100 });
+        await expect(gym.button(/^Duplicate/)).toBeFocused({ timeout: 100 });
     }).toPass({ timeout: 5000 });
     await page.keyboard.press('Enter');
     await expect(gym.byId('editor-name')).toHaveValue('Boxing');

@@ -278,7 +278,7 @@ test('"…", Duplicate, 2:00, 0:30, Start runs Boxing so, and leaves Presets as 
     await gym.open();
     await openOptions(gym, 'boxing');
     for (const target of [
-        gym.button('Duplicate'),
+        gym.button(/^Duplicate/),
         'editor-workSec-120',
         'editor-restSec-30',
         'editor-start',

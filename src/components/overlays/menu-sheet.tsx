@@ -86,12 +86,7 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                             />
                         </View>
                         {choices.map(({ onPress, ...row }) => (
-                            <Touchable
-                                key={row.label}
-                                aria-label={row.label}
-                                accessibilityHint={row.hint}
-                                onPress={onPress}
-                            >
+                            <Touchable key={row.label} onPress={onPress}>
                                 <IconRow {...row} />
                             </Touchable>
                         ))}
