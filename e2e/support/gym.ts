@@ -42,11 +42,11 @@ export class Gym {
 
     async ready() {
         await this.page.waitForFunction(() => window.probes.players.length > 0);
-        await this.settle();
         await this.page.evaluate(async () => {
+            await window.probes.settle();
             await Promise.all([...document.fonts].map((font) => font.load()));
         });
-        await this.wait(100);
+        await this.layOut();
     }
 
     wait(ms) {
@@ -61,12 +61,20 @@ export class Gym {
         return this.page.evaluate(() => window.probes.settle());
     }
 
-    /** Changes the size of the window, and lets the app measure and lay itself out again. */
+    /**
+     * A view hears its size at a frame, and acts on it at a timer. What it then draws may measure
+     * itself too, so this goes round twice, in 100 ms of the app's time.
+     */
+    async layOut() {
+        for (let round = 0; round < 2; round++) {
+            await this.settle();
+            await this.wait(50);
+        }
+    }
+
     async resize(width, height) {
         await this.page.setViewportSize({ width, height });
-        await this.settle();
-        await this.wait(100);
-        await this.settle();
+        await this.layOut();
     }
 
     now() {
