@@ -4,19 +4,6 @@ import { aSession } from '../test/samples';
 import { expect, test } from './support/test';
 import { tour } from './support/scenes';
 
-/** Runs in the page. */
-const seriousFindings = async () => {
-    const { violations } = await window.axe.run({ preload: false, elementRef: true });
-    // A row's first line is its name. A phone reads the line under it as the hint.
-    const isHint = (id, { innerText, ariaLabel }) =>
-        id === 'label-content-name-mismatch' && innerText.split('\n')[0] === ariaLabel;
-    return violations
-        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .flatMap(({ id, nodes }) =>
-            nodes.filter(({ element }) => !isHint(id, element)).map(({ html }) => `${id}: ${html}`),
-        );
-};
-
 for (const [colorScheme, width, height] of [
     ['light', 320, 568],
     ['dark', 844, 390],
@@ -35,9 +22,11 @@ for (const [colorScheme, width, height] of [
 
         const findings = [];
         await tour(gym, async (screen) => {
-            findings.push(
-                ...(await page.evaluate(seriousFindings)).map((one) => `${screen}: ${one}`),
-            );
+            const { violations } = await page.evaluate(() => window.axe.run({ preload: false }));
+            for (const { id, impact, nodes } of violations) {
+                if (['serious', 'critical'].includes(impact))
+                    findings.push(`${screen}: ${id}: ${nodes[0].html}`);
+            }
 
             const small = await page
                 .locator('button, [role=tab], [role=radio], [role=slider]')
