@@ -31,6 +31,17 @@ export const lackingFrom = (
     });
 };
 
+/** The record with this id. No other entry is checked. */
+export const findRecord = <Item>(
+    list: readonly unknown[],
+    read: RecordReader<Item>,
+    id: string,
+): Item | undefined =>
+    readableRecords(
+        list.filter((entry) => hasId(entry, id)),
+        read,
+    )[0];
+
 export const withRecordFirst = <Entry>(list: readonly Entry[], id: string): Entry[] => [
     ...list.filter((entry) => hasId(entry, id)),
     ...list.filter((entry) => !hasId(entry, id)),

@@ -1,7 +1,8 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { fullerAccount, type Session, type SessionEdit } from '@/domain/session';
-import { readableRecords, reviseRecord, type Revision } from '@/storage/records';
+import { findRecord, readableRecords, reviseRecord, type Revision } from '@/storage/records';
 import { readSession, sessionsSlot } from '@/storage/slots';
 import type { Health } from '@/storage/vault';
 
@@ -35,8 +36,14 @@ export const useLogHealth = (): Health => {
     return useLog((log) => log.health);
 };
 
-export const useSession = (id: string | null | undefined): Session | undefined =>
-    useSessions().find((session) => session.id === id);
+/** Until the log is asked for or edited, this checks only the one entry, so the Summary is quick. */
+export const useSession = (id: string | undefined): Session | undefined => {
+    const sessions = useLog((log) => log.sessions);
+    return useMemo(() => {
+        if (sessions || !id) return sessions?.find((session) => session.id === id);
+        return findRecord(vault.read(sessionsSlot), readSession, id);
+    }, [sessions, id]);
+};
 
 const queueRevision = (id: string, revision: Revision<Session>, onStored?: () => void): void => {
     const revised = <Entry>(list: Entry[]): (Entry | Session)[] =>
@@ -57,12 +64,14 @@ export const logSession = (session: Session): void => {
 };
 
 export const editSession = (id: string, edit: SessionEdit): void => {
+    loadSessions();
     queueRevision(id, (logged) => logged && { ...logged, ...edit });
     vault.flush();
     if (useSaveFailed.getState()) saveEditWithRun(id, edit);
 };
 
 export const deleteSession = (id: string): void => {
+    loadSessions();
     queueRevision(id, () => undefined);
     // A saved run that stayed would be logged again at the next launch.
     forgetRun(id);

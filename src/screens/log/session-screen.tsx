@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { FC } from 'react';
+import { memo, type FC } from 'react';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { FormPage } from '@/components/layout/form-page';
@@ -10,17 +10,14 @@ import { RemoveSessionButton } from '@/components/session/remove-session-button'
 import { SessionCard } from '@/components/session/session-card';
 import { SessionFields } from '@/components/session/session-fields';
 import { formatTotal } from '@/domain/durations';
-import { durationSec } from '@/domain/session';
+import { durationSec, type Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { useSession } from '@/stores/log';
 
 import { deviceClockStyle, momentText } from './time-of-day';
 
-export const SessionScreen: FC = () => {
-    const session = useSession(useLocalSearchParams<{ id: string }>().id);
+const SessionPage = memo<{ session: Session }>(function SessionPage({ session }) {
     const { isWide } = usePageWidth();
-    if (!session) return <GoHome tab="/log" />;
-
     return (
         <FormPage
             testID="session"
@@ -57,4 +54,9 @@ export const SessionScreen: FC = () => {
             />
         </FormPage>
     );
+});
+
+export const SessionScreen: FC = () => {
+    const session = useSession(useLocalSearchParams<{ id: string }>().id);
+    return session ? <SessionPage session={session} /> : <GoHome tab="/log" />;
 };

@@ -26,7 +26,7 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-/** Takes the place of every screen when one of them throws. A run needs no screen, and goes on until it is ended. */
+/** Takes the place of every screen when one of them throws. A run goes on until it is ended. */
 export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
     const { top, bottom } = useSafeAreaInsets();
     const liveStatus = useRun(({ run }) => run && (run.paused ? 'runPaused' : 'runGoesOn'));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type FC } from 'react';
+import { memo, useEffect, useState, type FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -36,7 +36,7 @@ const styles = StyleSheet.create((theme) => ({
  * Upright, Run's End and Skip are in the bottom corners. On its side, they are down the right edge.
  * Discard and "One more round" keep out of those places.
  */
-const Summary: FC<{ session: Session; finished: Run }> = ({ session, finished }) => {
+const Summary = memo<{ session: Session; finished: Run }>(function Summary({ session, finished }) {
     const { isWide, isOnItsSide, isTablet, zoom } = useSummaryLayout();
     const [opensWithMore] = useState(() => canAddRound(finished, Date.now()));
     const unsaved = unsavedDraftOf(finished);
@@ -106,7 +106,7 @@ const Summary: FC<{ session: Session; finished: Run }> = ({ session, finished })
             {!isWide && <View style={styles.underNote}>{discard}</View>}
         </FormPage>
     );
-};
+});
 
 export const SummaryScreen: FC = () => {
     const finished = useRun((state) => state.finished);
