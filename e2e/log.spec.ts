@@ -181,11 +181,10 @@ test('a scrolled Log keeps its place and order when turned, until its tab or a n
     gym,
     page,
 }) => {
-    // One week, so that only rows lie between rows.
-    const sessions = aHistory(40, NOW, 1).map((one, index) => ({
-        ...one,
-        presetName: `Drill ${index}.`,
-    }));
+    // One week, so that only rows lie between rows. The oldest is stored last, as after a restore.
+    const sessions = aHistory(40, NOW, 1)
+        .map((one, index) => ({ ...one, presetName: `Drill ${index}.` }))
+        .reverse();
     await gym.open({ path: '/log', stored: { sessions } });
     await scrollBy(gym, 'log-row', 2200);
     const named = ({ text }) => gym.byId('log-row').filter({ hasText: text.split('.')[0] + '.' });
@@ -212,8 +211,15 @@ test('a scrolled Log keeps its place and order when turned, until its tab or a n
     await comesToRest(gym, 'log-row');
     await expect(gym.byId('log-chart')).toBeInViewport({ ratio: 1 });
 
-    // Another tab's tap keeps the place, and a new session does not.
-    await scrollBy(gym, 'log-row', 2200);
+    // A deletion and another tab's tap keep the place, and a new session does not.
+    await scrollBy(gym, 'log-row', 10_000);
+    for (const target of [named({ text: 'Drill 0' }), 'session-delete', 'confirm-yes']) {
+        await gym.wait(400);
+        await gym.tap(target);
+    }
+    await expect(named({ text: 'Drill 0' })).toHaveCount(0);
+    await expect(named({ text: 'Drill 1' })).toBeInViewport();
+    await gym.wait(400);
     for (const tab of ['tab-timer', 'tab-log']) await gym.tap(tab);
     await comesToRest(gym, 'log-row');
     await expect(gym.byId('log-chart')).not.toBeInViewport();

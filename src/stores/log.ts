@@ -14,6 +14,8 @@ interface Log {
     sessions: Session[] | null;
     /** As it was read. One bad record makes it damaged. */
     health: Health;
+    /** The session that was logged most recently since the launch. */
+    lastLoggedId?: string;
 }
 
 export const useLog = create<Log>(() => ({ sessions: null, health: 'sound' }));
@@ -60,6 +62,7 @@ export const logSession = (session: Session): void => {
         (logged) => (logged ? fullerAccount(logged, session) : { ...session, ...edit }),
         () => forgetLoggedRun(session),
     );
+    useLog.setState({ lastLoggedId: session.id });
     vault.flush();
 };
 

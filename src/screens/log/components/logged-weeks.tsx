@@ -11,6 +11,7 @@ import { CATEGORIES, type Category } from '@/domain/preset';
 import type { Session } from '@/domain/session';
 import { groupByWeek, recentWeeks, type DatedSession, type Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
+import { useLog } from '@/stores/log';
 import { GUTTER } from '@/theme/themes';
 
 import { useToday } from '../hooks/use-today';
@@ -66,6 +67,7 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
     const card = <WeeksCard weeks={recent} width={cardWidth} />;
 
     const list = useRef<FlashListRef<Item>>(null);
+    const lastLoggedId = useLog((log) => log.lastLoggedId);
 
     return (
         <View style={styles.columns}>
@@ -78,8 +80,8 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
                 </ScrollView>
             )}
             <LongList
-                // A newly logged session is stored last, and shown from the top.
-                key={sessions.at(-1)?.id}
+                // A newly logged session is shown from the top.
+                key={lastLoggedId}
                 ref={list}
                 data={items}
                 getItemType={typeOf}
