@@ -257,6 +257,21 @@ test.each([
     expect(unsavedDraftOf(app.run())).toBe(null);
 });
 
+test('a draft can be had back when it is killed before its added round, and declined', async () => {
+    const first = boot();
+    const draft = { ...NEW_DRAFT, name: 'Bag', rounds: 1, workSec: 5, warningSec: 0, prepSec: 0 };
+    first.startDraft(draft);
+    await first.phone.wait(6000);
+    first.addRound();
+    const logged = first.stored('sessions');
+
+    const app = relaunch(first.store, 10_000);
+    app.declineInterruptedRun();
+    const { finished } = app.useRun.getState();
+    expect(finished && unsavedDraftOf(finished)).toEqual({ draft, editedId: null });
+    expect([app.stored('sessions'), app.useNotice.getState()]).toEqual([logged, null]);
+});
+
 test('a run that could not be cleared after it was logged is dropped without a word', async () => {
     const first = boot();
     first.startRun(aPreset());

@@ -20,11 +20,13 @@ const isUnlogged = (run: Run): boolean => {
 
 const logAsSaved = (run: Run): void => {
     const ended = endAtLastSave(run);
-    // An added round that is given up leaves its session completed, which is no news.
-    const isNews = run.phase !== 'done' && ended.status === 'ended_early' && isUnlogged(run);
+    const wasCutShort = run.phase !== 'done' && isUnlogged(run);
     fileFinishedRun(ended);
-    if (!isNews) return;
-    showNotice(isWorthLogging(run) ? 'loggedEarly' : 'nothingLogged');
+    if (!wasCutShort) return;
+    // An added round that is given up leaves its session completed, which is no news.
+    if (ended.status === 'ended_early') {
+        showNotice(isWorthLogging(run) ? 'loggedEarly' : 'nothingLogged');
+    }
     // The run was the only copy of its draft, so the screen that follows a run offers it back.
     if (unsavedDraftOf(run) && !useRun.getState().run) useRun.setState({ finished: ended });
 };
