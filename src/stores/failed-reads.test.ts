@@ -123,3 +123,11 @@ test.each([
     app.eraseAllData();
     expect(app.useLog.getState().health).toBe('sound');
 });
+
+test('a damaged log still says so when a session has replaced it before it was opened', () => {
+    const app = boot({ store: storeWith({ sessions: '[{"id":' }) });
+    app.logSession(aSession());
+    expect([app.loadSessions(), app.useLog.getState().health]).toEqual([[aSession()], 'damaged']);
+    app.deleteSession('session');
+    expect(app.useLog.getState()).toMatchObject({ sessions: [], health: 'damaged' });
+});

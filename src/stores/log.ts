@@ -54,8 +54,15 @@ const queueRevision = (id: string, revision: Revision<Session>, onStored?: () =>
     useLog.setState(({ sessions }) => ({ sessions: sessions && revised(sessions) }));
 };
 
+/** A write sets a damaged log aside, and the Log would then have no damage to tell of. */
+const noteDamage = (): void => {
+    vault.read(sessionsSlot);
+    if (vault.healthOf(sessionsSlot) === 'damaged') loadSessions();
+};
+
 /** The session's saved run is its only stored copy, and stays until the log has been written. */
 export const logSession = (session: Session): void => {
+    noteDamage();
     const edit = savedEditOf(session.id);
     queueRevision(
         session.id,
