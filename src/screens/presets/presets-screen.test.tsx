@@ -6,11 +6,14 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { endRun } from '@/services/run-driver';
 import { noteDown } from '@/services/touch-guard';
 import { setAudioWarning } from '@/stores/audio-warning';
 import { savePreset } from '@/stores/presets';
 import { useRun } from '@/stores/run';
 import { aPreset } from '@test/samples';
+
+const finger = { changedTouches: [{ id: 0, x: 0, y: 0, absoluteX: 0, absoluteY: 0 }] };
 
 test(`${Platform.OS}: a card and its "…" are named buttons, and a screen reader starts the card`, async () => {
     await open();
@@ -36,13 +39,31 @@ test(`${Platform.OS}: of two cards under one hand, only the one that the hand wa
     const [boxing, mma] = screen
         .UNSAFE_getAllByType(GestureDetector)
         .map(({ props }) => props.gesture.handlers);
-    const finger = { changedTouches: [{ id: 0, x: 0, y: 0, absoluteX: 0, absoluteY: 0 }] };
     noteDown({ x: 0, y: 0, control: 'boxing' });
     const { props } = screen.getByTestId('preset-boxing');
     expect(props.onStartShouldSetResponderCapture()).toBe(false);
     for (const card of [boxing, mma]) card.onTouchesDown(finger);
     for (const card of [mma, boxing]) await act(async () => card.onTouchesUp(finger));
     expect(useRun.getState().run.preset.id).toBe('boxing');
+
+    // An offer that comes long after a lift is a new touch, and waits for its own.
+    await act(async () => endRun());
+    await wait(500);
+    const offerMma = screen.getByTestId('preset-mma').props.onStartShouldSetResponderCapture;
+    await act(async () => offerMma());
+    expect(useRun.getState().run).toBe(null);
+});
+
+test(`${Platform.OS}: a card starts on a touch that is over before its offer arrives`, async () => {
+    await open();
+    const { handlers } = screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture;
+    noteDown({ x: 0, y: 0, control: 'an earlier touch' });
+    handlers.onTouchesDown(finger);
+    handlers.onTouchesUp(finger);
+    await wait(17);
+    const { props } = screen.getByTestId('preset-boxing');
+    await act(async () => props.onStartShouldSetResponderCapture());
+    expect(screen).toHavePathname('/run');
 });
 
 test(`${Platform.OS}: the menu's backdrop is guarded and unspoken, and a question takes the first tap`, async () => {

@@ -9,6 +9,8 @@ import { ignoreTouchesBriefly } from '@/services/touch-guard';
 import { watchTouch } from '../hand-scroll';
 
 const LONGEST_SLIDE = 24;
+/** Android tells a gesture at once, but makes its offer at the next frame, even after a lift. */
+const LATE_OFFER_MS = 100;
 
 /**
  * A touch starts the preset and a hold opens its menu, unless the touch was for the list.
@@ -21,6 +23,7 @@ export const useCardTouch = (
     onMenu: (preset: Preset) => void,
 ): { gesture: PanGesture; onOffered: () => false } => {
     const hasHand = useRef(false);
+    const unofferedLiftAt = useRef(-Infinity);
     const gesture = useRawTouch(
         useCallback(
             (_, pointerType): TouchHandlers => {
@@ -29,7 +32,10 @@ export const useCardTouch = (
                 const isForCard = (): boolean => (hasHand.current || isMouse) && !wasForList();
                 return {
                     hasStrayed: slidFurtherThan(LONGEST_SLIDE),
-                    onLift: () => isForCard() && startRun(preset),
+                    onLift: () => {
+                        if (isForCard()) startRun(preset);
+                        else if (!wasForList()) unofferedLiftAt.current = performance.now();
+                    },
                     onHold: () => {
                         if (!isForCard()) return;
                         ignoreTouchesBriefly();
@@ -42,7 +48,8 @@ export const useCardTouch = (
         ),
     );
     const onOffered = (): false => {
-        hasHand.current = true;
+        if (performance.now() - unofferedLiftAt.current < LATE_OFFER_MS) startRun(preset);
+        else hasHand.current = true;
         return false;
     };
     return { gesture, onOffered };
