@@ -348,6 +348,13 @@ test('an edit that was only started is saved over its preset from the Summary', 
     expect(await gym.stored('presets')).toEqual([aPreset()]);
     await choose(gym, gym.button('Save changes'));
     await expect(gym.text('Edit preset')).toBeVisible();
+
+    // Started once more from there, it runs: nothing takes the closing screens for a Back.
+    await choose(gym, 'editor-start');
+    await gym.wait(400);
+    await expect(page).toHaveURL(/\/run$/);
+    await page.clock.fastForward('01:00');
+    await choose(gym, gym.button('Save changes'));
     await choose(gym, 'editor-save');
     await expect(gym.byId('preset-pads')).toContainText('Mitts');
     expect(await gym.stored('presets')).toHaveLength(1);

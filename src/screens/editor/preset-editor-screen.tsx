@@ -72,7 +72,7 @@ export const PresetEditorScreen: FC = () => {
     // This waits for the render that lifts the guard above.
     useEffect(() => {
         if (isOpen) return;
-        if (stage === 'cancelled' && params.after === 'summary') return router.back();
+        if (stage === 'cancelled' && params.after === 'summary') return router.replace('/summary');
         router.dismissAll();
         closeSummary();
     }, [isOpen, stage, params.after]);

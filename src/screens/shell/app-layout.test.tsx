@@ -10,7 +10,7 @@ import { aPreset, aSession, BUILT_INS } from '@test/samples';
 
 import { advance, firstStep } from '@/domain/step';
 import { recoverSavedRun } from '@/services/recovery';
-import { endRun, startRun } from '@/services/run-driver';
+import { endRun, startDraft, startRun } from '@/services/run-driver';
 import { useLog } from '@/stores/log';
 import { themes } from '@/theme/themes';
 
@@ -101,7 +101,7 @@ test(`${Platform.OS}: a screen reader reaches the menu, and a duplicate can be s
 test(`${Platform.OS}: a run closes an edited Editor, nothing opens beside it, and its Summary follows`, async () => {
     await open('/editor');
     await press('editor-rounds-plus');
-    await act(async () => startRun(aPreset()));
+    await act(async () => startDraft(aPreset()));
     const openScreens = () =>
         screen.getRouterState().routes[0].state.routes.map(({ name }) => name);
     expect(openScreens()).toEqual(['(tabs)', 'run']);
@@ -116,6 +116,13 @@ test(`${Platform.OS}: a run closes an edited Editor, nothing opens beside it, an
 
     await wait(2000);
     await act(async () => endRun());
+    expect(openScreens()).toEqual(['(tabs)', 'summary']);
+
+    // The draft's Editor takes the Summary's place, and gives it back.
+    await press('summary-save');
+    expect(openScreens()).toEqual(['(tabs)', 'editor']);
+    await act(async () => router.back());
+    await press('confirm-yes');
     expect(openScreens()).toEqual(['(tabs)', 'summary']);
 });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useEffect, useState, type FC } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -32,11 +32,17 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
+interface SummaryProps {
+    session: Session;
+    finished: Run;
+    onSave: () => void;
+}
+
 /**
  * Upright, Run's End and Skip are in the bottom corners. On its side, they are down the right edge.
  * Discard and "One more round" keep out of those places.
  */
-const Summary = memo<{ session: Session; finished: Run }>(function Summary({ session, finished }) {
+const Summary = memo<SummaryProps>(function Summary({ session, finished, onSave }) {
     const { isWide, isOnItsSide, isTablet, zoom } = useSummaryLayout();
     const [opensWithMore] = useState(() => canAddRound(finished, Date.now()));
     const unsaved = unsavedDraftOf(finished);
@@ -50,7 +56,7 @@ const Summary = memo<{ session: Session; finished: Run }>(function Summary({ ses
             look="plain"
             testID="summary-save"
             label={t(unsaved.editedId ? 'summary.saveChanges' : 'summary.saveAsPreset')}
-            onPress={() => router.navigate('/editor?after=summary')}
+            onPress={onSave}
         />
     );
     const discard = (
@@ -111,7 +117,21 @@ const Summary = memo<{ session: Session; finished: Run }>(function Summary({ ses
 export const SummaryScreen: FC = () => {
     const finished = useRun((state) => state.finished);
     const session = useSession(finished?.sessionId);
+    const isHandedOn = useRef(false);
     // Back means Done.
-    useEffect(() => closeSummary, []);
-    return finished && session ? <Summary session={session} finished={finished} /> : <GoHome />;
+    useEffect(
+        () => () => {
+            if (!isHandedOn.current) closeSummary();
+        },
+        [],
+    );
+    // The Editor takes this screen's place. If a run had to close two screens, the router would step
+    // back through a browser's history, and Run would take that for Back.
+    const openEditor = useCallback(() => {
+        isHandedOn.current = true;
+        router.replace('/editor?after=summary');
+    }, []);
+
+    if (!finished || !session) return <GoHome />;
+    return <Summary session={session} finished={finished} onSave={openEditor} />;
 };
