@@ -1,6 +1,12 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 
 import { findBrowser } from './scripts/find-browser';
+
+const launchWith = (...args: string[]): LaunchOptions => ({
+    executablePath: findBrowser(),
+    // With no graphics card, Chromium would emulate one.
+    args: ['--disable-gpu', ...args],
+});
 
 export default defineConfig({
     fullyParallel: true,
@@ -15,12 +21,20 @@ export default defineConfig({
         hasTouch: true,
         timezoneId: 'Europe/London',
         actionTimeout: 15_000,
-        // With no graphics card, Chromium would emulate one.
-        launchOptions: { executablePath: findBrowser(), args: ['--disable-gpu'] },
+        launchOptions: launchWith(),
     },
     projects: [
         // A worker keeps one page, and with it the compiled app. See the `gym` fixture.
-        { name: 'browser', testDir: 'e2e', testMatch: '*.spec.ts', use: { reuseContext: true } },
+        {
+            name: 'browser',
+            testDir: 'e2e',
+            testMatch: '*.spec.ts',
+            // A page lives too briefly to gain from the optimising compilers.
+            use: {
+                reuseContext: true,
+                launchOptions: launchWith('--js-flags=--no-opt --no-maglev'),
+            },
+        },
         { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
         { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_200_000 },
     ],
