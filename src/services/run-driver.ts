@@ -116,7 +116,7 @@ export const pauseRun = (): void => send({ type: 'pause' });
 /** For when leaving the app, or swiping it from Android's Recents, is what pauses the run. */
 export const pauseRunSilently = (): void => send({ type: 'pause', silent: true });
 
-export const resumeRun = (): void => send({ type: 'resume' });
+const resumeRun = (): void => send({ type: 'resume' });
 
 export const togglePause = (): void => (useRun.getState().run?.paused ? resumeRun() : pauseRun());
 

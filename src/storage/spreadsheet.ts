@@ -14,6 +14,9 @@ const OTHER_SEPARATORS = /[;\t]/;
 const headings = (): string[] => Object.values(t('spreadsheet', { returnObjects: true }));
 
 export const makeSpreadsheet = (sessions: Session[]): string => {
+    // Looked up once: a translation for each row would take half of the time.
+    const categories = t('category', { returnObjects: true });
+    const statuses = t('session', { returnObjects: true });
     const rows = sessions
         .map((session) => ({ session, start: dayjs(session.startedAt) }))
         .sort((a, b) => a.start.valueOf() - b.start.valueOf())
@@ -21,12 +24,12 @@ export const makeSpreadsheet = (sessions: Session[]): string => {
             start.format('YYYY-MM-DD'),
             start.format('HH:mm'),
             session.presetName,
-            t(`category.${session.category}`),
+            categories[session.category],
             session.roundsCompleted,
             session.plannedRounds,
             session.workSecDone,
             session.restSecDone,
-            t(`session.${session.status}`),
+            statuses[session.status],
             session.note,
         ]);
     const quotes = (cell: unknown): boolean => OTHER_SEPARATORS.test(String(cell));
