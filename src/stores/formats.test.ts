@@ -56,7 +56,7 @@ describe.each(FIXTURES)('%s, as the app wrote it', (name) => {
         expect(app.stored('settings')).toMatchObject({ ...settings, keepAwake: false });
         expect(app.stored('sessions')).toMatchObject([
             ...sessions.filter(({ id }) => id !== run.sessionId),
-            { id: run.sessionId, ...edit, workSecDone: run.workMs / 1000 + 2 },
+            { id: run.sessionId, ...edit, workSecDone: Math.floor(run.workMs / 1000) + 2 },
         ]);
     });
 });
