@@ -188,7 +188,7 @@ test('get-ready names the preset in full and says how to pause, and then the ses
     gym,
     page,
 }) => {
-    const name = 'Saturday pad work with Marco';
+    const name = 'Saturday pad work, main ring';
     await gym.open({ stored: { presets: [aPreset({ name, prepSec: 9 })] } });
     await gym.start('pads');
     const lines = gym.byId('run-preset').locator('*');
