@@ -46,40 +46,36 @@ test('every cue of Boxing, to the millisecond', () => {
     expect(cues).toHaveLength(12 + 11 + 12 + 11 + 36 + 1);
 });
 
+const TABATA_TO_LAST_BEEP = [
+    ...COUNT_IN,
+    ...repeated(7, 30_000, [
+        [25_000, 'beep'],
+        [30_000, 'rest-gong'],
+        [37_000, 'tick'],
+        [38_000, 'tick'],
+        [39_000, 'tick'],
+        [40_000, 'gong'],
+    ]),
+    [235_000, 'beep'],
+];
+
 test('every cue of Tabata, to the millisecond', () => {
     expect(wholeSession(aPreset(BUILT_INS.tabata))).toEqual([
-        ...COUNT_IN,
-        ...repeated(7, 30_000, [
-            [25_000, 'beep'],
-            [30_000, 'rest-gong'],
-            [37_000, 'tick'],
-            [38_000, 'tick'],
-            [39_000, 'tick'],
-            [40_000, 'gong'],
-        ]),
-        [235_000, 'beep'],
+        ...TABATA_TO_LAST_BEEP,
         [240_000, 'double-gong'],
     ]);
 });
 
 test('every cue of four Tabatas with a minute between them, to the millisecond', () => {
     const SET_MS = 290_000;
-    const untilLastBeep = [
-        ...COUNT_IN,
-        ...repeated(7, 30_000, [
-            [25_000, 'beep'],
-            [30_000, 'rest-gong'],
-            [37_000, 'tick'],
-            [38_000, 'tick'],
-            [39_000, 'tick'],
-            [40_000, 'gong'],
-        ]),
-        [235_000, 'beep'],
-    ];
     const cues = wholeSession(aPreset(TABATA_IN_SETS));
     expect(cues).toEqual([
-        ...repeated(3, SET_MS, [...untilLastBeep, [240_000, 'break-gong'], [290_000, 'clack']]),
-        ...untilLastBeep.map(([ms, cue]) => [ms + 3 * SET_MS, cue]),
+        ...repeated(3, SET_MS, [
+            ...TABATA_TO_LAST_BEEP,
+            [240_000, 'break-gong'],
+            [290_000, 'clack'],
+        ]),
+        ...TABATA_TO_LAST_BEEP.map(([ms, cue]) => [ms + 3 * SET_MS, cue]),
         [1_110_000, 'double-gong'],
     ]);
     expect(cues).toHaveLength(32 + 28 + 3 + 32 + 3 + 96 + 1);

@@ -55,7 +55,7 @@ const onScreensUnmount = (): void => {
 
 /**
  * The root screen's effect, which returns its cleanup. The first call wires the run to the device.
- * It plays nothing and does not read the log.
+ * It plays nothing, and reads the log only to check a saved run against it.
  */
 export const launch = (): (() => void) => {
     if (launched) return onScreensUnmount;

@@ -1,6 +1,6 @@
 const UNIT = 4;
 export const GUTTER = 16;
-/** The smallest side of anything that can be pressed, outside Run. */
+/** The smallest side of anything that can be pressed. */
 export const TOUCH_TARGET = 48;
 /** A page stops growing here, gutters included. */
 export const WIDEST_PAGE = 1132;

@@ -62,9 +62,8 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
     }, [sessions, today]);
     const items = useMemo(() => itemsOf(weeks, filter), [weeks, filter]);
 
-    const { contentWidth, sideMargin, isWide } = usePageWidth();
-    const cardWidth = isWide ? (contentWidth - GUTTER) / 2 : contentWidth;
-    const card = <WeeksCard weeks={recent} width={cardWidth} />;
+    const { columnWidth, sideMargin, isWide } = usePageWidth();
+    const card = <WeeksCard weeks={recent} width={columnWidth} />;
 
     const list = useRef<FlashListRef<Item>>(null);
     const lastLoggedId = useLog((log) => log.lastLoggedId);
@@ -74,7 +73,7 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
             {isWide && (
                 <ScrollView
                     tabIndex={0}
-                    style={[styles.side, { width: cardWidth, marginLeft: sideMargin }]}
+                    style={[styles.side, { width: columnWidth, marginLeft: sideMargin }]}
                 >
                     {card}
                 </ScrollView>

@@ -1,3 +1,5 @@
+import { TOUCH_TARGET } from '@/theme/themes';
+
 import { LEAST_COLON_ROOM, minuteCells } from './clock-layout';
 import type { Face } from './face';
 import {
@@ -10,7 +12,7 @@ import {
     WORD,
 } from './header-areas';
 import { between, bottomOf, rightOf, type Rect } from './rect';
-import { STRIP, TOUCH_TARGET, widened, type Arrangement, type Stage } from './stage';
+import { STRIP, widened, type Arrangement, type Stage } from './stage';
 
 /** A row this wide holds PAUSED, the set and the round. In a narrower one the set goes below. */
 const WIDTH_FOR_THREE = 540;

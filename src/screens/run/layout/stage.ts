@@ -35,7 +35,6 @@ export interface Arrangement {
 /** The sizes in this folder are for a phone of this size. */
 const PHONE = { short: 390, long: 844 };
 const CONTROL = 72;
-export const TOUCH_TARGET = 48;
 export const MARGIN = 12;
 export const STRIP = 8;
 

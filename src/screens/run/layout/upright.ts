@@ -1,16 +1,10 @@
+import { TOUCH_TARGET } from '@/theme/themes';
+
 import { largeCellsFor, ROW_GAP, smallCellsFor, WHOLE_CLOCK, zerosHeight } from './clock-layout';
 import type { Face } from './face';
 import { besidePaused, cardIn, pausedWordIn, ROUND_STYLES, SET, WORD } from './header-areas';
 import { between, bottomOf, rightOf, type Rect } from './rect';
-import {
-    MARGIN,
-    STRIP,
-    toastBar,
-    TOUCH_TARGET,
-    widened,
-    type Arrangement,
-    type Stage,
-} from './stage';
+import { MARGIN, STRIP, toastBar, widened, type Arrangement, type Stage } from './stage';
 
 const CARD = 100;
 const CONTROL_GAP = 16;
