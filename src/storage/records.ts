@@ -31,15 +31,15 @@ export const lackingFrom = (
     });
 };
 
-/** The record with this id. No other entry is checked. */
+/** The record with this id. No other entry is checked, so the schema is not worth compiling. */
 export const findRecord = <Item>(
     list: readonly unknown[],
-    read: RecordReader<Item>,
+    schema: z.ZodType<Item>,
     id: string,
 ): Item | undefined =>
     readableRecords(
         list.filter((entry) => hasId(entry, id)),
-        read,
+        (entry) => schema.safeParse(entry).data,
     )[0];
 
 export const withRecordFirst = <Entry>(list: readonly Entry[], id: string): Entry[] => [

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
-import { fullerAccount, type Session, type SessionEdit } from '@/domain/session';
+import { fullerAccount, sessionSchema, type Session, type SessionEdit } from '@/domain/session';
 import { findRecord, readableRecords, reviseRecord, type Revision } from '@/storage/records';
 import { readSession, sessionsSlot } from '@/storage/slots';
 import type { Health } from '@/storage/vault';
@@ -43,7 +43,7 @@ export const useSession = (id: string | undefined): Session | undefined => {
     const sessions = useLog((log) => log.sessions);
     return useMemo(() => {
         if (sessions || !id) return sessions?.find((session) => session.id === id);
-        return findRecord(vault.read(sessionsSlot), readSession, id);
+        return findRecord(vault.read(sessionsSlot), sessionSchema, id);
     }, [sessions, id]);
 };
 

@@ -23,9 +23,24 @@ const RUN_OPTIONS = {
 } as const;
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
+const Screens: FC = () => {
+    const isLive = useRun(({ run }) => run !== null);
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="run" options={RUN_OPTIONS} />
+            {/* A live run closes these, and none can open under it or over it. */}
+            <Stack.Protected guard={!isLive}>
+                <Stack.Screen name="summary" options={{ animation: 'none' }} />
+                <Stack.Screen name="editor" options={SLIDE_UP} />
+                <Stack.Screen name="session/[id]" options={SLIDE_UP} />
+            </Stack.Protected>
+        </Stack>
+    );
+};
+
 export const AppLayout: FC = () => {
     const navigationTheme = useNavigationTheme();
-    const isLive = useRun(({ run }) => run !== null);
     // Nothing waits for the font: it is on the device, and ready long before the first tap.
     useFonts(RUN_FONTS);
     useEffect(launch, []);
@@ -36,16 +51,7 @@ export const AppLayout: FC = () => {
             {/* It detects edge-to-edge itself. Few visits type, so launch preloads no keyboard. */}
             <KeyboardProvider preload={false}>
                 <ThemeProvider value={navigationTheme}>
-                    <Stack screenOptions={{ headerShown: false }}>
-                        <Stack.Screen name="(tabs)" />
-                        <Stack.Screen name="run" options={RUN_OPTIONS} />
-                        {/* A live run closes these, and none can open under it or over it. */}
-                        <Stack.Protected guard={!isLive}>
-                            <Stack.Screen name="summary" options={{ animation: 'none' }} />
-                            <Stack.Screen name="editor" options={SLIDE_UP} />
-                            <Stack.Screen name="session/[id]" options={SLIDE_UP} />
-                        </Stack.Protected>
-                    </Stack>
+                    <Screens />
                 </ThemeProvider>
             </KeyboardProvider>
             <RunOpener />
