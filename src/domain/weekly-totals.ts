@@ -33,6 +33,14 @@ const emptyWeek = (startsAt: number): Week => ({
     sessions: [],
 });
 
+/** A new note makes new weeks, with nothing in their figures to draw again. */
+export const sameTotals = (a: Week, b: Week): boolean =>
+    a.startsAt === b.startsAt &&
+    a.sparring === b.sparring &&
+    a.conditioning === b.conditioning &&
+    a.sparringRounds === b.sparringRounds &&
+    a.sessions.length === b.sessions.length;
+
 /** The weeks that have sessions, newest first. The calendar is asked once a week, not per session. */
 export const groupByWeek = (sessions: readonly Session[]): Week[] => {
     const newestFirst = sessions

@@ -1,4 +1,5 @@
 const UNIT = 4;
+export const units = (count: number): number => count * UNIT;
 export const GUTTER = 16;
 /** The smallest side of anything that can be pressed. */
 export const TOUCH_TARGET = 48;
@@ -6,12 +7,9 @@ export const TOUCH_TARGET = 48;
 export const WIDEST_PAGE = 1132;
 
 const shared = {
-    units: (count: number): number => count * UNIT,
+    units,
     gutter: GUTTER,
     touchTarget: TOUCH_TARGET,
-    /** Forms and lists stop growing here, so that lines stay readable on a wide screen. */
-    readableWidth: 640,
-    widestPage: WIDEST_PAGE,
     radius: { tile: 10, field: 20, bar: 16, card: 32, pill: 999 },
     type: {
         title: { fontSize: 34, lineHeight: 41, fontWeight: '800' },

@@ -1,8 +1,11 @@
 import type { FC, PropsWithChildren, Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { units } from '@/theme/themes';
+
 import { AppText } from '../primitives/app-text';
+import { Flex } from '../primitives/flex';
 import { ProblemLine } from './problem-line';
 
 export interface FieldProps {
@@ -13,7 +16,6 @@ export interface FieldProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    field: { gap: theme.units(1.5) },
     label: (hidden: boolean) => ({
         marginTop: theme.units(0.5),
         paddingHorizontal: theme.units(1),
@@ -33,17 +35,16 @@ export const Field: FC<PropsWithChildren<FieldProps>> = ({ label, problem, ref, 
         </AppText>
     );
     return (
-        // A phone drops a view that only lays out its children, and then cannot measure it.
-        <View ref={ref} collapsable={!ref} style={styles.field}>
+        <Flex ref={ref} gap={units(1.5)}>
             {problem === undefined ? (
                 heading
             ) : (
-                <View>
+                <Flex>
                     {heading}
                     <ProblemLine problem={problem} style={styles.problem} />
-                </View>
+                </Flex>
             )}
             {children}
-        </View>
+        </Flex>
     );
 };

@@ -36,11 +36,6 @@ export const useFormHeight = (): number => {
 };
 
 const styles = StyleSheet.create((theme) => ({
-    content: (sideMargin: number) => ({
-        gap: theme.units(2),
-        paddingHorizontal: sideMargin,
-        paddingBottom: SCROLL_MARGIN,
-    }),
     footer: (sideMargin: number, height: number, bottom: number, ruled: boolean) => ({
         minHeight: height + bottom,
         flexDirection: 'row',
@@ -77,7 +72,7 @@ export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
             <FormScroll
                 bottomOffset={(footerRises ? footerHeight : 0) + 2 * SCROLL_MARGIN}
                 extraKeyboardSpace={-bottom}
-                contentStyle={styles.content(sideMargin)}
+                sideMargin={sideMargin}
                 onMoreBelow={setHasMoreBelow}
             >
                 {children}

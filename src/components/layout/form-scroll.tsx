@@ -7,7 +7,7 @@ import {
     type FC,
     type PropsWithChildren,
 } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { View } from 'react-native';
 import {
     KeyboardAwareScrollView,
     KeyboardController,
@@ -15,11 +15,15 @@ import {
     type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
+import { units } from '@/theme/themes';
+
+import { Flex } from '../primitives/flex';
+
 interface FormScrollProps extends Pick<
     KeyboardAwareScrollViewProps,
     'bottomOffset' | 'extraKeyboardSpace'
 > {
-    contentStyle: ViewProps['style'];
+    sideMargin: number;
     /** Is told whether any of the form lies below what is in view. */
     onMoreBelow: (hasMore: boolean) => void;
 }
@@ -39,7 +43,7 @@ export const useFormScroller = (): FormScroller => use(ScrollerContext)!;
 export const SCROLL_MARGIN = 8;
 
 export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
-    contentStyle,
+    sideMargin,
     onMoreBelow,
     children,
     ...keyboardRoom
@@ -91,13 +95,15 @@ export const FormScroll: FC<PropsWithChildren<FormScrollProps>> = ({
             onLayout={({ nativeEvent }) => note({ height: nativeEvent.layout.height })}
             onContentSizeChange={(_width, contentHeight) => note({ contentHeight })}
         >
-            <View
+            <Flex
                 ref={content}
-                collapsable={false}
-                style={[contentStyle, { minHeight: heldHeight }]}
+                minHeight={heldHeight}
+                gap={units(2)}
+                paddingHorizontal={sideMargin}
+                paddingBottom={SCROLL_MARGIN}
             >
                 <ScrollerContext value={actions}>{children}</ScrollerContext>
-            </View>
+            </Flex>
         </KeyboardAwareScrollView>
     );
 };

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorRole } from '@/theme/themes';
+import { units } from '@/theme/themes';
 
 import { AppText } from '../primitives/app-text';
+import { Flex } from '../primitives/flex';
 import { ThemedIcon } from '../primitives/themed-icon';
 
 export interface IconRowProps {
@@ -16,19 +18,11 @@ export interface IconRowProps {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: theme.units(3),
-        minHeight: theme.units(14),
-        paddingVertical: theme.units(2.5),
-    },
     tile: {
         padding: theme.units(2),
         borderRadius: theme.radius.tile,
         backgroundColor: theme.colors.raised,
     },
-    words: { flex: 1, alignItems: 'flex-start' },
 }));
 
 /** A row of a menu or of Settings: an icon tile, a label, and a control at the end. */
@@ -39,11 +33,11 @@ export const IconRow: FC<PropsWithChildren<IconRowProps>> = ({
     tone,
     children,
 }) => (
-    <View style={styles.row}>
+    <Flex row alignItems="center" gap={units(3)} minHeight={units(14)} paddingVertical={units(2.5)}>
         <View style={styles.tile}>
             <ThemedIcon icon={icon} tone={tone} size={20} />
         </View>
-        <View style={styles.words}>
+        <Flex flex={1} alignItems="flex-start">
             <AppText kind="strong" tone={tone}>
                 {label}
             </AppText>
@@ -52,7 +46,7 @@ export const IconRow: FC<PropsWithChildren<IconRowProps>> = ({
                     {hint}
                 </AppText>
             )}
-        </View>
+        </Flex>
         {children}
-    </View>
+    </Flex>
 );

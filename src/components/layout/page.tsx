@@ -3,8 +3,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { GUTTER, TOUCH_TARGET, units, WIDEST_PAGE } from '@/theme/themes';
+
 import { Toast } from '../overlays/toast';
 import { AppText } from '../primitives/app-text';
+import { Flex } from '../primitives/flex';
 
 interface PageProps {
     testID: string;
@@ -18,18 +21,6 @@ export const HEADER_HEIGHT = 68;
 
 const styles = StyleSheet.create((theme) => ({
     page: { flex: 1, backgroundColor: theme.colors.background },
-    header: {
-        width: '100%',
-        maxWidth: theme.widestPage,
-        alignSelf: 'center',
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: theme.units(3),
-        paddingHorizontal: theme.gutter,
-        paddingTop: theme.units(3),
-        paddingBottom: theme.units(2),
-    },
-    title: { flex: 1, minHeight: theme.touchTarget, justifyContent: 'center' },
 }));
 
 /**
@@ -44,15 +35,25 @@ export const Page: FC<PropsWithChildren<PageProps>> = ({ testID, title, action, 
             testID={testID}
             style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
         >
-            <View style={styles.header}>
-                <View style={styles.title}>
+            <Flex
+                row
+                width="100%"
+                maxWidth={WIDEST_PAGE}
+                alignSelf="center"
+                alignItems="center"
+                gap={units(3)}
+                paddingHorizontal={GUTTER}
+                paddingTop={units(3)}
+                paddingBottom={units(2)}
+            >
+                <Flex flex={1} minHeight={TOUCH_TARGET} justifyContent="center">
                     <AppText kind="title" role="heading">
                         {title}
                     </AppText>
                     <Toast />
-                </View>
+                </Flex>
                 {action}
-            </View>
+            </Flex>
             {children}
         </View>
     );

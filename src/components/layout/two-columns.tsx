@@ -1,6 +1,8 @@
 import type { FC, ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+
+import { units } from '@/theme/themes';
+
+import { Flex } from '../primitives/flex';
 
 interface TwoColumnsProps {
     /** Otherwise the second goes under the first. */
@@ -9,18 +11,14 @@ interface TwoColumnsProps {
     second: ReactNode;
 }
 
-const styles = StyleSheet.create((theme) => ({
-    both: (sideBySide: boolean) => ({
-        flexDirection: sideBySide ? 'row' : 'column',
-        gap: theme.units(sideBySide ? 4 : 2),
-    }),
-    column: (sideBySide: boolean) => ({ flex: sideBySide ? 1 : undefined, gap: theme.units(2) }),
-}));
-
 /** The views are the same either way, so turning the phone keeps typed text and the keyboard. */
 export const TwoColumns: FC<TwoColumnsProps> = ({ sideBySide, first, second }) => (
-    <View style={styles.both(sideBySide)}>
-        <View style={styles.column(sideBySide)}>{first}</View>
-        <View style={styles.column(sideBySide)}>{second}</View>
-    </View>
+    <Flex row={sideBySide} gap={units(sideBySide ? 4 : 2)}>
+        <Flex flex={sideBySide ? 1 : undefined} gap={units(2)}>
+            {first}
+        </Flex>
+        <Flex flex={sideBySide ? 1 : undefined} gap={units(2)}>
+            {second}
+        </Flex>
+    </Flex>
 );

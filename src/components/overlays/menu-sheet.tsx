@@ -1,15 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { FC } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import { RoundButton } from '../buttons/round-button';
 import { IconRow, type IconRowProps } from '../layout/icon-row';
 import { AppText } from '../primitives/app-text';
+import { Flex } from '../primitives/flex';
 import { Touchable } from '../primitives/touchable';
 
 export interface MenuChoice extends IconRowProps {
@@ -22,17 +23,12 @@ interface MenuSheetProps {
     onClose: () => void;
 }
 
+/** So that its lines stay readable on a wide screen. */
+const WIDEST = 640;
+
 const styles = StyleSheet.create((theme) => ({
-    header: { flexDirection: 'row', alignItems: 'center', gap: theme.units(3) },
     title: { flex: 1, minWidth: 0, textAlign: 'left' },
     scrim: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: theme.colors.scrim },
-    content: {
-        width: '100%',
-        maxWidth: theme.readableWidth,
-        alignSelf: 'center',
-        padding: theme.units(5),
-        paddingBottom: theme.units(3),
-    },
 }));
 
 /** Goes inside a TopLayer. */
@@ -68,8 +64,15 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                         paddingRight: right,
                     }}
                 >
-                    <View testID="menu" style={styles.content}>
-                        <View style={styles.header}>
+                    <Flex
+                        testID="menu"
+                        width="100%"
+                        maxWidth={WIDEST}
+                        alignSelf="center"
+                        padding={units(5)}
+                        paddingBottom={units(3)}
+                    >
+                        <Flex row alignItems="center" gap={units(3)}>
                             <AppText
                                 kind="heading"
                                 role="heading"
@@ -84,13 +87,13 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                                 label={t('actions.close')}
                                 onPress={onClose}
                             />
-                        </View>
+                        </Flex>
                         {choices.map(({ onPress, ...row }) => (
                             <Touchable key={row.label} onPress={onPress}>
                                 <IconRow {...row} />
                             </Touchable>
                         ))}
-                    </View>
+                    </Flex>
                 </BottomSheetScrollView>
             </BottomSheet>
             {/*

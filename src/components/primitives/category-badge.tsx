@@ -4,12 +4,18 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Category } from '@/domain/preset';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import { AppText } from './app-text';
+import { Flex } from './flex';
+
+const DOT_GAP = units(1.5);
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: theme.units(1.5) },
     pill: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: DOT_GAP,
         paddingHorizontal: theme.units(2.5),
         paddingVertical: 3,
         borderRadius: theme.radius.pill,
@@ -25,7 +31,7 @@ const styles = StyleSheet.create((theme) => ({
 
 export const CategoryBadge = memo<{ category: Category }>(function CategoryBadge({ category }) {
     return (
-        <View style={[styles.row, styles.pill]}>
+        <View style={styles.pill}>
             <View style={styles.dot(category)} />
             <AppText kind="tag">{t(`category.${category}`)}</AppText>
         </View>
@@ -34,10 +40,10 @@ export const CategoryBadge = memo<{ category: Category }>(function CategoryBadge
 
 /** The badge without its pill, for a legend, which must not look like something to press. */
 export const CategoryKey: FC<{ category: Category; label: string }> = ({ category, label }) => (
-    <View style={styles.row}>
+    <Flex row alignItems="center" gap={DOT_GAP}>
         <View style={styles.dot(category)} />
         <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.6}>
             {label}
         </AppText>
-    </View>
+    </Flex>
 );

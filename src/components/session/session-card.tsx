@@ -6,10 +6,12 @@ import { drawnText } from '@/domain/drawn-text';
 import { formatTotal } from '@/domain/durations';
 import type { Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import { useFormHeight } from '../layout/form-page';
 import { usePageWidth } from '../layout/use-page-width';
 import { AppText } from '../primitives/app-text';
+import { Flex } from '../primitives/flex';
 
 const LOOKS = {
     /** To be read from the gym floor. */
@@ -58,24 +60,11 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors[LOOKS[look].fill],
     }),
-    rounds: (isCompact: boolean) => ({
-        flexDirection: isCompact ? 'row' : 'column',
-        alignItems: isCompact ? 'baseline' : 'flex-start',
-        flexWrap: 'wrap',
-        columnGap: theme.units(2),
-    }),
     figures: (look: Look, fontSize: number) => ({
         fontSize,
         lineHeight: Math.floor(fontSize * DIGIT.height),
         fontWeight: '800',
         color: theme.colors[LOOKS[look].ink],
-    }),
-    facts: (look: Look, isCompact: boolean, zoom: number) => ({
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        columnGap: LOOKS[look].factGap * zoom,
-        rowGap: theme.units(2),
-        marginTop: theme.units(isCompact ? 1 : 4) * zoom,
     }),
 }));
 
@@ -98,7 +87,7 @@ const useFigureSize = (text: string, look: Look, isCompact: boolean, zoom: numbe
 export const SessionCard: FC<SessionCardProps> = (props) => {
     const { session, look, subtitle, more = [], zoom = 1 } = props;
     const { isWide } = usePageWidth();
-    const { ink, value: valueKind } = LOOKS[look];
+    const { ink, value: valueKind, factGap } = LOOKS[look];
     const captionLook = { ...LOOKS[look].caption, zoom };
     // It stands beside the fields, where a phone on its side has little height.
     const isCompact = isWide && zoom === 1;
@@ -124,22 +113,33 @@ export const SessionCard: FC<SessionCardProps> = (props) => {
                 {drawnText(session.presetName)}
             </AppText>
             {subtitle !== undefined && <AppText {...captionLook}>{subtitle}</AppText>}
-            <View style={styles.rounds(isCompact)}>
+            <Flex
+                row={isCompact}
+                wrap
+                alignItems={isCompact ? 'baseline' : 'flex-start'}
+                columnGap={units(2)}
+            >
                 <Text allowFontScaling={false} style={styles.figures(look, figureSize)}>
                     {rounds}
                 </Text>
                 <AppText {...captionLook}>{t('session.rounds')}</AppText>
-            </View>
-            <View style={styles.facts(look, isCompact, zoom)}>
+            </Flex>
+            <Flex
+                row
+                wrap
+                columnGap={factGap * zoom}
+                rowGap={units(2)}
+                marginTop={units(isCompact ? 1 : 4) * zoom}
+            >
                 {facts.map(([caption, value]) => (
-                    <View key={caption} accessible>
+                    <Flex key={caption} accessible>
                         <AppText kind={valueKind} tone={ink} zoom={zoom}>
                             {value}
                         </AppText>
                         <AppText {...captionLook}>{caption}</AppText>
-                    </View>
+                    </Flex>
                 ))}
-            </View>
+            </Flex>
         </View>
     );
 };

@@ -6,7 +6,7 @@ import { getCalendars } from 'expo-localization';
 import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, Platform } from 'react-native';
 
-import { logSession, useLog } from '@/stores/log';
+import { editSession, logSession, useLog } from '@/stores/log';
 import { vault } from '@/stores/saving';
 import { aSession } from '@test/samples';
 
@@ -44,6 +44,32 @@ test(`${Platform.OS}: the chart is one named image, weeks are headings and rows 
     });
     expect(screen.getByRole('heading', { name: /\d.* – \d/ })).toBeTruthy();
     expect(screen.getByRole('button', { name: /^Boxing/ })).toHaveProp('testID', 'log-row');
+});
+
+test(`${Platform.OS}: a note redraws only its row, and a category also the week and the chart`, async () => {
+    await openWithSession();
+    const now = new Date().toISOString();
+    await act(async () => logSession(aSession({ id: 'edited', startedAt: now })));
+    const drawn = () =>
+        ['log-chart', 'log-week', 'log-row'].flatMap((testId) =>
+            screen.getAllByTestId(testId).map(({ props }) => props),
+        );
+    const redrawnBy = async (edit) => {
+        const before = drawn();
+        await act(async () => editSession('edited', edit));
+        return drawn().flatMap((props) => (before.includes(props) ? [] : props.testID));
+    };
+
+    expect(await redrawnBy({ note: 'Southpaw' })).toEqual(['log-row']);
+    expect(screen.getByText('Southpaw')).toBeTruthy();
+    expect(await redrawnBy({ category: 'conditioning' })).toEqual([
+        'log-chart',
+        'log-week',
+        'log-row',
+    ]);
+    expect(screen.getByTestId('log-chart').props['aria-label']).toMatch(
+        /36 min sparring, 36 min conditioning$/,
+    );
 });
 
 test(`${Platform.OS}: times follow the phone's 12 or 24 hours, also when that setting changes`, async () => {

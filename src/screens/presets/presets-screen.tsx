@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useRef, useState, type FC, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RoundButton } from '@/components/buttons/round-button';
@@ -11,6 +10,7 @@ import { LongList } from '@/components/layout/long-list';
 import { Page } from '@/components/layout/page';
 import { usePageWidth } from '@/components/layout/use-page-width';
 import { AppText } from '@/components/primitives/app-text';
+import { Flex } from '@/components/primitives/flex';
 import type { Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
@@ -22,7 +22,6 @@ import { PresetMenu } from './components/preset-menu';
 import { noteDrag, noteScroll } from './hand-scroll';
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row' },
     heading: { paddingHorizontal: theme.units(2), paddingVertical: theme.units(1) },
 }));
 
@@ -68,7 +67,7 @@ export const PresetsScreen: FC = () => {
                     {t('presets.own')}
                 </AppText>
             )}
-            <View style={styles.row}>
+            <Flex row>
                 {item.map((preset, column) => (
                     <PresetCard
                         key={column}
@@ -77,7 +76,7 @@ export const PresetsScreen: FC = () => {
                         onMenu={setMenuFor}
                     />
                 ))}
-            </View>
+            </Flex>
         </>
     );
 

@@ -10,8 +10,7 @@ import { aPreset } from '@test/samples';
 
 // The presets' View and Text pass every prop on as it is. The real ones translate some for the
 // phone and drop others.
-jest.mock('./components/plain', () => ({
-    ...jest.requireActual('./components/plain'),
+jest.mock('@/components/primitives/plain', () => ({
     View: jest.requireActual('react-native/Libraries/Components/View/View').default,
     Text: jest.requireActual('react-native/Libraries/Text/Text').default,
 }));

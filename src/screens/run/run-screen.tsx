@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LeaveRun } from '@/components/navigation/leave-run';
 import { useBackGuard } from '@/components/navigation/use-back-guard';
+import { View } from '@/components/primitives/plain';
 import { pauseRun } from '@/services/run-driver';
 import { useRun } from '@/stores/run';
 
-import { FILL, View } from './components/plain';
 import { RunFace } from './components/run-face';
 import { useRunTouch } from './hooks/use-run-touch';
+import { FILL } from './layout/rect';
 import { layOutRun } from './layout/run-layout';
 
 /** A right-to-left phone would mirror the clock and the controls, but not the touches. */

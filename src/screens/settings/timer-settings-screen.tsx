@@ -8,28 +8,20 @@ import Save from 'lucide-react-native/icons/save';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Sun from 'lucide-react-native/icons/sun';
 import { useRef, type FC } from 'react';
-import { ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { ScrollView } from 'react-native';
 
 import { Page } from '@/components/layout/page';
 import { usePageWidth } from '@/components/layout/use-page-width';
+import { Flex } from '@/components/primitives/flex';
 import { t } from '@/locale/i18n';
 import { exportLog, restoreBackup, saveBackup } from '@/services/backup';
+import { units } from '@/theme/themes';
 
 import { EraseRow } from './components/erase-row';
 import { FileRow } from './components/file-row';
 import { SettingsGroup } from './components/settings-group';
 import { ToggleRow } from './components/toggle-row';
 import { VolumeRow } from './components/volume-row';
-
-const styles = StyleSheet.create((theme) => ({
-    content: (isWide: boolean) => ({
-        flexDirection: isWide ? 'row' : 'column',
-        columnGap: theme.units(4),
-        paddingBottom: theme.units(3),
-    }),
-    column: { flex: 1 },
-}));
 
 export const TimerSettingsScreen: FC = () => {
     const { sideMargin, isWide } = usePageWidth();
@@ -39,8 +31,13 @@ export const TimerSettingsScreen: FC = () => {
     return (
         <Page testID="settings" title={t('tabs.settings')}>
             <ScrollView ref={scroller}>
-                <View style={[styles.content(isWide), { paddingHorizontal: sideMargin }]}>
-                    <View style={isWide && styles.column}>
+                <Flex
+                    row={isWide}
+                    columnGap={units(4)}
+                    paddingHorizontal={sideMargin}
+                    paddingBottom={units(3)}
+                >
+                    <Flex flex={isWide ? 1 : undefined}>
                         <SettingsGroup title={t('settings.sound')}>
                             <ToggleRow setting="backgroundAudio" icon={Lock} />
                             <ToggleRow setting="duckOthers" icon={Music} />
@@ -48,8 +45,8 @@ export const TimerSettingsScreen: FC = () => {
                             <ToggleRow setting="countdown" icon={Hourglass} />
                             <VolumeRow />
                         </SettingsGroup>
-                    </View>
-                    <View style={isWide && styles.column}>
+                    </Flex>
+                    <Flex flex={isWide ? 1 : undefined}>
                         <SettingsGroup title={t('settings.screen')}>
                             <ToggleRow setting="keepAwake" icon={Sun} />
                         </SettingsGroup>
@@ -59,8 +56,8 @@ export const TimerSettingsScreen: FC = () => {
                             <FileRow name="export" icon={Sheet} errand={exportLog} />
                             <EraseRow />
                         </SettingsGroup>
-                    </View>
-                </View>
+                    </Flex>
+                </Flex>
             </ScrollView>
         </Page>
     );

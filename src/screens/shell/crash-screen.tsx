@@ -1,29 +1,24 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type FC } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { AppText } from '@/components/primitives/app-text';
+import { Flex } from '@/components/primitives/flex';
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { TouchRoot } from '@/components/touch/touch-root';
 import { t } from '@/locale/i18n';
 import { launch } from '@/services/lifecycle';
 import { endRun } from '@/services/run-driver';
 import { closeSummary, useRun } from '@/stores/run';
+import { GUTTER, units } from '@/theme/themes';
 
 const CENTRED = { flexGrow: 1, justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create((theme) => ({
     screen: { backgroundColor: theme.colors.background },
-    content: {
-        width: '100%',
-        maxWidth: theme.units(110),
-        alignSelf: 'center',
-        gap: theme.units(4),
-        padding: theme.gutter,
-    },
 }));
 
 /** Takes the place of every screen when one of them throws. A run goes on until it is ended. */
@@ -45,7 +40,15 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
                 style={styles.screen}
                 contentContainerStyle={CENTRED}
             >
-                <View style={[styles.content, { marginTop: top, marginBottom: bottom }]}>
+                <Flex
+                    width="100%"
+                    maxWidth={units(110)}
+                    alignSelf="center"
+                    gap={units(4)}
+                    padding={GUTTER}
+                    marginTop={top}
+                    marginBottom={bottom}
+                >
                     <AppText kind="name" role="heading">
                         {t('crash.title')}
                     </AppText>
@@ -60,7 +63,7 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
                             onPress={endRun}
                         />
                     )}
-                </View>
+                </Flex>
             </ScrollView>
         </TouchRoot>
     );

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { memo, useCallback, useEffect, useRef, useState, type FC } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { FormPage } from '@/components/layout/form-page';
 import { TwoColumns } from '@/components/layout/two-columns';
 import { GoHome } from '@/components/navigation/go-home';
+import { Flex } from '@/components/primitives/flex';
 import { RemoveSessionButton } from '@/components/session/remove-session-button';
 import { SessionCard } from '@/components/session/session-card';
 import { SessionFields } from '@/components/session/session-fields';
@@ -16,21 +15,10 @@ import type { Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { useSession } from '@/stores/log';
 import { closeSummary, useRun } from '@/stores/run';
+import { units } from '@/theme/themes';
 
 import { OneMoreRound } from './components/one-more-round';
 import { useSummaryLayout } from './use-summary-layout';
-
-const styles = StyleSheet.create((theme) => ({
-    underNote: { marginTop: theme.units(2) },
-    // It ends a finger's width short of the next button.
-    firstHalf: {
-        width: '50%',
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: theme.units(2),
-        paddingRight: theme.units(10),
-    },
-}));
 
 interface SummaryProps {
     session: Session;
@@ -76,10 +64,17 @@ const Summary = memo<SummaryProps>(function Summary({ session, finished, onSave 
             footer={
                 <>
                     {isWide || isOnItsSide ? (
-                        <View style={styles.firstHalf}>
+                        // It ends a finger's width short of the next button.
+                        <Flex
+                            row
+                            width="50%"
+                            alignItems="center"
+                            gap={units(2)}
+                            paddingRight={units(10)}
+                        >
                             {isOnItsSide && more}
                             {save}
-                        </View>
+                        </Flex>
                     ) : (
                         save
                     )}
@@ -109,7 +104,7 @@ const Summary = memo<SummaryProps>(function Summary({ session, finished, onSave 
                     />
                 }
             />
-            {!isWide && <View style={styles.underNote}>{discard}</View>}
+            {!isWide && <Flex marginTop={units(2)}>{discard}</Flex>}
         </FormPage>
     );
 });

@@ -1,13 +1,13 @@
 import type { FC } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { AppText } from '@/components/primitives/app-text';
+import { Flex } from '@/components/primitives/flex';
 import { formatTotal } from '@/domain/durations';
 import { totalSec } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import type { DraftControl } from '../hooks/use-draft-field';
 
@@ -16,19 +16,6 @@ interface EditorFooterProps {
     onStart: () => void;
     onSave: () => void;
 }
-
-const styles = StyleSheet.create((theme) => ({
-    // Wide enough for the longest total, so that the buttons never move.
-    total: { width: theme.units(24) },
-    // With less room than this, the buttons go under the total.
-    buttons: {
-        flexGrow: 1,
-        flexBasis: theme.units(40),
-        flexDirection: 'row',
-        marginVertical: theme.units(2),
-        gap: theme.units(2),
-    },
-}));
 
 const Total: FC<{ control: DraftControl }> = ({ control }) => (
     <AppText
@@ -45,13 +32,15 @@ const Total: FC<{ control: DraftControl }> = ({ control }) => (
 /** The live total stays beside the buttons, in view whichever field is being changed. */
 export const EditorFooter: FC<EditorFooterProps> = ({ control, onStart, onSave }) => (
     <>
-        <View accessible style={styles.total}>
+        {/* Wide enough for the longest total, so that the buttons never move. */}
+        <Flex accessible width={units(24)}>
             <AppText kind="detail" tone="muted" maxFontSizeMultiplier={1.3}>
                 {t('editor.total')}
             </AppText>
             <Total control={control} />
-        </View>
-        <View style={styles.buttons}>
+        </Flex>
+        {/* With less room than the basis, the buttons go under the total. */}
+        <Flex row flexGrow={1} flexBasis={units(40)} marginVertical={units(2)} gap={units(2)}>
             <PillButton
                 inRow
                 look="plain"
@@ -60,6 +49,6 @@ export const EditorFooter: FC<EditorFooterProps> = ({ control, onStart, onSave }
                 onPress={onStart}
             />
             <PillButton inRow testID="editor-save" label={t('actions.save')} onPress={onSave} />
-        </View>
+        </Flex>
     </>
 );

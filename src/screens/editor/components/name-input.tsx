@@ -1,9 +1,9 @@
 import type { FC } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ProblemLine } from '@/components/forms/problem-line';
 import { TextBox } from '@/components/forms/text-box';
+import { Flex } from '@/components/primitives/flex';
 import { outgrowsSize } from '@/domain/characters';
 import { NAME_LIMIT } from '@/domain/preset';
 import { t } from '@/locale/i18n';
@@ -36,7 +36,7 @@ export const NameInput: FC<DraftField<'name'>> = ({ value, onChange, problem, an
     };
 
     return (
-        <View ref={anchor} collapsable={false}>
+        <Flex ref={anchor}>
             <TextBox
                 testID="editor-name"
                 label={t('editor.name')}
@@ -54,6 +54,6 @@ export const NameInput: FC<DraftField<'name'>> = ({ value, onChange, problem, an
                 adjustsFontSizeToFit
                 style={styles.problem}
             />
-        </View>
+        </Flex>
     );
 };

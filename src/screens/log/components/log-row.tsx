@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/primitives/app-text';
 import { CategoryBadge } from '@/components/primitives/category-badge';
+import { Flex } from '@/components/primitives/flex';
 import { Touchable } from '@/components/primitives/touchable';
 import { drawnText } from '@/domain/drawn-text';
 import { formatTotal } from '@/domain/durations';
-import { durationSec } from '@/domain/session';
-import type { DatedSession } from '@/domain/weekly-totals';
+import { durationSec, type Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
-
-import { momentText, type ClockStyle } from '../time-of-day';
+import { units } from '@/theme/themes';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
@@ -23,22 +21,11 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    title: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: theme.units(3),
-        rowGap: theme.units(1),
-    },
     // Left-aligned in any script, like the rest of the row.
     usersWords: { flexShrink: 1, textAlign: 'left' },
 }));
 
-export const LogRow = memo<{ dated: DatedSession; clock: ClockStyle }>(function LogRow({
-    dated: { session, startedAt },
-    clock,
-}) {
+export const LogRow = memo<{ session: Session; when: string }>(function LogRow({ session, when }) {
     const note = drawnText(session.note).replace(/\s+/g, ' ').trim();
     return (
         <Touchable
@@ -48,12 +35,19 @@ export const LogRow = memo<{ dated: DatedSession; clock: ClockStyle }>(function 
             }
             style={styles.card}
         >
-            <View style={styles.title}>
+            <Flex
+                row
+                wrap
+                alignItems="center"
+                justifyContent="space-between"
+                columnGap={units(3)}
+                rowGap={units(1)}
+            >
                 <AppText kind="heading" numberOfLines={2} style={styles.usersWords}>
                     {drawnText(session.presetName)}
                 </AppText>
                 <CategoryBadge category={session.category} />
-            </View>
+            </Flex>
             <AppText kind="strong">
                 {t('log.rounds', {
                     done: session.roundsCompleted,
@@ -65,7 +59,7 @@ export const LogRow = memo<{ dated: DatedSession; clock: ClockStyle }>(function 
                 </AppText>
             </AppText>
             <AppText kind="detail" tone="muted">
-                {`${momentText(startedAt, 'row', clock)} · ${t(`session.${session.status}`)}`}
+                {`${when} · ${t(`session.${session.status}`)}`}
             </AppText>
             {note !== '' && (
                 <AppText kind="detail" numberOfLines={1} style={styles.usersWords}>

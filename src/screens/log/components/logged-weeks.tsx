@@ -1,20 +1,22 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { OptionRow } from '@/components/forms/option-row';
 import { EmptyLine } from '@/components/layout/empty-line';
 import { LongList } from '@/components/layout/long-list';
 import { usePageWidth } from '@/components/layout/use-page-width';
+import { Flex } from '@/components/primitives/flex';
 import { CATEGORIES, type Category } from '@/domain/preset';
 import type { Session } from '@/domain/session';
 import { groupByWeek, recentWeeks, type DatedSession, type Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
 import { useLog } from '@/stores/log';
-import { GUTTER } from '@/theme/themes';
+import { GUTTER, units } from '@/theme/themes';
 
-import { useToday } from '../hooks/use-today';
+import type { Today } from '../hooks/use-today';
+import { momentText } from '../time-of-day';
 import { LogRow } from './log-row';
 import { WeekHeader } from './week-header';
 import { WeeksCard } from './weeks-card';
@@ -22,7 +24,7 @@ import { WeeksCard } from './weeks-card';
 type Filter = Category | 'all';
 type Item = Week | DatedSession;
 
-interface LoggedWeeksProps {
+interface LoggedWeeksProps extends Today {
     sessions: Session[];
     /** Why sessions may be missing. */
     trouble: ReactNode;
@@ -30,11 +32,9 @@ interface LoggedWeeksProps {
 
 const FILTERS: Filter[] = ['all', ...CATEGORIES];
 
-const styles = StyleSheet.create((theme) => ({
-    columns: { flex: 1, flexDirection: 'row' },
+const styles = StyleSheet.create({
     side: { flexGrow: 0, flexShrink: 0 },
-    header: { gap: theme.units(2) },
-}));
+});
 
 const typeOf = (item: Item): string => ('session' in item ? 'session' : 'week');
 
@@ -52,8 +52,8 @@ const itemsOf = (weeks: Week[], filter: Filter): Item[] => {
 };
 
 /** The chart, the filter and the list. A wide window has the chart beside the other two. */
-export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ sessions, trouble }) {
-    const { today, clock } = useToday();
+export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks(props) {
+    const { sessions, trouble, today, clock } = props;
     const [filter, setFilter] = useState<Filter>('all');
     // Grouped afresh when `today` changes, since a change of zone moves the weeks' edges.
     const { weeks, recent } = useMemo(() => {
@@ -69,7 +69,7 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
     const lastLoggedId = useLog((log) => log.lastLoggedId);
 
     return (
-        <View style={styles.columns}>
+        <Flex row flex={1}>
             {isWide && (
                 <ScrollView
                     tabIndex={0}
@@ -86,7 +86,10 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
                 getItemType={typeOf}
                 renderItem={({ item }) =>
                     'session' in item ? (
-                        <LogRow dated={item} clock={clock} />
+                        <LogRow
+                            session={item.session}
+                            when={momentText(item.startedAt, 'row', clock)}
+                        />
                     ) : (
                         <WeekHeader week={item} thisYear={today.getFullYear()} />
                     )
@@ -96,7 +99,7 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
                     paddingRight: sideMargin,
                 }}
                 ListHeaderComponent={
-                    <View style={styles.header}>
+                    <Flex gap={units(2)}>
                         {!isWide && card}
                         <OptionRow
                             label={t('log.filter')}
@@ -108,7 +111,7 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
                             onChange={setFilter}
                         />
                         {trouble}
-                    </View>
+                    </Flex>
                 }
                 ListEmptyComponent={
                     filter === 'all' || trouble ? null : (
@@ -116,6 +119,6 @@ export const LoggedWeeks = memo<LoggedWeeksProps>(function LoggedWeeks({ session
                     )
                 }
             />
-        </View>
+        </Flex>
     );
 });

@@ -1,59 +1,49 @@
-import { memo } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { memo, type FC } from 'react';
 
 import { AppText } from '@/components/primitives/app-text';
 import { CategoryKey } from '@/components/primitives/category-badge';
+import { Flex } from '@/components/primitives/flex';
 import { CATEGORIES } from '@/domain/preset';
-import type { Week } from '@/domain/weekly-totals';
+import { sameTotals, type Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import { datesText, minutesText } from '../week-wording';
 
-const styles = StyleSheet.create((theme) => ({
-    header: {
-        gap: theme.units(1),
-        paddingHorizontal: theme.units(1),
-        paddingTop: theme.units(4),
-        paddingBottom: theme.units(3),
-    },
-    line: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: theme.units(4),
-    },
-    dates: { flexGrow: 1 },
-}));
-
 /** The whole week's figures, whichever of its sessions the filter shows. A zero is left out. */
-export const WeekHeader = memo<{ week: Week; thisYear: number }>(function WeekHeader({
-    week,
-    thisYear,
-}) {
-    return (
-        <View testID="log-week" style={styles.header}>
-            <View style={styles.line}>
-                <AppText kind="heading" role="heading" style={styles.dates}>
-                    {datesText(week, thisYear)}
+const Header: FC<{ week: Week; thisYear: number }> = ({ week, thisYear }) => (
+    <Flex
+        testID="log-week"
+        gap={units(1)}
+        paddingHorizontal={units(1)}
+        paddingTop={units(4)}
+        paddingBottom={units(3)}
+    >
+        <Flex row wrap alignItems="center" justifyContent="space-between" columnGap={units(4)}>
+            <AppText kind="heading" role="heading">
+                {datesText(week, thisYear)}
+            </AppText>
+            {week.sparringRounds > 0 && (
+                <AppText kind="strong">
+                    {t('log.sparringRounds', { count: week.sparringRounds })}
                 </AppText>
-                {week.sparringRounds > 0 && (
-                    <AppText kind="strong">
-                        {t('log.sparringRounds', { count: week.sparringRounds })}
-                    </AppText>
-                )}
-            </View>
-            <View style={styles.line}>
-                {CATEGORIES.filter((category) => week[category] > 0).map((category) => (
-                    <CategoryKey
-                        key={category}
-                        category={category}
-                        label={t(`log.minutes.${category}`, {
-                            minutes: minutesText(week, category),
-                        })}
-                    />
-                ))}
-            </View>
-        </View>
-    );
-});
+            )}
+        </Flex>
+        <Flex row wrap columnGap={units(4)}>
+            {CATEGORIES.filter((category) => week[category] > 0).map((category) => (
+                <CategoryKey
+                    key={category}
+                    category={category}
+                    label={t(`log.minutes.${category}`, {
+                        minutes: minutesText(week, category),
+                    })}
+                />
+            ))}
+        </Flex>
+    </Flex>
+);
+
+export const WeekHeader = memo(
+    Header,
+    (a, b) => a.thisYear === b.thisYear && sameTotals(a.week, b.week),
+);

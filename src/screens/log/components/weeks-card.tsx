@@ -1,13 +1,15 @@
-import { memo } from 'react';
+import { memo, type FC } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyLine } from '@/components/layout/empty-line';
 import { AppText } from '@/components/primitives/app-text';
 import { CategoryKey } from '@/components/primitives/category-badge';
+import { Flex } from '@/components/primitives/flex';
 import { CATEGORIES } from '@/domain/preset';
-import { conditioningRatio, type Week } from '@/domain/weekly-totals';
+import { conditioningRatio, sameTotals, type Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import { ratioText } from '../week-wording';
 import { WeeksChart } from './weeks-chart';
@@ -24,33 +26,28 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    top: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: theme.units(3),
-        paddingBottom: theme.units(2),
-    },
-    title: { flexGrow: 1 },
-    legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.units(3) },
     ratio: { paddingTop: theme.units(3) },
 }));
 
-export const WeeksCard = memo<{ weeks: Week[]; width: number }>(function WeeksCard({
-    weeks,
-    width,
-}) {
+const Card: FC<{ weeks: Week[]; width: number }> = ({ weeks, width }) => {
     const isShort = useWindowDimensions().height < SHORT_WINDOW;
     const hasWork = weeks.some(({ sessions }) => sessions.length > 0);
 
     return (
         <View style={styles.card}>
-            <View style={styles.top}>
-                <AppText kind="strong" role="heading" style={styles.title}>
+            <Flex
+                row
+                wrap
+                alignItems="center"
+                justifyContent="space-between"
+                columnGap={units(3)}
+                paddingBottom={units(2)}
+            >
+                <AppText kind="strong" role="heading">
                     {t('log.chartTitle')}
                 </AppText>
                 {hasWork && (
-                    <View style={styles.legend}>
+                    <Flex row wrap flexShrink={1} columnGap={units(3)}>
                         {CATEGORIES.map((category) => (
                             <CategoryKey
                                 key={category}
@@ -58,9 +55,9 @@ export const WeeksCard = memo<{ weeks: Week[]; width: number }>(function WeeksCa
                                 label={t(`category.${category}`)}
                             />
                         ))}
-                    </View>
+                    </Flex>
                 )}
-            </View>
+            </Flex>
             {hasWork ? (
                 <WeeksChart
                     weeks={weeks}
@@ -78,4 +75,10 @@ export const WeeksCard = memo<{ weeks: Week[]; width: number }>(function WeeksCa
             </AppText>
         </View>
     );
-});
+};
+
+export const WeeksCard = memo(
+    Card,
+    (a, b) =>
+        a.width === b.width && a.weeks.every((week, index) => sameTotals(week, b.weeks[index]!)),
+);

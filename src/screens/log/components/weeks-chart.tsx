@@ -5,6 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { AppText } from '@/components/primitives/app-text';
+import { Flex } from '@/components/primitives/flex';
 import { CATEGORIES } from '@/domain/preset';
 import type { Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
@@ -30,10 +31,7 @@ const PART_GAP = 2;
 const THINNEST = 1.5;
 
 const styles = StyleSheet.create((theme) => ({
-    mark: { position: 'absolute', left: 0 },
-    weeks: { flexDirection: 'row' },
-    week: { flex: 1 },
-    date: { marginHorizontal: -theme.units(4), textAlign: 'center' },
+    date: { flex: 1, marginHorizontal: -theme.units(4), textAlign: 'center' },
 }));
 
 const describe = (week: Week): string =>
@@ -43,15 +41,9 @@ const describe = (week: Week): string =>
         conditioning: minutesText(week, 'conditioning'),
     });
 
-const monthOf = ({ startsAt }: Week): string => dayjs(startsAt).format(t('log.dateFormat.month'));
-
 /** A month is named once, and never beside another, so that its name can be wider than a week. */
-const namesMonth = (weeks: Week[], index: number): boolean => {
-    const [before, own, after] = [-1, 0, 1]
-        .map((step) => weeks[index + step])
-        .map((week) => week && monthOf(week));
-    return index === 0 ? own === after : own !== before;
-};
+const namesMonth = (months: string[], index: number): boolean =>
+    index === 0 ? months[0] === months[1] : months[index] !== months[index - 1];
 
 export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) => {
     const { colors } = useUnistyles().theme;
@@ -64,10 +56,8 @@ export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) =>
     const floor = plotHeight + labelHeight / 2;
     const heightOf = (seconds: number): number =>
         seconds === 0 ? 0 : Math.max(THINNEST, (seconds / 60 / top) * plotHeight);
-    const marks = [top, top / 2, 0].map((minutes) => ({
-        minutes,
-        y: floor - heightOf(minutes * 60),
-    }));
+    const marks = [top, top / 2, 0];
+    const months = weeks.map(({ startsAt }) => dayjs(startsAt).format(t('log.dateFormat.month')));
 
     return (
         <View
@@ -77,20 +67,28 @@ export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) =>
             testID="log-chart"
             style={{ paddingLeft: scaleWidth }}
         >
-            {marks.map(({ minutes, y }, index) => (
-                <AppText
-                    key={index}
-                    kind="tag"
-                    tone="muted"
-                    maxFontSizeMultiplier={LARGEST_TEXT}
-                    style={[styles.mark, { top: y - labelHeight / 2 }]}
-                >
-                    {minutes}
-                </AppText>
-            ))}
+            <Flex
+                position="absolute"
+                left={0}
+                height={plotHeight + labelHeight}
+                justifyContent="space-between"
+            >
+                {marks.map((minutes) => (
+                    <AppText
+                        key={minutes}
+                        kind="tag"
+                        tone="muted"
+                        maxFontSizeMultiplier={LARGEST_TEXT}
+                    >
+                        {minutes}
+                    </AppText>
+                ))}
+            </Flex>
             <Svg width={plotWidth} height={plotHeight + labelHeight}>
                 <Path
-                    d={marks.map(({ y }) => `M0 ${y}h${plotWidth}`).join('')}
+                    d={marks
+                        .map((minutes) => `M0 ${floor - heightOf(minutes * 60)}h${plotWidth}`)
+                        .join('')}
                     stroke={colors.line}
                 />
                 {weeks.flatMap((week, index) =>
@@ -113,21 +111,20 @@ export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) =>
                     }),
                 )}
             </Svg>
-            <View style={styles.weeks}>
+            <Flex row>
                 {weeks.map((week, index) => (
-                    <View key={index} style={styles.week}>
-                        <AppText
-                            kind="tag"
-                            tone={index === weeks.length - 1 ? 'text' : 'muted'}
-                            maxFontSizeMultiplier={LARGEST_TEXT}
-                            style={styles.date}
-                        >
-                            {dayjs(week.startsAt).format(t('log.dateFormat.day'))}
-                            {namesMonth(weeks, index) && `\n${monthOf(week)}`}
-                        </AppText>
-                    </View>
+                    <AppText
+                        key={index}
+                        kind="tag"
+                        tone={index === weeks.length - 1 ? 'text' : 'muted'}
+                        maxFontSizeMultiplier={LARGEST_TEXT}
+                        style={styles.date}
+                    >
+                        {dayjs(week.startsAt).format(t('log.dateFormat.day'))}
+                        {namesMonth(months, index) && `\n${months[index]}`}
+                    </AppText>
                 ))}
-            </View>
+            </Flex>
         </View>
     );
 };

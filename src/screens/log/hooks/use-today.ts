@@ -15,11 +15,14 @@ const dayAndZone = (now: number): string =>
         new Date(now - HALF_A_YEAR).getTimezoneOffset(),
     ].join();
 
-/**
- * A moment of today, as a new object whenever the date or the zone changes, and the clock's style.
- * Android announces no such change, so the screen looks as it comes into view, and every minute.
- */
-export const useToday = (): { today: Date; clock: ClockStyle } => {
+export interface Today {
+    /** A moment of today, as a new object whenever the date or the zone changes. */
+    today: Date;
+    clock: ClockStyle;
+}
+
+/** Android announces no change to these, so the screen looks as it comes into view, and every minute. */
+export const useToday = (): Today => {
     const [today, setToday] = useState(() => new Date());
     const [clock, setClock] = useState(deviceClockStyle);
     const shown = useRef(dayAndZone(today.getTime()));

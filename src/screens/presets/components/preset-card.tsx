@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/primitives/app-text';
 import { CategoryBadge } from '@/components/primitives/category-badge';
+import { Flex } from '@/components/primitives/flex';
 import { ThemedIcon } from '@/components/primitives/themed-icon';
 import { Touchable } from '@/components/primitives/touchable';
 import { drawnText } from '@/domain/drawn-text';
@@ -15,6 +16,7 @@ import { allPhases, sumSec } from '@/domain/schedule';
 import { t } from '@/locale/i18n';
 import { formatOf } from '@/locale/preset-format';
 import { startRun } from '@/services/run-driver';
+import { units } from '@/theme/themes';
 
 import { useCardTouch } from '../hooks/use-card-touch';
 import { PresetStrip } from './preset-strip';
@@ -32,7 +34,6 @@ const PLAY_SIZE = 52;
 const PADDING = { left: 20, right: 16 + PLAY_SIZE + 8 };
 
 const styles = StyleSheet.create((theme) => ({
-    cell: { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
     card: {
         flexGrow: 1,
         minHeight: theme.units(29),
@@ -43,24 +44,7 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    title: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: theme.units(2.5),
-        rowGap: theme.units(1),
-    },
     name: { flexShrink: 1, textAlign: 'left' },
-    figures: {
-        flexGrow: 1,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        alignContent: 'flex-start',
-        columnGap: theme.units(2),
-        paddingTop: theme.units(1),
-        paddingBottom: theme.units(3),
-    },
     play: {
         position: 'absolute',
         top: theme.units(3),
@@ -98,7 +82,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, ce
     const phases = allPhases(preset);
 
     return (
-        <View style={[styles.cell, { width: cellWidth }]}>
+        <Flex width={cellWidth} paddingHorizontal={CARD_GAP / 2} paddingBottom={CARD_GAP}>
             <GestureDetector gesture={gesture} touchAction="pan-y">
                 <Touchable
                     testID={`preset-${preset.id}`}
@@ -110,13 +94,22 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, ce
                     onPress={(event) => isFromFinger(event) || startRun(preset)}
                     style={styles.card}
                 >
-                    <View style={styles.title}>
+                    <Flex row wrap alignItems="center" columnGap={units(2.5)} rowGap={units(1)}>
                         <AppText kind="name" numberOfLines={3} style={styles.name}>
                             {name}
                         </AppText>
                         <CategoryBadge category={preset.category} />
-                    </View>
-                    <View style={styles.figures}>
+                    </Flex>
+                    <Flex
+                        row
+                        wrap
+                        flexGrow={1}
+                        alignItems="baseline"
+                        alignContent="flex-start"
+                        columnGap={units(2)}
+                        paddingTop={units(1)}
+                        paddingBottom={units(3)}
+                    >
                         <AppText kind="heading" maxFontSizeMultiplier={1.3}>
                             {preset.sets > 1
                                 ? withTimesTogether(formatOf(preset))
@@ -135,7 +128,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, ce
                                 {t('presets.signal', { every: formatClock(preset.signalSec) })}
                             </AppText>
                         )}
-                    </View>
+                    </Flex>
                     <PresetStrip
                         phases={phases}
                         width={cellWidth - CARD_GAP - PADDING.left - PADDING.right}
@@ -155,6 +148,6 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, ce
                     •••
                 </AppText>
             </Touchable>
-        </View>
+        </Flex>
     );
 });

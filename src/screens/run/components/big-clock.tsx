@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 
+import { View } from '@/components/primitives/plain';
 import { secondsShown } from '@/domain/clock-face';
 import { formatClock } from '@/domain/durations';
 import { t } from '@/locale/i18n';
@@ -8,7 +9,6 @@ import { useRun } from '@/stores/run';
 import { around, placedAt } from '../layout/rect';
 import type { Face } from '../layout/face';
 import { ClockCharacter } from './clock-character';
-import { View } from './plain';
 
 interface BigClockProps {
     face: Face;

@@ -10,7 +10,7 @@ import Animated, {
 import { HOLD_MS } from '@/components/touch/use-raw-touch';
 import { RUN_COLORS } from '@/theme/run-colors';
 
-import { FILL } from './plain';
+import { FILL } from '../layout/rect';
 
 // The fill says how long to hold, so Reduce Motion does not take it away.
 const TIMING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };

@@ -2,11 +2,11 @@ import type { FC } from 'react';
 
 import glyphs from '@assets/glyphs.json';
 
+import { Text } from '@/components/primitives/plain';
 import { RUN_FONT } from '@/theme/run-font';
 
 import { naturalWidth } from '../layout/header-layout';
 import { bottomOf, type Point, type Rect } from '../layout/rect';
-import { Text } from './plain';
 
 interface InkTextProps {
     children: string;

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 
+import { View } from '@/components/primitives/plain';
 import { t } from '@/locale/i18n';
 import { togglePause } from '@/services/run-driver';
 
+import { FILL } from '../layout/rect';
 import { assistiveButton } from './assistive-button';
-import { FILL, View } from './plain';
 
 const WHOLE_SCREEN = { ...FILL, outlineOffset: -4 };
 

@@ -5,7 +5,7 @@ import { isFlashDark } from '@/domain/clock-face';
 import { useRun } from '@/stores/run';
 import { RUN_COLORS, type Gradient } from '@/theme/run-colors';
 
-import { FILL } from './plain';
+import { FILL } from '../layout/rect';
 
 /** The phase's colour, and the warning's flash. */
 export const PhaseColor = memo<{ colors: Gradient }>(function PhaseColor({ colors }) {

@@ -1,12 +1,12 @@
 import type { FC, ReactElement } from 'react';
 
+import { Text, View } from '@/components/primitives/plain';
 import { drawnText } from '@/domain/drawn-text';
 import type { Run } from '@/domain/run';
 import { formatOf } from '@/locale/preset-format';
 import { runTextWidth } from '@/theme/run-font';
 
 import { placedAt, type Rect } from '../layout/rect';
-import { Text, View } from './plain';
 
 interface PresetCaptionProps {
     rect: Rect;

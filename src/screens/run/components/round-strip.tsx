@@ -1,12 +1,12 @@
 import { memo, useMemo, type FC } from 'react';
 
+import { View } from '@/components/primitives/plain';
 import { barsOf, SegmentStrip, type Bar } from '@/components/primitives/segment-strip';
 import { secondsShown } from '@/domain/clock-face';
 import type { Run } from '@/domain/run';
 import { useRun } from '@/stores/run';
 
 import { placedAt, type Rect } from '../layout/rect';
-import { View } from './plain';
 
 interface RoundStripProps {
     rect: Rect;

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 
+import { Text, View } from '@/components/primitives/plain';
 import { useRun } from '@/stores/run';
 import { RUN_COLORS } from '@/theme/run-colors';
 
@@ -8,7 +9,6 @@ import { usePressed } from '../hooks/use-run-touch';
 import { placedAt } from '../layout/rect';
 import { assistiveButton } from './assistive-button';
 import { HoldFill } from './hold-fill';
-import { Text, View } from './plain';
 
 /** A pill, or a circle where it is square. Its touches are followed by `useRunTouch`. */
 export const RunButton: FC<Control & { radius?: number }> = ({

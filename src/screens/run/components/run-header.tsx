@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import type { ViewStyle } from 'react-native';
 
+import { View } from '@/components/primitives/plain';
 import { t } from '@/locale/i18n';
 import { RUN_COLORS, type Look } from '@/theme/run-colors';
 
@@ -8,7 +9,6 @@ import { layOutHeader, type HeaderAreas, type HeaderWords } from '../layout/head
 import { grown, placedAt, type Rect } from '../layout/rect';
 import type { SlowFacts } from '../slow-facts';
 import { InkText } from './ink-text';
-import { View } from './plain';
 
 interface RunHeaderProps {
     facts: SlowFacts;

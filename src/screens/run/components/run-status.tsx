@@ -1,12 +1,12 @@
 import { useRef, type FC } from 'react';
 
+import { Text, View } from '@/components/primitives/plain';
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
 import { placeInWords } from '@/locale/place-words';
 
 import { useHomeFocus } from '../hooks/use-home-focus';
 import type { SlowFacts } from '../slow-facts';
-import { Text, View } from './plain';
 
 const SPECK = {
     position: 'absolute',

@@ -1,12 +1,12 @@
 import type { FC } from 'react';
 
+import { Text, View } from '@/components/primitives/plain';
 import { useAnnouncement } from '@/components/primitives/use-announcement';
 import { t } from '@/locale/i18n';
 import { RUN_COLORS } from '@/theme/run-colors';
 
 import type { Control } from '../controls';
 import { placedAt, type Rect } from '../layout/rect';
-import { Text, View } from './plain';
 import { RunButton } from './run-button';
 
 const RADIUS = 12;

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 
+import { Text, View } from '@/components/primitives/plain';
 import { sessionSecondsLeft } from '@/domain/clock-face';
 import { formatTotal } from '@/domain/durations';
 import { t } from '@/locale/i18n';
 import { useRun } from '@/stores/run';
 
 import { placedAt, type Rect } from '../layout/rect';
-import { Text, View } from './plain';
 
 /** How long until the double gong. */
 export const SessionTime = memo<{ rect: Rect; ink: string }>(function SessionTime({ rect, ink }) {

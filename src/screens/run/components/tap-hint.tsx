@@ -1,9 +1,9 @@
 import type { FC } from 'react';
 
+import { Text, View } from '@/components/primitives/plain';
 import { t } from '@/locale/i18n';
 
 import { placedAt, type Rect } from '../layout/rect';
-import { Text, View } from './plain';
 
 /** A screen reader has the Pause button instead. */
 export const TapHint: FC<{ rect: Rect; ink: string; paused: boolean }> = ({

@@ -47,3 +47,5 @@ export const placedAt = (rect: Rect, parent: Point = { x: 0, y: 0 }): ViewStyle 
     width: rect.width,
     height: rect.height,
 });
+
+export const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;

@@ -1,8 +1,8 @@
 import { useEffect, useState, type FC } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/primitives/app-text';
+import { Flex } from '@/components/primitives/flex';
 import { Touchable } from '@/components/primitives/touchable';
 import { canAddRound } from '@/domain/added-round';
 import type { Run } from '@/domain/run';
@@ -15,7 +15,6 @@ export const MORE_HEIGHT = 72;
 const CHECK_EVERY_MS = 1000;
 
 const styles = StyleSheet.create((theme) => ({
-    place: (height: number, inRow: boolean) => ({ flex: inRow ? 1 : undefined, height }),
     button: {
         flex: 1,
         alignItems: 'center',
@@ -44,7 +43,7 @@ export const OneMoreRound: FC<OneMoreRoundProps> = ({ finished, zoom, inRow = fa
     }, [finished]);
 
     return (
-        <View style={styles.place(MORE_HEIGHT * zoom, inRow)}>
+        <Flex flex={inRow ? 1 : undefined} height={MORE_HEIGHT * zoom}>
             {isOffered && (
                 <Touchable testID="summary-more" onPress={addRound} style={styles.button}>
                     <AppText
@@ -57,6 +56,6 @@ export const OneMoreRound: FC<OneMoreRoundProps> = ({ finished, zoom, inRow = fa
                     </AppText>
                 </Touchable>
             )}
-        </View>
+        </Flex>
     );
 };
