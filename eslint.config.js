@@ -27,6 +27,12 @@ const LUCIDE_INDEX = {
     allowTypeImports: true,
 };
 
+const SHEET_ON_TEXT = {
+    selector:
+        'JSXOpeningElement[name.name=/^(AppText|ProblemLine)$/] MemberExpression[object.name="styles"]',
+    message: "A sheet's style does not reach this text in a browser. Pass a plain object.",
+};
+
 const NO_CLOCK = 'The domain never reads the clock: pass `now` in.';
 
 module.exports = defineConfig([
@@ -51,6 +57,7 @@ module.exports = defineConfig([
             ],
             '@typescript-eslint/no-restricted-imports': ['error', { paths: [LUCIDE_INDEX] }],
             'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+            'no-restricted-syntax': ['error', SHEET_ON_TEXT],
         },
     },
     {

@@ -44,6 +44,22 @@ for (const [colorScheme, width, height] of [
     });
 }
 
+test('text follows a change of theme, also on a screen that is out of sight', async ({
+    gym,
+    page,
+}) => {
+    await gym.open({ path: '/log', stored: { sessions: [aSession({ presetName: 'Pads' })] } });
+    const name = gym.byId('log-row').getByText('Pads');
+    await expect(name).toHaveCSS('color', 'rgb(10, 10, 10)');
+    await gym.tap('tab-settings');
+    await expect(gym.text('Gong volume')).toHaveCSS('color', 'rgb(10, 10, 10)');
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(gym.text('Gong volume')).toHaveCSS('color', 'rgb(255, 255, 255)');
+    await gym.tap('tab-log');
+    await expect(name).toHaveCSS('color', 'rgb(255, 255, 255)');
+});
+
 test('Enter works the tabs and the filter', async ({ gym, page }) => {
     await gym.open({ stored: { sessions: [aSession()] } });
     await gym.byId('tab-log').press('Enter');

@@ -6,21 +6,19 @@ export const TOUCH_TARGET = 48;
 /** A page stops growing here, gutters included. */
 export const WIDEST_PAGE = 1132;
 
-const shared = {
-    units,
-    gutter: GUTTER,
-    touchTarget: TOUCH_TARGET,
-    radius: { tile: 10, field: 20, bar: 16, card: 32, pill: 999 },
-    type: {
-        title: { fontSize: 34, lineHeight: 41, fontWeight: '800' },
-        name: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
-        heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
-        strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
-        body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
-        detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
-        tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-    },
+export const RADIUS = { tile: 10, field: 20, bar: 16, card: 32, pill: 999 } as const;
+
+export const TYPE = {
+    title: { fontSize: 34, lineHeight: 41, fontWeight: '800' },
+    name: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
+    heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+    strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+    body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
+    detail: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
+    tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;
+
+const shared = { units, gutter: GUTTER, touchTarget: TOUCH_TARGET, radius: RADIUS, type: TYPE };
 
 const fixedColors = {
     accent: '#a3e635',

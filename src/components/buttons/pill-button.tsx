@@ -19,6 +19,8 @@ interface PillButtonProps extends Pick<TouchableProps, 'onPress' | 'testID'> {
     inRow?: boolean;
 }
 
+const LABEL = { textAlign: 'center' } as const;
+
 const styles = StyleSheet.create((theme) => ({
     pill: (look: ButtonLook, inRow: boolean) => ({
         flex: inRow ? 1 : undefined,
@@ -29,7 +31,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[LOOKS[look].fill],
     }),
-    label: { textAlign: 'center' },
 }));
 
 export const PillButton: FC<PillButtonProps> = ({
@@ -43,7 +44,7 @@ export const PillButton: FC<PillButtonProps> = ({
             kind="strong"
             tone={LOOKS[look].ink}
             maxFontSizeMultiplier={inRow ? 1.5 : 2}
-            style={styles.label}
+            style={LABEL}
         >
             {label}
         </AppText>

@@ -1,6 +1,5 @@
 import type { FC, PropsWithChildren, Ref } from 'react';
 import type { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { units } from '@/theme/themes';
 
@@ -15,22 +14,14 @@ export interface FieldProps {
     ref?: Ref<View>;
 }
 
-const styles = StyleSheet.create((theme) => ({
-    label: (hidden: boolean) => ({
-        marginTop: theme.units(0.5),
-        paddingHorizontal: theme.units(1),
-        fontSize: 15,
-        lineHeight: 20,
-        opacity: hidden ? 0 : 1,
-    }),
-    // A second line grows upwards, into the gap above the label.
-    problem: { left: theme.units(1), right: 0, bottom: 0 },
-}));
+const LABEL = { marginTop: units(0.5), paddingHorizontal: units(1), fontSize: 15, lineHeight: 20 };
+/** A second line grows upwards, into the gap above the label. */
+const PROBLEM = { left: units(1), right: 0, bottom: 0 };
 
 /** A label and what it names. A problem takes the label's place, so that no control moves. */
 export const Field: FC<PropsWithChildren<FieldProps>> = ({ label, problem, ref, children }) => {
     const heading = (
-        <AppText kind="strong" tone="muted" style={styles.label(Boolean(problem))}>
+        <AppText kind="strong" tone="muted" style={{ ...LABEL, opacity: problem ? 0 : 1 }}>
             {label}
         </AppText>
     );
@@ -41,7 +32,7 @@ export const Field: FC<PropsWithChildren<FieldProps>> = ({ label, problem, ref, 
             ) : (
                 <Flex>
                     {heading}
-                    <ProblemLine problem={problem} style={styles.problem} />
+                    <ProblemLine problem={problem} style={PROBLEM} />
                 </Flex>
             )}
             {children}

@@ -1,6 +1,5 @@
 import type { FC } from 'react';
 import type { TextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '../primitives/app-text';
 import { useAnnouncement } from '../primitives/use-announcement';
@@ -12,9 +11,7 @@ interface ProblemLineProps extends Pick<
     problem: string | null;
 }
 
-const styles = StyleSheet.create({
-    line: { position: 'absolute', fontSize: 13, lineHeight: 15, pointerEvents: 'none' },
-});
+const LINE = { position: 'absolute', fontSize: 13, lineHeight: 15, pointerEvents: 'none' } as const;
 
 /**
  * Says what is wrong, and takes no room: `style` places it. It stays mounted while it is empty,
@@ -31,7 +28,7 @@ export const ProblemLine: FC<ProblemLineProps> = ({ problem, style, ...props }) 
             accessible={problem !== null}
             accessibilityLiveRegion="polite"
             maxFontSizeMultiplier={1.3}
-            style={[styles.line, style]}
+            style={[LINE, style]}
         >
             {problem}
         </AppText>

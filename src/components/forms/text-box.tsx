@@ -6,9 +6,10 @@ import {
     type TextInputChangeEvent,
     type TextInputProps,
 } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { sizeLimit } from '@/domain/characters';
+import { useColors } from '@/theme/use-colors';
 
 interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'onChangeText'> {
     label: string;
@@ -49,7 +50,7 @@ export const TextBox: FC<TextBoxProps> = ({
     style,
     ...props
 }) => {
-    const { theme } = useUnistyles();
+    const colors = useColors();
     const input = useRef<TextInput>(null);
     const [isFocused, setFocused] = useState(false);
     const [putBack, setPutBack] = useState<TextInputProps['selection']>();
@@ -85,7 +86,7 @@ export const TextBox: FC<TextBoxProps> = ({
                 }}
                 // In landscape, Android would cover the whole form with its own text editor.
                 disableFullscreenUI
-                placeholderTextColor={theme.colors.muted}
+                placeholderTextColor={colors.muted}
                 style={[styles.box, style]}
             />
             {/* A native input would take the focus from any touch, even one that the app ignores. */}

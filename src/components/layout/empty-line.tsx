@@ -1,15 +1,14 @@
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
+
+import { GUTTER } from '@/theme/themes';
 
 import { AppText } from '../primitives/app-text';
 
-const styles = StyleSheet.create((theme) => ({
-    line: { padding: theme.gutter, textAlign: 'center' },
-}));
+const LINE = { padding: GUTTER, textAlign: 'center' } as const;
 
 /** Stands where a list has nothing to show. */
 export const EmptyLine: FC<{ children: string }> = ({ children }) => (
-    <AppText tone="muted" style={styles.line}>
+    <AppText tone="muted" style={LINE}>
         {children}
     </AppText>
 );

@@ -35,6 +35,14 @@ export const useFormHeight = (): number => {
     return useWindowDimensions().height - frame;
 };
 
+/** Under the footer's line, where it covers nothing of the form. */
+const MORE_BELOW = {
+    position: 'absolute',
+    top: 1,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+} as const;
+
 const styles = StyleSheet.create((theme) => ({
     footer: (sideMargin: number, height: number, bottom: number, ruled: boolean) => ({
         minHeight: height + bottom,
@@ -50,8 +58,6 @@ const styles = StyleSheet.create((theme) => ({
         borderColor: ruled ? theme.colors.line : theme.colors.background,
         backgroundColor: theme.colors.background,
     }),
-    // Under the footer's line, where it covers nothing of the form.
-    moreBelow: { position: 'absolute', top: 1, alignSelf: 'center', pointerEvents: 'none' },
 }));
 
 export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
@@ -84,12 +90,7 @@ export const FormPage: FC<PropsWithChildren<FormPageProps>> = ({
                     {footer}
                 </View>
                 {hasMoreBelow && (
-                    <AppText
-                        kind="tag"
-                        tone="muted"
-                        maxFontSizeMultiplier={1}
-                        style={styles.moreBelow}
-                    >
+                    <AppText kind="tag" tone="muted" maxFontSizeMultiplier={1} style={MORE_BELOW}>
                         {t('form.moreBelow')}
                     </AppText>
                 )}

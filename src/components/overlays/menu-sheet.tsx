@@ -2,10 +2,11 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { FC } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { t } from '@/locale/i18n';
-import { units } from '@/theme/themes';
+import { RADIUS, units } from '@/theme/themes';
+import { useColors } from '@/theme/use-colors';
 
 import { RoundButton } from '../buttons/round-button';
 import { IconRow, type IconRowProps } from '../layout/icon-row';
@@ -26,14 +27,15 @@ interface MenuSheetProps {
 /** So that its lines stay readable on a wide screen. */
 const WIDEST = 640;
 
+const TITLE = { flex: 1, minWidth: 0, textAlign: 'left' } as const;
+
 const styles = StyleSheet.create((theme) => ({
-    title: { flex: 1, minWidth: 0, textAlign: 'left' },
     scrim: { position: 'absolute', inset: 0, zIndex: -1, backgroundColor: theme.colors.scrim },
 }));
 
 /** Goes inside a TopLayer. */
 export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
-    const { theme } = useUnistyles();
+    const colors = useColors();
     const { top, bottom, left, right } = useSafeAreaInsets();
 
     return (
@@ -51,10 +53,10 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                 backgroundComponent={null}
                 onClose={onClose}
                 style={{
-                    backgroundColor: theme.colors.floating,
-                    boxShadow: `0 0 0 1px ${theme.colors.floatingEdge}`,
-                    borderTopLeftRadius: theme.radius.card,
-                    borderTopRightRadius: theme.radius.card,
+                    backgroundColor: colors.floating,
+                    boxShadow: `0 0 0 1px ${colors.floatingEdge}`,
+                    borderTopLeftRadius: RADIUS.card,
+                    borderTopRightRadius: RADIUS.card,
                 }}
             >
                 <BottomSheetScrollView
@@ -73,12 +75,7 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                         paddingBottom={units(3)}
                     >
                         <Flex row alignItems="center" gap={units(3)}>
-                            <AppText
-                                kind="heading"
-                                role="heading"
-                                numberOfLines={2}
-                                style={styles.title}
-                            >
+                            <AppText kind="heading" role="heading" numberOfLines={2} style={TITLE}>
                                 {title}
                             </AppText>
                             <RoundButton

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { drawnText } from '@/domain/drawn-text';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
 
 import { PillButton, type ButtonLook } from '../buttons/pill-button';
 import { AppText } from '../primitives/app-text';
@@ -22,6 +23,8 @@ interface QuestionProps {
     subject?: string;
     message: string;
 }
+
+const MESSAGE = { marginBottom: units(2) };
 
 const styles = StyleSheet.create((theme) => ({
     scrim: {
@@ -42,7 +45,6 @@ const styles = StyleSheet.create((theme) => ({
         overflow: 'hidden',
     },
     content: { gap: theme.units(2), padding: theme.units(5) },
-    message: { marginBottom: theme.units(2) },
 }));
 
 /** Only an answer closes it: a stray touch outside does nothing. */
@@ -63,7 +65,7 @@ export const Question: FC<QuestionProps & { answers: Answer[] }> = ({
                     {title}
                 </AppText>
                 {subject !== undefined && <AppText kind="strong">{drawnText(subject)}</AppText>}
-                <AppText tone="muted" style={styles.message}>
+                <AppText tone="muted" style={MESSAGE}>
                     {message}
                 </AppText>
                 {answers.map((answer) => (

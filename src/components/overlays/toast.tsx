@@ -6,10 +6,13 @@ import { StyleSheet } from 'react-native-unistyles';
 import { t } from '@/locale/i18n';
 import { useNotice } from '@/stores/notice';
 import { useSaveFailed, vault } from '@/stores/saving';
+import { units } from '@/theme/themes';
 
 import { AppText } from '../primitives/app-text';
 import { Touchable } from '../primitives/touchable';
 import { useAnnouncement } from '../primitives/use-announcement';
+
+const MESSAGE = { flex: 1, paddingLeft: units(4) };
 
 const styles = StyleSheet.create((theme) => ({
     toast: {
@@ -24,7 +27,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.text,
     },
-    message: { flex: 1, paddingLeft: theme.units(4) },
     retry: {
         alignSelf: 'stretch',
         paddingHorizontal: theme.units(4),
@@ -41,12 +43,7 @@ const Message: FC<{ text: string; canRetry: boolean }> = ({ text, canRetry }) =>
 
     return (
         <View role="alert" aria-live="assertive" testID="toast" style={styles.toast}>
-            <AppText
-                kind="strong"
-                tone="onInverse"
-                maxFontSizeMultiplier={1.1}
-                style={styles.message}
-            >
+            <AppText kind="strong" tone="onInverse" maxFontSizeMultiplier={1.1} style={MESSAGE}>
                 {text}
             </AppText>
             {canRetry && (

@@ -1,28 +1,19 @@
 import type { FC } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { TextProps } from 'react-native';
 
-import type { ColorRole, Theme } from '@/theme/themes';
+import { TYPE, type ColorRole } from '@/theme/themes';
+import { useColors } from '@/theme/use-colors';
 
-type Kind = keyof Theme['type'];
+import { Text } from './plain';
 
 /** A phone's `Text` ignores `aria-live`: use `accessibilityLiveRegion`. */
 interface AppTextProps extends TextProps {
     'aria-live'?: never;
-    kind?: Kind;
+    kind?: keyof typeof TYPE;
     tone?: ColorRole;
     /** Enlarges the kind's size, for what is read from afar. */
     zoom?: number;
 }
-
-const styles = StyleSheet.create((theme) => ({
-    text: (kind: Kind, tone: ColorRole, zoom: number) => ({
-        fontSize: theme.type[kind].fontSize * zoom,
-        lineHeight: theme.type[kind].lineHeight * zoom,
-        fontWeight: theme.type[kind].fontWeight,
-        color: theme.colors[tone],
-    }),
-}));
 
 export const AppText: FC<AppTextProps> = ({
     kind = 'body',
@@ -30,11 +21,18 @@ export const AppText: FC<AppTextProps> = ({
     zoom = 1,
     style,
     ...props
-}) => (
-    <Text
-        // Titles are large already. At twice the size, one word would not fit across a phone.
-        maxFontSizeMultiplier={kind === 'title' || kind === 'name' ? 1.3 : 2}
-        {...props}
-        style={[styles.text(kind, tone, zoom), style]}
-    />
-);
+}) => {
+    const color = useColors()[tone];
+    const { fontSize, lineHeight, fontWeight } = TYPE[kind];
+    return (
+        <Text
+            // Titles are large already. At twice the size, one word would not fit across a phone.
+            maxFontSizeMultiplier={kind === 'title' || kind === 'name' ? 1.3 : 2}
+            {...props}
+            style={[
+                { color, fontWeight, fontSize: fontSize * zoom, lineHeight: lineHeight * zoom },
+                style,
+            ]}
+        />
+    );
+};

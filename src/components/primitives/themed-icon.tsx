@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { FC } from 'react';
-import { useUnistyles } from 'react-native-unistyles';
 
 import type { ColorRole } from '@/theme/themes';
+import { useColors } from '@/theme/use-colors';
 
 interface ThemedIconProps {
     icon: LucideIcon;
@@ -17,6 +17,6 @@ export const ThemedIcon: FC<ThemedIconProps> = ({
     size = 22,
     filled,
 }) => {
-    const color = useUnistyles().theme.colors[tone];
+    const color = useColors()[tone];
     return <Icon aria-hidden color={color} fill={filled ? color : 'none'} size={size} />;
 };

@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useRef, useState, type FC, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { RoundButton } from '@/components/buttons/round-button';
 import { EmptyLine } from '@/components/layout/empty-line';
@@ -15,15 +14,14 @@ import type { Preset } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 import { BUILT_IN_PRESETS } from '@/stores/built-in-presets';
 import { usePresets } from '@/stores/presets';
+import { units } from '@/theme/themes';
 
 import { AudioBanner } from './components/audio-banner';
 import { CARD_GAP, PresetCard } from './components/preset-card';
 import { PresetMenu } from './components/preset-menu';
 import { noteDrag, noteScroll } from './hand-scroll';
 
-const styles = StyleSheet.create((theme) => ({
-    heading: { paddingHorizontal: theme.units(2), paddingVertical: theme.units(1) },
-}));
+const HEADING = { paddingHorizontal: units(2), paddingVertical: units(1) };
 
 /** FlashList's own columns keep the heights of a layout that has gone, so it is given whole rows. */
 const inRows = (presets: Preset[], columns: number): Preset[][] =>
@@ -63,7 +61,7 @@ export const PresetsScreen: FC = () => {
     const renderRow = ({ item, index }: { item: Preset[]; index: number }): ReactElement => (
         <>
             {index === firstOwnRow && (
-                <AppText kind="strong" tone="muted" role="heading" style={styles.heading}>
+                <AppText kind="strong" tone="muted" role="heading" style={HEADING}>
                     {t('presets.own')}
                 </AppText>
             )}

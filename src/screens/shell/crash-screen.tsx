@@ -8,12 +8,13 @@ import { PillButton } from '@/components/buttons/pill-button';
 import { AppText } from '@/components/primitives/app-text';
 import { Flex } from '@/components/primitives/flex';
 import { useAnnouncement } from '@/components/primitives/use-announcement';
-import { TouchRoot } from '@/components/touch/touch-root';
 import { t } from '@/locale/i18n';
 import { launch } from '@/services/lifecycle';
 import { endRun } from '@/services/run-driver';
 import { closeSummary, useRun } from '@/stores/run';
 import { GUTTER, units } from '@/theme/themes';
+
+import { AppRoot } from './components/app-root';
 
 const CENTRED = { flexGrow: 1, justifyContent: 'center' } as const;
 
@@ -33,7 +34,7 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
     useEffect(closeSummary, []);
 
     return (
-        <TouchRoot>
+        <AppRoot>
             <ScrollView
                 role="main"
                 testID="crash"
@@ -65,6 +66,6 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ retry }) => {
                     )}
                 </Flex>
             </ScrollView>
-        </TouchRoot>
+        </AppRoot>
     );
 };

@@ -1,10 +1,11 @@
 import { DefaultTheme, type Theme } from 'expo-router';
 import { useMemo } from 'react';
-import { useUnistyles } from 'react-native-unistyles';
+
+import { useColors } from '@/theme/use-colors';
 
 /** The navigators paint behind and between screens, in light grey unless they have a theme. */
 export const useNavigationTheme = (): Theme => {
-    const { background, surface, text, line } = useUnistyles().theme.colors;
+    const { background, surface, text, line } = useColors();
     return useMemo(
         () => ({
             ...DefaultTheme,

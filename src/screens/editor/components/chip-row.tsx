@@ -23,6 +23,9 @@ interface ChipRowProps {
 /** Where the chips do not fit on one line. */
 const CHIPS_PER_LINE = 3;
 
+const CAPTION = { fontSize: 11, lineHeight: 12 };
+const TIME = { fontSize: 15, lineHeight: 18, fontWeight: '700' } as const;
+
 const styles = StyleSheet.create((theme) => ({
     row: (wraps: boolean) => ({
         flexDirection: 'row',
@@ -40,8 +43,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors[chosen ? 'text' : 'surface'],
     }),
-    caption: { fontSize: 11, lineHeight: 12 },
-    time: { fontSize: 15, lineHeight: 18, fontWeight: '700' },
 }));
 
 /** Common lengths, one tap each. */
@@ -71,7 +72,7 @@ export const ChipRow: FC<ChipRowProps> = ({ name, choices, half, value, onChange
                         kind="tag"
                         tone={chosen ? 'onInverse' : 'muted'}
                         maxFontSizeMultiplier={LARGEST_TEXT}
-                        style={styles.caption}
+                        style={CAPTION}
                     >
                         {t('editor.half')}
                     </AppText>
@@ -81,7 +82,7 @@ export const ChipRow: FC<ChipRowProps> = ({ name, choices, half, value, onChange
                     numberOfLines={1}
                     adjustsFontSizeToFit
                     maxFontSizeMultiplier={LARGEST_TEXT}
-                    style={styles.time}
+                    style={TIME}
                 >
                     {time}
                 </AppText>

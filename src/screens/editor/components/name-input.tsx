@@ -8,8 +8,11 @@ import { outgrowsSize } from '@/domain/characters';
 import { NAME_LIMIT } from '@/domain/preset';
 import { t } from '@/locale/i18n';
 import { showNotice } from '@/stores/notice';
+import { units } from '@/theme/themes';
 
 import type { DraftField } from '../hooks/use-draft-field';
+
+const PROBLEM = { top: units(2), left: units(5), right: units(3) };
 
 const styles = StyleSheet.create((theme) => ({
     box: (underProblem: boolean) => ({
@@ -19,7 +22,6 @@ const styles = StyleSheet.create((theme) => ({
         paddingBottom: 0,
         borderRadius: theme.units(7),
     }),
-    problem: { top: theme.units(2), left: theme.units(5), right: theme.units(3) },
 }));
 
 /** It has no label over it, so a problem shows inside the box, above the text. */
@@ -48,12 +50,7 @@ export const NameInput: FC<DraftField<'name'>> = ({ value, onChange, problem, an
                 onEdit={edit}
                 style={styles.box(problem !== null)}
             />
-            <ProblemLine
-                problem={problem}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.problem}
-            />
+            <ProblemLine problem={problem} numberOfLines={1} adjustsFontSizeToFit style={PROBLEM} />
         </Flex>
     );
 };

@@ -12,6 +12,9 @@ import { durationSec, type Session } from '@/domain/session';
 import { t } from '@/locale/i18n';
 import { units } from '@/theme/themes';
 
+/** Left-aligned in any script, like the rest of the row. */
+const USERS_WORDS = { flexShrink: 1, textAlign: 'left' } as const;
+
 const styles = StyleSheet.create((theme) => ({
     card: {
         gap: theme.units(0.5),
@@ -21,8 +24,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    // Left-aligned in any script, like the rest of the row.
-    usersWords: { flexShrink: 1, textAlign: 'left' },
 }));
 
 export const LogRow = memo<{ session: Session; when: string }>(function LogRow({ session, when }) {
@@ -43,7 +44,7 @@ export const LogRow = memo<{ session: Session; when: string }>(function LogRow({
                 columnGap={units(3)}
                 rowGap={units(1)}
             >
-                <AppText kind="heading" numberOfLines={2} style={styles.usersWords}>
+                <AppText kind="heading" numberOfLines={2} style={USERS_WORDS}>
                     {drawnText(session.presetName)}
                 </AppText>
                 <CategoryBadge category={session.category} />
@@ -62,7 +63,7 @@ export const LogRow = memo<{ session: Session; when: string }>(function LogRow({
                 {`${when} · ${t(`session.${session.status}`)}`}
             </AppText>
             {note !== '' && (
-                <AppText kind="detail" numberOfLines={1} style={styles.usersWords}>
+                <AppText kind="detail" numberOfLines={1} style={USERS_WORDS}>
                     {note}
                 </AppText>
             )}

@@ -19,6 +19,8 @@ const PADDING = 20;
 const PLOT_HEIGHT = { tall: 112, short: 64 };
 const SHORT_WINDOW = 500;
 
+const RATIO = { paddingTop: units(3) };
+
 const styles = StyleSheet.create((theme) => ({
     card: {
         paddingHorizontal: PADDING,
@@ -26,7 +28,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    ratio: { paddingTop: theme.units(3) },
 }));
 
 const Card: FC<{ weeks: Week[]; width: number }> = ({ weeks, width }) => {
@@ -67,7 +68,7 @@ const Card: FC<{ weeks: Week[]; width: number }> = ({ weeks, width }) => {
             ) : (
                 <EmptyLine>{t('log.emptyChart')}</EmptyLine>
             )}
-            <AppText kind="strong" testID="log-ratio" style={styles.ratio}>
+            <AppText kind="strong" testID="log-ratio" style={RATIO}>
                 {ratioText(conditioningRatio(weeks))}
             </AppText>
             <AppText kind="detail" tone="muted">

@@ -2,13 +2,14 @@ import dayjs from 'dayjs';
 import type { FC } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { AppText } from '@/components/primitives/app-text';
 import { Flex } from '@/components/primitives/flex';
 import { CATEGORIES } from '@/domain/preset';
 import type { Week } from '@/domain/weekly-totals';
 import { t } from '@/locale/i18n';
+import { units } from '@/theme/themes';
+import { useColors } from '@/theme/use-colors';
 
 import { scaleTop } from '../chart-scale';
 import { minutesText } from '../week-wording';
@@ -30,9 +31,7 @@ const PART_GAP = 2;
 /** Any work at all shows. */
 const THINNEST = 1.5;
 
-const styles = StyleSheet.create((theme) => ({
-    date: { flex: 1, marginHorizontal: -theme.units(4), textAlign: 'center' },
-}));
+const DATE = { flex: 1, marginHorizontal: -units(4), textAlign: 'center' } as const;
 
 const describe = (week: Week): string =>
     t('log.spokenWeek', {
@@ -46,7 +45,7 @@ const namesMonth = (months: string[], index: number): boolean =>
     index === 0 ? months[0] === months[1] : months[index] !== months[index - 1];
 
 export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) => {
-    const { colors } = useUnistyles().theme;
+    const colors = useColors();
     const top = scaleTop(weeks);
     const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
     const scaleWidth = SCALE_WIDTH * textScale;
@@ -118,7 +117,7 @@ export const WeeksChart: FC<WeeksChartProps> = ({ weeks, width, plotHeight }) =>
                         kind="tag"
                         tone={index === weeks.length - 1 ? 'text' : 'muted'}
                         maxFontSizeMultiplier={LARGEST_TEXT}
-                        style={styles.date}
+                        style={DATE}
                     >
                         {dayjs(week.startsAt).format(t('log.dateFormat.day'))}
                         {namesMonth(months, index) && `\n${months[index]}`}

@@ -33,6 +33,8 @@ const PLAY_SIZE = 52;
 /** The play sign and the "…" button stand in a column on the right, and the rest keeps out of it. */
 const PADDING = { left: 20, right: 16 + PLAY_SIZE + 8 };
 
+const NAME = { flexShrink: 1, textAlign: 'left' } as const;
+
 const styles = StyleSheet.create((theme) => ({
     card: {
         flexGrow: 1,
@@ -44,7 +46,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.card,
         backgroundColor: theme.colors.surface,
     },
-    name: { flexShrink: 1, textAlign: 'left' },
     play: {
         position: 'absolute',
         top: theme.units(3),
@@ -95,7 +96,7 @@ export const PresetCard = memo<PresetCardProps>(function PresetCard({ preset, ce
                     style={styles.card}
                 >
                     <Flex row wrap alignItems="center" columnGap={units(2.5)} rowGap={units(1)}>
-                        <AppText kind="name" numberOfLines={3} style={styles.name}>
+                        <AppText kind="name" numberOfLines={3} style={NAME}>
                             {name}
                         </AppText>
                         <CategoryBadge category={preset.category} />

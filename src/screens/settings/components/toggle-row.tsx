@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { FC } from 'react';
 import { Platform, Switch, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { IconRow } from '@/components/layout/icon-row';
 import { Touchable } from '@/components/primitives/touchable';
 import type { Settings } from '@/domain/settings';
 import { t } from '@/locale/i18n';
 import { changeSettings, useSettings } from '@/stores/settings';
+import { useColors } from '@/theme/use-colors';
 
 interface ToggleRowProps {
     setting: Exclude<keyof Settings, 'gongVolume'>;
@@ -21,7 +22,7 @@ const styles = StyleSheet.create({
 });
 
 export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
-    const { colors } = useUnistyles().theme;
+    const colors = useColors();
     const isOn = useSettings((settings) => settings[setting]);
     const label = t(`settings.${setting}`);
     const toggle = (): void => changeSettings({ [setting]: !isOn });

@@ -8,12 +8,13 @@ import {
     type GestureUpdateEvent,
     type TapGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { t } from '@/locale/i18n';
 import { playCue } from '@/services/audio/run-audio';
 import { noteLift, pressedControl } from '@/services/touch-guard';
 import { changeSettings } from '@/stores/settings';
+import { useColors } from '@/theme/use-colors';
 
 interface VolumeSliderProps {
     percent: number;
@@ -63,7 +64,7 @@ const styles = StyleSheet.create((theme) => ({
  * control.
  */
 export const VolumeSlider: FC<VolumeSliderProps> = ({ percent, onSlide }) => {
-    const { colors } = useUnistyles().theme;
+    const colors = useColors();
     const [width, setWidth] = useState(0);
 
     const percentAt = ({ x }: Touch): number =>

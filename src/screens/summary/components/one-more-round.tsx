@@ -14,6 +14,8 @@ export const MORE_HEIGHT = 72;
 /** One long timer would be late, because timers stand still while the phone sleeps. */
 const CHECK_EVERY_MS = 1000;
 
+const LABEL = { textAlign: 'center' } as const;
+
 const styles = StyleSheet.create((theme) => ({
     button: {
         flex: 1,
@@ -24,7 +26,6 @@ const styles = StyleSheet.create((theme) => ({
         borderWidth: 2,
         borderColor: theme.colors.text,
     },
-    label: { textAlign: 'center' },
 }));
 
 interface OneMoreRoundProps {
@@ -50,7 +51,7 @@ export const OneMoreRound: FC<OneMoreRoundProps> = ({ finished, zoom, inRow = fa
                         kind={inRow ? 'strong' : 'heading'}
                         zoom={zoom}
                         maxFontSizeMultiplier={1.3}
-                        style={styles.label}
+                        style={LABEL}
                     >
                         {t('summary.oneMoreRound')}
                     </AppText>
