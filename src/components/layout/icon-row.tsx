@@ -1,29 +1,31 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { FC, PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
-import type { ColorRole } from '@/theme/themes';
-import { units } from '@/theme/themes';
+import { RADIUS, units, type ColorRole } from '@/theme/themes';
+import { useColors } from '@/theme/use-colors';
 
 import { AppText } from '../primitives/app-text';
 import { Flex } from '../primitives/flex';
+import { View } from '../primitives/plain';
 import { ThemedIcon } from '../primitives/themed-icon';
+import { Touchable, type TouchableProps } from '../primitives/touchable';
 
-export interface IconRowProps {
+export interface IconRowProps extends Omit<TouchableProps, 'style' | 'children'> {
     icon: LucideIcon;
     label: string;
     hint?: string;
     tone?: ColorRole;
 }
 
-const styles = StyleSheet.create((theme) => ({
-    tile: {
-        padding: theme.units(2),
-        borderRadius: theme.radius.tile,
-        backgroundColor: theme.colors.raised,
-    },
-}));
+const ROW = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: units(3),
+    minHeight: units(14),
+    paddingVertical: units(2.5),
+} as const;
+
+const TILE = { padding: units(2), borderRadius: RADIUS.tile };
 
 /** A row of a menu or of Settings: an icon tile, a label, and a control at the end. */
 export const IconRow: FC<PropsWithChildren<IconRowProps>> = ({
@@ -32,21 +34,26 @@ export const IconRow: FC<PropsWithChildren<IconRowProps>> = ({
     hint,
     tone,
     children,
-}) => (
-    <Flex row alignItems="center" gap={units(3)} minHeight={units(14)} paddingVertical={units(2.5)}>
-        <View style={styles.tile}>
-            <ThemedIcon icon={icon} tone={tone} size={20} />
-        </View>
-        <Flex flex={1} alignItems="flex-start">
-            <AppText kind="strong" tone={tone}>
-                {label}
-            </AppText>
-            {hint !== undefined && (
-                <AppText kind="detail" tone="muted">
-                    {hint}
+    ...props
+}) => {
+    const { raised } = useColors();
+    const Row = props.onPress ? Touchable : View;
+    return (
+        <Row {...props} style={ROW}>
+            <View style={{ ...TILE, backgroundColor: raised }}>
+                <ThemedIcon icon={icon} tone={tone} size={20} />
+            </View>
+            <Flex flex={1} alignItems="flex-start">
+                <AppText kind="strong" tone={tone}>
+                    {label}
                 </AppText>
-            )}
-        </Flex>
-        {children}
-    </Flex>
-);
+                {hint !== undefined && (
+                    <AppText kind="detail" tone="muted">
+                        {hint}
+                    </AppText>
+                )}
+            </Flex>
+            {children}
+        </Row>
+    );
+};

@@ -85,10 +85,8 @@ export const MenuSheet: FC<MenuSheetProps> = ({ title, choices, onClose }) => {
                                 onPress={onClose}
                             />
                         </Flex>
-                        {choices.map(({ onPress, ...row }) => (
-                            <Touchable key={row.label} onPress={onPress}>
-                                <IconRow {...row} />
-                            </Touchable>
+                        {choices.map((choice) => (
+                            <IconRow key={choice.label} {...choice} />
                         ))}
                     </Flex>
                 </BottomSheetScrollView>

@@ -3,7 +3,6 @@ import { useState, type FC } from 'react';
 
 import { IconRow } from '@/components/layout/icon-row';
 import { ConfirmDialog } from '@/components/overlays/question';
-import { Touchable } from '@/components/primitives/touchable';
 import { t } from '@/locale/i18n';
 import { eraseAllData } from '@/stores/erase';
 
@@ -11,9 +10,13 @@ export const EraseRow: FC = () => {
     const [asking, setAsking] = useState(false);
     return (
         <>
-            <Touchable testID="setting-erase" onPress={() => setAsking(true)}>
-                <IconRow icon={Trash} tone="danger" label={t('settings.erase')} />
-            </Touchable>
+            <IconRow
+                icon={Trash}
+                tone="danger"
+                label={t('settings.erase')}
+                testID="setting-erase"
+                onPress={() => setAsking(true)}
+            />
             {asking && (
                 <ConfirmDialog
                     title={t('settings.eraseTitle')}

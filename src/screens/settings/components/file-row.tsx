@@ -1,7 +1,6 @@
 import { useState, type FC } from 'react';
 
 import { IconRow, type IconRowProps } from '@/components/layout/icon-row';
-import { Touchable } from '@/components/primitives/touchable';
 import { t } from '@/locale/i18n';
 import type { Errand, Reply } from '@/services/backup';
 
@@ -17,13 +16,13 @@ export const FileRow: FC<FileRowProps> = ({ name, icon, errand }) => {
     const [reply, setReply] = useState<Reply | null>(null);
     return (
         <>
-            <Touchable testID={`setting-${name}`} onPress={() => void errand().then(setReply)}>
-                <IconRow
-                    icon={icon}
-                    label={t(`settings.${name}`)}
-                    hint={t(`settings.${name}Hint`)}
-                />
-            </Touchable>
+            <IconRow
+                icon={icon}
+                label={t(`settings.${name}`)}
+                hint={t(`settings.${name}Hint`)}
+                testID={`setting-${name}`}
+                onPress={() => void errand().then(setReply)}
+            />
             {reply && <ReplyDialog reply={reply} onClose={() => setReply(null)} />}
         </>
     );

@@ -1,10 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { FC } from 'react';
-import { Platform, Switch, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { Platform } from 'react-native';
 
 import { IconRow } from '@/components/layout/icon-row';
-import { Touchable } from '@/components/primitives/touchable';
+import { Switch, View } from '@/components/primitives/plain';
 import type { Settings } from '@/domain/settings';
 import { t } from '@/locale/i18n';
 import { changeSettings, useSettings } from '@/stores/settings';
@@ -15,11 +14,9 @@ interface ToggleRowProps {
     icon: LucideIcon;
 }
 
-const styles = StyleSheet.create({
-    // On iOS a Switch aligns itself to the top of its row.
-    switch: { alignSelf: 'center' },
-    cover: { position: 'absolute', inset: 0 },
-});
+/** On iOS a Switch aligns itself to the top of its row. */
+const SWITCH = { alignSelf: 'center' } as const;
+const COVER = { position: 'absolute', inset: 0 } as const;
 
 export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
     const colors = useColors();
@@ -29,7 +26,10 @@ export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
 
     // The row is the target for a finger. Keyboards and screen readers use the switch itself.
     return (
-        <Touchable
+        <IconRow
+            icon={icon}
+            label={label}
+            hint={t(`settings.${setting}Hint`)}
             role="none"
             accessible={false}
             tabIndex={-1}
@@ -37,22 +37,20 @@ export const ToggleRow: FC<ToggleRowProps> = ({ setting, icon }) => {
             pointerEvents="auto"
             onPress={toggle}
         >
-            <IconRow icon={icon} label={label} hint={t(`settings.${setting}Hint`)}>
-                <Switch
-                    testID={`setting-${setting}`}
-                    // A phone's Switch ignores `aria-label`.
-                    accessibilityLabel={label}
-                    value={isOn}
-                    onValueChange={toggle}
-                    trackColor={{ false: colors.trackOff, true: colors.trackOn }}
-                    thumbColor={colors.switchThumb}
-                    // react-native-web has a prop of its own for the thumb of a switch that is on.
-                    {...{ activeThumbColor: colors.switchThumb }}
-                    style={styles.switch}
-                />
-            </IconRow>
+            <Switch
+                testID={`setting-${setting}`}
+                // A phone's Switch ignores `aria-label`.
+                accessibilityLabel={label}
+                value={isOn}
+                onValueChange={toggle}
+                trackColor={{ false: colors.trackOff, true: colors.trackOn }}
+                thumbColor={colors.switchThumb}
+                // react-native-web has a prop of its own for the thumb of a switch that is on.
+                {...{ activeThumbColor: colors.switchThumb }}
+                style={SWITCH}
+            />
             {/* A native switch would take touches itself, including those that the app ignores. */}
-            {Platform.OS !== 'web' && <View collapsable={false} style={styles.cover} />}
-        </Touchable>
+            {Platform.OS !== 'web' && <View collapsable={false} style={COVER} />}
+        </IconRow>
     );
 };

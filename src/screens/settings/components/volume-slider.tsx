@@ -1,6 +1,5 @@
 import Slider from '@react-native-community/slider';
 import { useState, type FC } from 'react';
-import { View } from 'react-native';
 import {
     Gesture,
     GestureDetector,
@@ -8,12 +7,13 @@ import {
     type GestureUpdateEvent,
     type TapGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
-import { StyleSheet } from 'react-native-unistyles';
 
+import { View } from '@/components/primitives/plain';
 import { t } from '@/locale/i18n';
 import { playCue } from '@/services/audio/run-audio';
 import { noteLift, pressedControl } from '@/services/touch-guard';
 import { changeSettings } from '@/stores/settings';
+import { TOUCH_TARGET } from '@/theme/themes';
 import { useColors } from '@/theme/use-colors';
 
 interface VolumeSliderProps {
@@ -54,9 +54,7 @@ const tryOut = (percent: number): void => {
 const isMeant = ({ pointerType }: Touch): boolean =>
     pointerType !== PointerType.KEY && pressedControl() !== null;
 
-const styles = StyleSheet.create((theme) => ({
-    target: { height: theme.touchTarget, justifyContent: 'center' },
-}));
+const TARGET = { height: TOUCH_TARGET, justifyContent: 'center' } as const;
 
 /**
  * The library's slider only draws. It would take a swipe that was meant to scroll, on Android it
@@ -112,7 +110,7 @@ export const VolumeSlider: FC<VolumeSliderProps> = ({ percent, onSlide }) => {
                 onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName)}
                 pointerEvents="box-only"
                 onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-                style={styles.target}
+                style={TARGET}
             >
                 <Slider
                     role="none"
